@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { idSchema, textSchema } from './fields';
+import { PATTERNS, type Equipment, type Stress } from './vocabulary';
+
+/** What supplies the resistance. Dumbbell loads are per hand. A stack is a machine or a cable. */
+export const RESISTANCES = [
+  'barbell',
+  'dumbbell',
+  'kettlebell',
+  'stack',
+  'band',
+  'bodyweight',
+] as const;
+export type Resistance = (typeof RESISTANCES)[number];
+
+export const ownExerciseSchema = z.strictObject({
+  id: idSchema,
+  name: textSchema(100).trim().min(1, 'Give it a name'),
+  pattern: z.enum(PATTERNS),
+  resistance: z.enum(RESISTANCES),
+  measure: z.enum(['reps', 'seconds']),
+  /** The reps or seconds are for each side. */
+  perSide: z.boolean(),
+  /** The import that made it, so that undoing the import can take it away. */
+  importId: idSchema.optional(),
+});
+export type OwnExercise = z.infer<typeof ownExerciseSchema>;
+
+export type Muscle =
+  | 'chest'
+  | 'shoulders'
+  | 'triceps'
+  | 'biceps'
+  | 'forearms'
+  | 'upperBack'
+  | 'lats'
+  | 'lowerBack'
+  | 'abs'
+  | 'obliques'
+  | 'glutes'
+  | 'quads'
+  | 'hamstrings'
+  | 'calves';
+
+export interface Exercise extends Omit<OwnExercise, 'importId'> {
+  /** All of these are needed. */
+  equipment: readonly Equipment[];
+  areasStressed: readonly Stress[];
+  compound: boolean;
+  muscles: readonly Muscle[];
+  setup: string;
+  cues: readonly string[];
+  mistakes: readonly string[];
+  /** Exercise ids, closest first. */
+  alternatives: readonly string[];
+  /** The variation that unloaded work moves on to. */
+  harder?: string;
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { WEIGHT_UNITS, type WeightUnit } from './vocabulary';
+
+const weightSchema = z.number().min(0.25).max(250);
+
+/** The weights that the trainee can reach, in the unit that is stamped on them. */
+export const weightsOwnedSchema = z.strictObject({
+  unit: z.enum(WEIGHT_UNITS),
+  bar: weightSchema,
+  plates: z.array(z.strictObject({ weight: weightSchema, pairs: z.int().min(1).max(12) })).max(16),
+  dumbbells: z.array(weightSchema).min(1).max(80),
+  kettlebells: z.array(weightSchema).min(1).max(40),
+  /** The step between two pins of a machine or cable stack. */
+  stackStep: weightSchema,
+});
+export type WeightsOwned = z.infer<typeof weightsOwnedSchema>;
+
+export const DEFAULT_WEIGHTS: Record<WeightUnit, WeightsOwned> = {
+  kg: {
+    unit: 'kg',
+    bar: 20,
+    plates: [
+      { weight: 20, pairs: 8 },
+      { weight: 10, pairs: 2 },
+      { weight: 5, pairs: 2 },
+      { weight: 2.5, pairs: 2 },
+      { weight: 1.25, pairs: 2 },
+    ],
+    dumbbells: [
+      1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 16, 18, 20, 22, 24, 26, 28, 30, 32, 34, 36, 38, 40, 42,
+      44, 46, 48, 50,
+    ],
+    kettlebells: [8, 12, 16, 20, 24, 28, 32],
+    stackStep: 2.5,
+  },
+  lb: {
+    unit: 'lb',
+    bar: 45,
+    plates: [
+      { weight: 45, pairs: 8 },
+      { weight: 25, pairs: 2 },
+      { weight: 10, pairs: 2 },
+      { weight: 5, pairs: 2 },
+      { weight: 2.5, pairs: 2 },
+    ],
+    dumbbells: [
+      3, 5, 8, 10, 12, 15, 20, 25, 30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85, 90, 95, 100,
+    ],
+    kettlebells: [15, 25, 35, 45, 55, 70],
+    stackStep: 5,
+  },
+};

@@ -1,0 +1,6 @@
+export * from './days';
+export * from './format';
+export * from './lists';
+export * from './measures';
+export * from './numbers';
+export * from './typed';
