@@ -17,8 +17,6 @@ module.exports = {
       ...inNode,
       displayName: 'server',
       testMatch: ['<rootDir>/apps/backend/**/*.test.ts'],
-      globalSetup: '<rootDir>/e2e/support/startBackend.js',
-      globalTeardown: '<rootDir>/e2e/support/stopBackend.js',
     },
   ],
 };
