@@ -1,1 +1,1 @@
-export {};
+export { estimatedOneRepMax } from './oneRepMax';

@@ -1,0 +1,12 @@
+/** Epley's formula: each rep is worth a thirtieth of the load. */
+const REPS_TO_DOUBLE = 30;
+
+/** A set of 0 reps is a miss, and says nothing of the lifter's strength. */
+export function estimatedOneRepMax(loadKg: number, reps: number): number {
+  return reps > 0 ? loadKg * (1 + reps / REPS_TO_DOUBLE) : 0;
+}
+
+/** The load that a one-rep max allows for so many reps. */
+export function loadForReps(oneRepMaxKg: number, reps: number): number {
+  return oneRepMaxKg / (1 + reps / REPS_TO_DOUBLE);
+}
