@@ -1,1 +1,1 @@
-export {};
+export { liftVolumeKg, sessionVolumeKg } from './volume';
