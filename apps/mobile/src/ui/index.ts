@@ -1,0 +1,18 @@
+export { Button } from './Button';
+export { Card } from './Card';
+export { Divider } from './Divider';
+export { EmptyState } from './EmptyState';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Row, Stack } from './layout';
+export { Loading } from './Loading';
+export { Mark } from './Mark';
+export { Notice } from './Notice';
+export { Screen } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
+export { SnackbarProvider, useSnackbar } from './SnackbarProvider';
+export { surfaces } from './surfaces';
+export { Text } from './Text';
+export { Touchable } from './Touchable';
+export type { Action, Option } from './types';
