@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { keyOf } from '@plimsoll/training';
+import supertest from 'supertest';
+
+import { createThrowAwayDatabase } from '../../../../dev/backend/database';
+import { startDevServices } from '../../../../dev/backend/devServices';
+import { createApp } from '../app';
+import { listen } from '../http/listen';
+import { createLog } from '../log';
+
+const START = '2027-01-07T12:00:00Z';
+
+export const anEmail = () => `${randomUUID()}@example.com`;
+
+/** An entry, `{kind, body}`, as a phone first sends it. */
+export function asRecord(entry, overrides = {}) {
+  return { ...keyOf(entry), version: 1, editId: randomUUID(), body: entry.body, ...overrides };
+}
+
+/**
+ * Runs the real app for one test file, on a throw-away database and real SMTP. `replace` gives the
+ * services to use in place of the dev ones. Set `backend.now` to move the clock for one test.
+ */
+export function setUpBackend({ replace = (_services) => ({}), options = {} } = {}) {
+  const backend = {
+    now: new Date(START),
+    logLines: [],
+
+    /** A supertest agent that carries the token, with `user` and `save(...entries)`. */
+    async signIn(email = anEmail()) {
+      const { body } = await backend.api
+        .post('/auth/social')
+        .send({ provider: 'google', idToken: `dev:${email}` })
+        .expect(200);
+      const phone = backend.withToken(body.token);
+      const save = (...entries) =>
+        phone.put('/sync').send({ mark: null, records: entries.map((entry) => asRecord(entry)) });
+      return Object.assign(phone, { user: body.user, token: body.token, save });
+    },
+
+    async signInMember(email = anEmail()) {
+      const phone = await backend.signIn(email);
+      await phone.post('/membership').send({ receipt: 'dev:2100-01-01T00:00:00Z' }).expect(200);
+      return phone;
+    },
+
+    withToken: (token) => supertest.agent(backend.url).auth(token, { type: 'bearer' }),
+  };
+
+  let database, dev, server;
+
+  beforeAll(async () => {
+    const log = createLog('info', { write: (line) => backend.logLines.push(line) });
+    database = await createThrowAwayDatabase();
+    dev = await startDevServices(database.url, log);
+
+    const standard = { ...dev.services, clock: () => backend.now };
+    const services = { ...standard, ...(await replace(standard)) };
+    const app = createApp(services, options);
+    server = await listen(app, 0, '127.0.0.1');
+
+    const url = `http://127.0.0.1:${server.port}`;
+    Object.assign(backend, { app, url, api: supertest(url), services, mail: dev.mail });
+    Object.assign(backend, { pool: services.pool, databaseUrl: database.url });
+  });
+
+  afterEach(() => {
+    backend.now = new Date(START);
+  });
+
+  afterAll(async () => {
+    await server?.close();
+    await dev?.stop();
+    await database?.drop();
+  });
+
+  return backend;
+}

@@ -1,0 +1,28 @@
+import { randomBytes } from 'node:crypto';
+
+import type { UserRow } from '../account/usersRepo';
+import type { Db } from '../db/pool';
+import { sha256 } from '../hash';
+
+export async function issueToken(db: Db, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db.query('INSERT INTO tokens (token_hash, user_id) VALUES ($1, $2)', [
+    sha256(token),
+    userId,
+  ]);
+  return token;
+}
+
+export async function ownerOf(db: Db, token: string): Promise<UserRow | 'deleted' | 'unknown'> {
+  const { rows } = await db.query<UserRow | { id: null }>(
+    'SELECT users.* FROM tokens LEFT JOIN users ON users.id = user_id WHERE token_hash = $1',
+    [sha256(token)],
+  );
+  const [owner] = rows;
+  if (!owner) return 'unknown';
+  return owner.id === null ? 'deleted' : owner;
+}
+
+export async function deleteToken(db: Db, token: string): Promise<void> {
+  await db.query('DELETE FROM tokens WHERE token_hash = $1', [sha256(token)]);
+}

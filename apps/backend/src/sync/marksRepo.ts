@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Db } from '../db/pool';
+import { HttpError } from '../http/errors';
+
+/** A phone that has missed more pushes than this sends everything again, as after a restore. */
+const MARKS_KEPT = 500;
+
+/** Where one user's changes have got to. */
+export interface Head {
+  mark: string | null;
+  pushNumber: number;
+  lastSeq: number;
+}
+
+const NO_CHANGES: Head = { mark: null, pushNumber: 0, lastSeq: 0 };
+
+/** Refuses a phone whose mark we don't know: it has seen changes that this database has lost. */
+export async function headSince(db: Db, userId: string, mark: string | null): Promise<Head> {
+  const { rows } = await db.query<Head & { known: boolean }>(
+    `SELECT mark, push_number AS "pushNumber", last_seq AS "lastSeq",
+            EXISTS (SELECT FROM sync_marks WHERE user_id = $1 AND mark = $2) AS known
+     FROM sync_marks WHERE user_id = $1 ORDER BY push_number DESC LIMIT 1`,
+    [userId, mark],
+  );
+  const [head] = rows;
+  if (mark !== null && !head?.known) {
+    throw new HttpError(409, 'unknown_mark', 'Unknown sync mark. Send every record again.');
+  }
+  return head ?? NO_CHANGES;
+}
+
+/** Returns the new mark. */
+export async function advanceHead(
+  db: Db,
+  userId: string,
+  head: Head,
+  changes: number,
+): Promise<string> {
+  const mark = randomUUID();
+  const pushNumber = head.pushNumber + 1;
+  await db.query(
+    `WITH forgotten AS (DELETE FROM sync_marks WHERE user_id = $1 AND push_number <= $5)
+     INSERT INTO sync_marks (user_id, mark, push_number, last_seq) VALUES ($1, $2, $3, $4)`,
+    [userId, mark, pushNumber, head.lastSeq + changes, pushNumber - MARKS_KEPT],
+  );
+  return mark;
+}

@@ -1,0 +1,33 @@
+import type { PushReply } from '@plimsoll/training';
+import type { Pool } from 'pg';
+
+import { lockUser } from '../account/usersRepo';
+import { accountDeleted } from '../auth/requireUser';
+import { inTransaction } from '../db/transaction';
+import { checkRecord } from './checkRecord';
+import { advanceHead, headSince } from './marksRepo';
+import { merge } from './merge';
+import { findRecords, saveRecords } from './recordsRepo';
+
+export function push(
+  pool: Pool,
+  userId: string,
+  request: { mark: string | null; records: readonly unknown[] },
+): Promise<PushReply> {
+  const checked = request.records.map(checkRecord);
+  const wellFormed = checked.filter((result) => 'body' in result);
+  const malformed = checked.filter((result) => 'reason' in result);
+
+  return inTransaction(pool, async (db) => {
+    // Under the lock, changes commit in the order of their numbers, so no pull skips one.
+    if (!(await lockUser(db, userId))) throw accountDeleted();
+    const head = await headSince(db, userId, request.mark);
+
+    const merged = merge(await findRecords(db, userId, wellFormed), wellFormed);
+    const rejected = [...malformed, ...merged.rejected];
+    if (merged.winners.length === 0) return { mark: head.mark, rejected };
+
+    await saveRecords(db, userId, merged.winners, head.lastSeq);
+    return { mark: await advanceHead(db, userId, head, merged.winners.length), rejected };
+  });
+}
