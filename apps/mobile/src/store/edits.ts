@@ -1,0 +1,26 @@
+import { BODY_SCHEMAS, keyOf, type Entry, type SyncRecord } from '@plimsoll/training';
+
+import { StorageError } from './jsonStorage';
+import type { StoredRecord } from './pages';
+
+export type Edit = Omit<SyncRecord, 'version' | 'editId'>;
+
+/** Refuses what the server would refuse, while the trainee can still put it right. */
+export function checkedEdit(entry: Entry): Edit {
+  const checked = BODY_SCHEMAS[entry.kind].safeParse(entry.body);
+  if (checked.success) return { ...keyOf(entry), body: checked.data };
+  const [issue] = checked.error.issues;
+  throw new StorageError(`Not saved. ${issue?.path.join('.')}: ${issue?.message}`);
+}
+
+export function applyEdit(
+  edit: Edit,
+  held: StoredRecord | undefined,
+  editId: string,
+): StoredRecord {
+  if (held?.body === null) {
+    if (edit.body === null) return held;
+    throw new StorageError('Not saved. This has been deleted.');
+  }
+  return { ...edit, version: (held?.version ?? 0) + 1, editId, unsent: true };
+}
