@@ -18,12 +18,12 @@ const LAYERS = [
   { target: './apps/mobile', from: ['./apps/backend', './tools'] },
   { target: './apps/backend', from: './apps/mobile' },
   {
-    target: inApp('app', 'navigation', 'screens', 'features', 'auth', 'sync', 'store', 'api', 'ui'),
+    target: inApp('context', 'navigation', 'screens', 'features', 'auth', 'sync', 'store', 'api', 'ui'),
     from: inApp('native'),
   },
   { target: inApp('features'), from: inApp('screens') },
   { target: inApp('auth', 'sync', 'store', 'api'), from: inApp('screens', 'features', 'ui') },
-  { target: inApp('ui', 'theme'), from: inApp('screens', 'features', 'app', 'store', 'api') },
+  { target: inApp('ui', 'theme'), from: inApp('screens', 'features', 'context', 'store', 'api') },
 ];
 
 const restrictImports = (...patterns) => [

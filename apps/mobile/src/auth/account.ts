@@ -1,0 +1,50 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from '../api/errors';
+import { membershipServer } from '../api/membershipServer';
+import { createSignedInApi } from '../api/signedInApi';
+import type { ActiveSession } from '../features/session/activeSession';
+import type { Services } from '../services';
+import { openActiveStore } from '../store/activeStore';
+import { openRecordStore } from '../store/recordStore';
+import { createUserStorage } from '../store/userStorage';
+import { startSyncSchedule } from '../sync/syncSchedule';
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+/** Everything that belongs to the signed-in user. It lives outside React. */
+export async function openAccount(
+  userId: string,
+  services: Services,
+  queryClient: QueryClient,
+  onUnauthorized: (error: ApiError) => void,
+) {
+  const storage = createUserStorage(services.storage, userId);
+  const records = await openRecordStore(storage, services.newId);
+  const active = await openActiveStore<ActiveSession>(storage, records);
+  const api = createSignedInApi(services, onUnauthorized);
+  const sync = startSyncSchedule(queryClient, records, api.call, services.clock);
+
+  return {
+    records,
+    active,
+    sync,
+    api: api.call,
+    billing: services.createBilling(membershipServer(api.call)),
+
+    /** Whether this phone holds work that the server does not. */
+    hasUnsentWork: () =>
+      records.replica.index().unsentPages.length > 0 ||
+      records.replica.index().resendPages.length > 0 ||
+      active.state.getState().session !== null,
+
+    async close(): Promise<void> {
+      sync.stop();
+      api.close();
+      await storage.close();
+    },
+
+    /** Call it after `close`. */
+    wipe: storage.wipe,
+  };
+}

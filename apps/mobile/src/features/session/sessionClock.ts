@@ -1,0 +1,27 @@
+import { sum } from '@plimsoll/training';
+
+/** A session's time is kept as instants, so it stays right while the app is asleep. */
+export interface SessionClock {
+  startedAt: number;
+  /** The last has no `until` while the session is paused. */
+  pauses: readonly { from: number; until?: number }[];
+}
+
+export function isPaused({ pauses }: SessionClock): boolean {
+  return pauses.some(({ until }) => until === undefined);
+}
+
+/** Whole seconds from the start to `now`, leaving out the pauses. */
+export function activeSeconds({ startedAt, pauses }: SessionClock, now: number): number {
+  const pausedMs = sum(pauses.map(({ from, until = now }) => Math.max(0, Math.min(until, now) - from)));
+  return Math.max(0, Math.floor((now - startedAt - pausedMs) / 1000));
+}
+
+export function paused<T extends SessionClock>(session: T, from: number): T {
+  return isPaused(session) ? session : { ...session, pauses: [...session.pauses, { from }] };
+}
+
+export function resumed<T extends SessionClock>(session: T, until: number): T {
+  if (!isPaused(session)) return session;
+  return { ...session, pauses: session.pauses.map((pause) => ({ until, ...pause })) };
+}

@@ -1,0 +1,5 @@
+import type { AccountServices } from '../services';
+
+export function nativeAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LockScreenServices } from '../services';
+
+export function nativeLockScreenServices(): LockScreenServices {
+  return {};
+}

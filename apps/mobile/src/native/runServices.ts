@@ -1,0 +1,5 @@
+import type { RunServices } from '../services';
+
+export function nativeRunServices(): RunServices {
+  return {};
+}

@@ -1,0 +1,10 @@
+import { RootStack } from '../RootStack';
+
+export type ProfileRoutes = {
+  EditProfile: undefined;
+  Notifications: undefined;
+  Partners: undefined;
+  Import: undefined;
+};
+
+export const profileRoutes = <RootStack.Group>{null}</RootStack.Group>;

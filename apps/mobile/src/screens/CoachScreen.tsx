@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../ui';
+
+export function CoachScreen() {
+  return <Screen header={<ScreenHeader title="Coach" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../ui';
+
+export function ProgressScreen() {
+  return <Screen header={<ScreenHeader title="Progress" />}>{null}</Screen>;
+}
