@@ -1,0 +1,5 @@
+import type { FakeClock } from './clock';
+
+export function createAccountFakes(_clock: FakeClock) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeClock } from './clock';
+
+export function createLockScreenFakes(_clock: FakeClock) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeClock } from './clock';
+
+export function createRunFakes(_clock: FakeClock) {
+  return {};
+}
