@@ -34,6 +34,8 @@ export const runLogSchema = z.strictObject({
     .optional(),
 });
 export type RunLog = z.infer<typeof runLogSchema>;
+export type RunMeasures = NonNullable<RunLog['measured']>;
+export type BestEffort = RunMeasures['bestEfforts'][number];
 
 /** Few enough that a route fits in one sync page. */
 export const MAX_ROUTE_POINTS = 3000;
