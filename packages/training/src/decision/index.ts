@@ -1,1 +1,10 @@
-export {};
+export {
+  checkInOn,
+  GOOD_READINESS,
+  LOW_READINESS,
+  NORMAL_CHECK_IN,
+  readinessFrom,
+  readinessOn,
+  readinessScore,
+  type Readiness,
+} from './readiness';

@@ -20,6 +20,8 @@ export const plannedRefSchema = z.strictObject({
   sessionId: idSchema,
   week: programWeekSchema,
   light: z.boolean(),
+  /** A run that was shortened or walked for the day. Later targets pass over it. */
+  cut: z.literal(true).optional(),
 });
 export type PlannedRef = z.infer<typeof plannedRefSchema>;
 

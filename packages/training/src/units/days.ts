@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Day } from '../model/fields';
@@ -22,18 +20,19 @@ export function monthOf(day: Day): string {
   return day.slice(0, 7);
 }
 
+// `Date` reads a bare day as midnight in UTC, where every day is as long as the next.
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(parseISO(day), days));
+  return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Negative when `to` is the earlier. */
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(parseISO(day));
+  return new Date(day).getUTCDay() || 7;
 }
 
 export function mondayOf(day: Day): Day {
