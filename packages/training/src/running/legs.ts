@@ -1,17 +1,19 @@
 import { clamp } from '../units/numbers';
 import { secondsBetween, speedBetween, type UsableFix } from './fix';
-import { metresBetween } from './geo';
+import { metresBetween, offsetFrom, type Offset } from './geo';
 
 /** The shortest leg after one second. Drift grows with the root of time, and so does this. */
-const LEG_M = 8;
+const LEG_M = 7;
 /** Drift wanders no farther than this, however long the runner stands. */
 const MAX_LEG_M = 24;
 /** A fix that reports a worse accuracy needs a longer leg, in proportion. */
-const USUAL_ACCURACY_M = 8;
-/** A bend that lengthens a leg by this much is a corner, and not drift. */
-const CORNER_RATIO = 1.2;
+const USUAL_ACCURACY_M = 10;
+/** A corner that adds less is not worth a point of the route. */
+const MIN_CORNER_M = 0.1;
+/** Jitter is averaged over about this many fixes. */
+const JITTER_FIXES = 30;
 /** In metres a second. */
-const SLOW_WALK = 0.8;
+const SLOW_WALK = 0.5;
 
 /** Distance is counted in straight legs, each long enough that drift is a small part of it. */
 export interface Leg {
@@ -19,19 +21,39 @@ export interface Leg {
   /** The fix that takes the runner farthest out of the straight line. */
   bend: UsableFix;
   end: UsableFix;
+  /** In metres a second, on reaching `end`. */
+  velocity: Offset | null;
+  /** How much the velocity changes from fix to fix. A runner's hardly does, so this is noise. */
+  jitter: number;
 }
 
-export function legFrom(fix: UsableFix): Leg {
-  return { start: fix, bend: fix, end: fix };
+export function firstLeg(fix: UsableFix): Leg {
+  return { start: fix, bend: fix, end: fix, velocity: null, jitter: 0 };
+}
+
+export function legAfter(leg: Leg): Leg {
+  return { ...leg, start: leg.end, bend: leg.end };
 }
 
 function metresVia({ start, bend, end }: Leg): number {
   return metresBetween(start, bend) + metresBetween(bend, end);
 }
 
-export function extendLeg({ start, bend, end }: Leg, fix: UsableFix): Leg {
-  const kept = { start, bend, end: fix };
-  const moved = { start, bend: end, end: fix };
+/** Fixes a moment apart count as a second apart, or a small error would look like a great speed. */
+function velocityBetween(from: UsableFix, to: UsableFix): Offset {
+  const { x, y } = offsetFrom(from, to);
+  const seconds = Math.max(1, secondsBetween(from.t, to.t));
+  return { x: x / seconds, y: y / seconds };
+}
+
+export function extendLeg(leg: Leg, fix: UsableFix): Leg {
+  const velocity = velocityBetween(leg.end, fix);
+  const before = leg.velocity ?? velocity;
+  const change = Math.hypot(velocity.x - before.x, velocity.y - before.y);
+  const jitter = leg.jitter + (change - leg.jitter) / JITTER_FIXES;
+
+  const kept = { ...leg, end: fix, velocity, jitter };
+  const moved = { ...kept, bend: leg.end };
   return metresVia(moved) > metresVia(kept) ? moved : kept;
 }
 
@@ -45,11 +67,10 @@ export function isOnTheMove({ start, end }: Leg): boolean {
   return speedBetween(start, end) >= SLOW_WALK;
 }
 
-/** Where the leg went: its end, after its corner if it turned one. */
+/** Where the leg went: its end, after its bend if that adds more than drift would. */
 export function waypointsOf(leg: Leg): UsableFix[] {
-  const { start, bend, end } = leg;
-  const turned =
-    metresVia(leg) > CORNER_RATIO * metresBetween(start, end) &&
-    Math.min(speedBetween(start, bend), speedBetween(bend, end)) >= SLOW_WALK;
-  return turned ? [bend, end] : [end];
+  const { start, bend, end, jitter } = leg;
+  const detour = metresVia(leg) - metresBetween(start, end);
+  const drift = jitter * Math.sqrt(secondsBetween(start.t, end.t));
+  return isOnTheMove(leg) && detour > Math.max(drift, MIN_CORNER_M) ? [bend, end] : [end];
 }

@@ -1,7 +1,15 @@
 import { secondsBetween, type UsableFix } from './fix';
 import { closeGate, OPEN_GATE, screenFix, type Gate, type Verdict } from './gate';
 import { metresBetween } from './geo';
-import { extendLeg, isOnTheMove, legFrom, outgrowsDrift, waypointsOf, type Leg } from './legs';
+import {
+  extendLeg,
+  firstLeg,
+  isOnTheMove,
+  legAfter,
+  outgrowsDrift,
+  waypointsOf,
+  type Leg,
+} from './legs';
 
 /** The current speed forgets a leg over about this long. */
 const SPEED_MEMORY_SEC = 12;
@@ -28,7 +36,7 @@ export function odometerAt(metres: number): Odometer {
 
 function startAt({ odometer, marks }: Reading, fix: UsableFix): Reading {
   return {
-    odometer: { ...odometer, leg: legFrom(fix) },
+    odometer: { ...odometer, leg: firstLeg(fix) },
     marks: [...marks, { fix, metres: odometer.metres }],
   };
 }
@@ -48,7 +56,7 @@ function countLeg(reading: Reading, leg: Leg): Reading {
   const legSpeed = (metres - odometer.metres) / seconds;
   const kept = Math.exp(-seconds / SPEED_MEMORY_SEC);
   const speed = kept * (odometer.speed ?? legSpeed) + (1 - kept) * legSpeed;
-  return { odometer: { ...odometer, leg: legFrom(leg.end), metres, speed }, marks };
+  return { odometer: { ...odometer, leg: legAfter(leg), metres, speed }, marks };
 }
 
 /** The last few metres count too, unless the runner never set off. */
