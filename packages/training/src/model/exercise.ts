@@ -47,6 +47,7 @@ export interface Exercise extends Omit<OwnExercise, 'importId'> {
   /** All of these are needed. */
   equipment: readonly Equipment[];
   areasStressed: readonly Stress[];
+  /** A multi-joint lift. Holds, carries, core and single-joint work are not. */
   compound: boolean;
   muscles: readonly Muscle[];
   setup: string;

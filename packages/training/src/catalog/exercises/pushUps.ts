@@ -25,7 +25,8 @@ export const PUSH_UPS = exercisesOf('push', [
     equipment: [],
     areasStressed: ['shoulder', 'elbow', 'wrist'],
     muscles: ['chest', 'triceps', 'shoulders', 'abs'],
-    setup: 'Start on your hands and toes, with hands just outside your shoulders.',
+    setup:
+      'Start on your hands and toes, with hands just outside your shoulders. Kneel to make it easier.',
     cues: [
       'Squeeze your glutes to stay straight',
       'Lower your chest to a fist from the floor',

@@ -1,0 +1,49 @@
+import type { ProfileAnswers } from '../../model/profile';
+import type { RunTarget } from '../../model/targets';
+import type { RunKind } from '../../model/vocabulary';
+import { roundTo } from '../../units/numbers';
+import { LIGHT_WEEK, normalWeeksBefore } from '../phases';
+import { distancesAfter } from './distances';
+import { easyPaceSecPerKm } from './pace';
+import { runOfDistance } from './runOfDistance';
+import { isNewToRunning, RUN_WALK_LADDER, STEADY_JOG } from './runWalk';
+
+const LIGHT_WEEK_SHARE = 0.75;
+const MOST_RUN_WALK_MINUTES = 30;
+
+/** The length of an interval repeat, by week. */
+const FAST_M: Record<number, number> = { 1: 400, 2: 400, 3: 600, 5: 600, 6: 800, 7: 800, 8: 1000 };
+
+/** The light week is a shorter copy of the week before it. */
+function weeksOfGrowth(week: number): number {
+  return normalWeeksBefore(week === LIGHT_WEEK ? week - 1 : week);
+}
+
+/** A rung a week, or one a fortnight for someone who jogs once a week. */
+function runWalkInWeek(week: number, jogsAWeek: number, answers: ProfileAnswers): RunTarget {
+  const rung = Math.floor(weeksOfGrowth(week) / (jogsAWeek === 1 ? 2 : 1));
+  const minutes = Math.min(answers.sessionMinutes, MOST_RUN_WALK_MINUTES);
+  return {
+    kind: 'easy',
+    minutes: week === LIGHT_WEEK ? Math.round(minutes * LIGHT_WEEK_SHARE) : minutes,
+    runWalk: RUN_WALK_LADDER[rung] ?? STEADY_JOG,
+  };
+}
+
+/** The target for the run of one `kind`, in a week whose runs are `kinds`. */
+export function runInWeek(
+  week: number,
+  kind: RunKind,
+  kinds: readonly RunKind[],
+  answers: ProfileAnswers,
+): RunTarget {
+  if (isNewToRunning(answers)) return runWalkInWeek(week, kinds.length, answers);
+
+  const pace = easyPaceSecPerKm(answers);
+  const km = distancesAfter(weeksOfGrowth(week), kinds, answers)[kind];
+  if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, FAST_M[week]);
+
+  // A tenth of a kilometre is too coarse a cut for the shortest runs.
+  const lightKm = roundTo(km * LIGHT_WEEK_SHARE, km < 2 ? 2 : 1);
+  return runOfDistance(kind === 'interval' ? 'easy' : kind, lightKm, pace);
+}
