@@ -8,7 +8,11 @@ const TIMEOUT_MS = 10_000;
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
 /** Rejects with `NeedsConnectionError` or `ApiError`. */
-export type Api = <Reply = undefined>(method: Method, path: string, body?: unknown) => Promise<Reply>;
+export type Api = <Reply = undefined>(
+  method: Method,
+  path: string,
+  body?: unknown,
+) => Promise<Reply>;
 
 /** Gives up on a call that takes over 10 s. */
 export async function withTimeout<T>(call: (signal: AbortSignal) => Promise<T>): Promise<T> {

@@ -6,7 +6,10 @@ import { readJson, writeJson } from '../store/jsonStorage';
 const ACCOUNT_KEY = 'account';
 
 /** Who is signed in on this phone: the token in the keychain, and the user in storage. */
-export function createCredentials({ storage, tokenStore }: Pick<Services, 'storage' | 'tokenStore'>) {
+export function createCredentials({
+  storage,
+  tokenStore,
+}: Pick<Services, 'storage' | 'tokenStore'>) {
   const saveUser = (user: User) => writeJson(storage, ACCOUNT_KEY, user);
 
   return {

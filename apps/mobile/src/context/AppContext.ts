@@ -1,7 +1,7 @@
 import type { User } from '@plimsoll/training';
 import { createContext, useContext } from 'react';
 
-import type { Account } from '../auth/account';
+import type { Account } from './account';
 import type { App } from './createApp';
 
 export const AppContext = createContext<App | null>(null);

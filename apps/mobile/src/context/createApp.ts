@@ -1,8 +1,8 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 
 import { createApi } from '../api/client';
-import type { Account } from '../auth/account';
-import { createAuth, type AuthState } from '../auth/auth';
+import type { Account } from './account';
+import { createAuth, type AuthState } from './auth';
 import type { Services, Unsubscribe } from '../services';
 
 export type App = ReturnType<typeof createApp>;

@@ -26,7 +26,9 @@ function MembersOnly({ children }: { children: ReactElement }) {
   return useMembership() === 'active' ? children : <PaywallScreen aboveTabBar />;
 }
 
-const membersOnly = ({ children }: { children: ReactElement }) => <MembersOnly>{children}</MembersOnly>;
+const membersOnly = ({ children }: { children: ReactElement }) => (
+  <MembersOnly>{children}</MembersOnly>
+);
 
 export function MainTabs() {
   return (

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { NeedsConnectionError } from '../api/errors';
 import { useAccount, useApp } from '../context/AppContext';
-import { useAction } from '../context/useSave';
+import { useAction } from '../context/useAction';
 import { Button, EmptyState, Loading, Screen } from '../ui';
 
 /** Until the first pull ends, there is no telling a new trainee from a returning one. */

@@ -41,7 +41,7 @@ export const sessionSchema = z.discriminatedUnion('type', [
 export type Session = StrengthSession | RunSession;
 
 /**
- * Every session, as one list a month, oldest first. A month's list keeps its identity until one of
- * its sessions changes, so that work done on it can be remembered.
+ * Every session, as one list a month, oldest first. A month's list keeps its identity until that
+ * month changes, so that work done on it can be remembered.
  */
 export type History = readonly (readonly Session[])[];

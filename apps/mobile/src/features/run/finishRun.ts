@@ -1,6 +1,6 @@
 import type { Entry } from '@plimsoll/training';
 
-import type { Account } from '../../auth/account';
+import type { Account } from '../../context/account';
 import { closeSession } from '../session/openSession';
 import type { ActiveRun } from './activeRun';
 

@@ -1,11 +1,12 @@
-import type { Account } from '../../auth/account';
+import type { Account } from '../../context/account';
 import { finishRun } from '../run/finishRun';
 import { finishWorkout } from '../workout/finishWorkout';
 import { applyWorkoutAction, type WorkoutAction } from '../workout/workoutActions';
 import type { ActiveSession } from './activeSession';
 import { paused, resumed } from './sessionClock';
 
-export type SessionAction = { type: 'pause' } | { type: 'resume' } | { type: 'finish' } | WorkoutAction;
+export type SessionAction =
+  { type: 'pause' } | { type: 'resume' } | { type: 'finish' } | WorkoutAction;
 
 /** An action, with the session and turn that the trainee was looking at when they chose it. */
 export interface SessionCommand {

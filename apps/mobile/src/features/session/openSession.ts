@@ -22,11 +22,24 @@ export function openSession(
   { clock, newId }: Pick<Services, 'clock' | 'newId'>,
 ): OpenSession {
   const startedAt = clock.now();
-  return { id: newId(), day: dayOf(startedAt), startedAt, pauses: [], turn: 0, title, planned, decision };
+  return {
+    id: newId(),
+    day: dayOf(startedAt),
+    startedAt,
+    pauses: [],
+    turn: 0,
+    title,
+    planned,
+    decision,
+  };
 }
 
 /** The fields that a workout and a run have in common once they are in history. */
-export function closeSession(session: OpenSession, state: 'finished' | 'abandoned', endedAt: number) {
+export function closeSession(
+  session: OpenSession,
+  state: 'finished' | 'abandoned',
+  endedAt: number,
+) {
   const { id, day, title, startedAt, planned, decision } = session;
   const durationSec = activeSeconds(session, endedAt);
   return { id, day, title, state, startedAt, endedAt, durationSec, planned, decision };

@@ -13,7 +13,9 @@ export function isPaused({ pauses }: SessionClock): boolean {
 
 /** Whole seconds from the start to `now`, leaving out the pauses. */
 export function activeSeconds({ startedAt, pauses }: SessionClock, now: number): number {
-  const pausedMs = sum(pauses.map(({ from, until = now }) => Math.max(0, Math.min(until, now) - from)));
+  const pausedMs = sum(
+    pauses.map(({ from, until = now }) => Math.max(0, Math.min(until, now) - from)),
+  );
   return Math.max(0, Math.floor((now - startedAt - pausedMs) / 1000));
 }
 

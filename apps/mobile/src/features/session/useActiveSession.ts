@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAccount, useServices } from '../../context/AppContext';
-import { useAction } from '../../context/useSave';
+import { useAction } from '../../context/useAction';
 import type { ActiveSession } from './activeSession';
 import { handleCommand, type SessionCommand } from './commands';
 

@@ -2,7 +2,7 @@ import type { StrengthPrescription } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { useAccount, useServices } from '../../context/AppContext';
-import { useAction } from '../../context/useSave';
+import { useAction } from '../../context/useAction';
 import { openSession } from '../session/openSession';
 
 /** Starts the prescribed workout, or an empty one for null, and opens the player. */

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApi } from '../api/client';
 import type { ApiError } from '../api/errors';
-import { createCredentials } from './credentials';
+import { createCredentials } from '../auth/credentials';
 import type { Services } from '../services';
 import { createQueue } from '../store/queue';
 import { openAccount, type Account } from './account';
