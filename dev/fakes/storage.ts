@@ -11,7 +11,8 @@ export function createFakeStorage(values = new Map<string, string>()) {
     async getItem(key: string) {
       const value = values.get(key) ?? null;
       if (faults.readsFail) throw new Error('Failed to read storage file');
-      if (value && value.length > ANDROID_ROW_LIMIT) throw new Error('Row too big for CursorWindow');
+      if (value && value.length > ANDROID_ROW_LIMIT)
+        throw new Error('Row too big for CursorWindow');
       return value;
     },
     async setItem(key: string, value: string) {

@@ -1,0 +1,5 @@
+import type { Fakes } from '../fakes';
+
+export function LockScreenControls(_props: { fakes: Fakes }) {
+  return null;
+}

@@ -1,0 +1,21 @@
+import { nativeServices } from '@plimsoll/mobile/src/native';
+import { startApp } from '@plimsoll/mobile/src/startApp';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { createFakeAppStore } from '../fakes/billing';
+import { createFakeNetwork } from '../fakes/network';
+import { withDevPanel } from '../panel/DevPanel';
+import { ServerControls } from '../panel/ServerControls';
+
+// The API is on the computer that serves this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const native = nativeServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:4000`);
+
+const appStore = createFakeAppStore();
+const network = createFakeNetwork(native.network.apiUrl, native.network.fetch);
+const { app, Root } = startApp({ ...native, network, createBilling: appStore.createBilling });
+
+registerRootComponent(
+  withDevPanel(Root, <ServerControls app={app} appStore={appStore} network={network} />),
+);

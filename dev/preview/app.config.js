@@ -1,0 +1,3 @@
+const { name, slug, scheme } = require('@plimsoll/mobile/app.json').expo;
+
+module.exports = { name, slug, scheme, platforms: ['web'] };
