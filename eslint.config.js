@@ -18,7 +18,17 @@ const LAYERS = [
   { target: './apps/mobile', from: ['./apps/backend', './tools'] },
   { target: './apps/backend', from: './apps/mobile' },
   {
-    target: inApp('context', 'navigation', 'screens', 'features', 'auth', 'sync', 'store', 'api', 'ui'),
+    target: inApp(
+      'context',
+      'navigation',
+      'screens',
+      'features',
+      'auth',
+      'sync',
+      'store',
+      'api',
+      'ui',
+    ),
     from: inApp('native'),
   },
   { target: inApp('features'), from: inApp('screens') },
