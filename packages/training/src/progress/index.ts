@@ -1,1 +1,13 @@
+export type { LiftRecord, PersonalRecord, RunRecord } from './bests';
+export { formatRecord, formatRecordBasis, formatRecordGain } from './formatRecord';
+export { historyOf, sessionsBetween } from './history';
+export { loadTrend, type LoadBar, type LoadTrend } from './loadTrend';
+export {
+  liftProgression,
+  personalRecords,
+  recordsSetBy,
+  type NewRecord,
+  type PersonalRecords,
+} from './records';
+export { totalsOf, weeklyTotals, type Totals, type WeekTotals } from './totals';
 export { liftVolumeKg, sessionVolumeKg } from './volume';

@@ -1,0 +1,42 @@
+import type { Day, History, Session } from '../model';
+import { groupBy, monthOf } from '../units';
+
+/** The day leads, since a trainee who has changed time zone can start later on an earlier day. */
+function oldestFirst(a: Session, b: Session): number {
+  if (a.day === b.day) return a.startedAt - b.startedAt;
+  return a.day < b.day ? -1 : 1;
+}
+
+/** Files sessions, given in any order, by month. */
+export function historyOf(sessions: readonly Session[]): History {
+  const inOrder = [...sessions].sort(oldestFirst);
+  return [...groupBy(inOrder, (session) => monthOf(session.day)).values()];
+}
+
+/** The whole months that a span of days touches. */
+export function monthsBetween(history: History, from: Day, to: Day): History {
+  const [firstMonth, lastMonth] = [monthOf(from), monthOf(to)];
+  return history.filter((sessions) => {
+    const month = sessions[0] && monthOf(sessions[0].day);
+    return month && month >= firstMonth && month <= lastMonth;
+  });
+}
+
+/** Oldest first. Both days are included. */
+export function sessionsBetween(history: History, from: Day, to: Day): Session[] {
+  return monthsBetween(history, from, to)
+    .flat()
+    .filter(({ day }) => day >= from && day <= to);
+}
+
+/** The history as it stood when a session began. Earlier months keep their identity. */
+export function historyBefore(session: Session, history: History): History {
+  const monthStart = `${monthOf(session.day)}-01`;
+  const earlierMonths = history.filter((sessions) => sessions[0] && sessions[0].day < monthStart);
+  const earlierThisMonth = sessionsBetween(
+    history.slice(earlierMonths.length),
+    monthStart,
+    session.day,
+  ).filter((other) => other.id !== session.id && oldestFirst(other, session) < 0);
+  return [...earlierMonths, earlierThisMonth];
+}
