@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 
 import { fontFamilies } from './tokens';
 
@@ -11,4 +12,6 @@ export const FONTS = {
   [fontFamilies.medium]: Inter_500Medium,
   [fontFamilies.semibold]: Inter_600SemiBold,
   [fontFamilies.bold]: Inter_700Bold,
+  // Loaded up front, or icons would appear a moment after their labels.
+  ...Ionicons.font,
 };

@@ -28,7 +28,7 @@ export function Badge({ label, tone = 'hold', icon, small, sunken }: BadgeProps)
           sunken ? surfaces.sunken : surfaces.soft(tone),
         ]}
       >
-        {icon && <Icon name={icon} size={small ? 12 : 15} tone={tone} />}
+        {icon && <Icon name={icon} size={small ? 12 : 14} tone={tone} />}
         <Text variant={small ? 'tiny' : 'caption'} weight="semibold" tone={sunken ? 'text' : tone}>
           {label}
         </Text>
@@ -41,9 +41,9 @@ const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },
   badge: {
     flexShrink: 1,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     paddingVertical: 3,
     borderRadius: radii.sm,
   },
-  small: { paddingHorizontal: 5, paddingVertical: spacing.xxs },
+  small: { paddingVertical: spacing.xxs },
 });

@@ -1,11 +1,11 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
-import { Card } from './Card';
+import { radii, spacing } from '../theme/tokens';
 import { Divider } from './Divider';
 import { Stack } from './layout';
 import { SectionHeader } from './SectionHeader';
+import { surfaces } from './surfaces';
 
 interface ListGroupProps {
   title?: string;
@@ -18,18 +18,18 @@ export function ListGroup({ title, children }: ListGroupProps) {
   return (
     <Stack gap="sm">
       {title ? <SectionHeader title={title} /> : null}
-      <Card padding="none" gap="none" style={styles.card}>
+      <View style={[styles.card, surfaces.card]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
-      </Card>
+      </View>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: spacing.md, paddingRight: spacing.md },
+  card: { paddingHorizontal: spacing.md, borderRadius: radii.lg },
 });

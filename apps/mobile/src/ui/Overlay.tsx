@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
-import { colors } from '../theme/tokens';
+import { OverlayLayer } from './OverlayLayer';
 import {
   closeTopLayer,
   putLayer,
@@ -43,7 +43,9 @@ export function Overlay({ visible, onClose, children }: OverlayProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // The native fade is for closing only. One that is unmounted while open has no turn to
+      // hold, so it must leave at once.
+      animationType={visible ? 'none' : 'fade'}
       visible={visible && hasTurn}
       onRequestClose={closeTopLayer}
     >
@@ -71,26 +73,8 @@ function Layers({ presenterId, open, children }: LayersProps) {
   }, [presenterId]);
 
   return [{ id: presenterId, content: children }, ...above].map(({ id, content }, index) => (
-    <View
-      key={id}
-      aria-hidden={index < above.length}
-      onAccessibilityEscape={closeTopLayer}
-      style={[StyleSheet.absoluteFill, !open && styles.leaving]}
-    >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={closeTopLayer}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+    <OverlayLayer key={id} active={open && index === above.length}>
       {content}
-    </View>
+    </OverlayLayer>
   ));
 }
-
-const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
-  // A second tap during the fade must not confirm twice.
-  leaving: { pointerEvents: 'none' },
-});

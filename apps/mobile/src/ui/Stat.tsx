@@ -53,7 +53,13 @@ interface StatProps extends QuantityProps {
 export function Stat({ label, caption, grow, ...quantity }: StatProps) {
   return (
     <Stack accessible gap="xs" grow={grow}>
-      <Text variant="label" tone="muted" align={quantity.align}>
+      <Text
+        variant="label"
+        tone="muted"
+        align={quantity.align}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
       <Quantity {...quantity} />
