@@ -1,8 +1,12 @@
 import {
+  DEFAULT_SETTINGS,
+  DEFAULT_WEIGHTS,
   EQUIPMENT_AT,
+  generateProgram,
   instantOn,
   NORMAL_CHECK_IN,
   readinessScore,
+  untouchedSchedule,
   type CheckIn,
   type Day,
   type LiftLog,
@@ -11,7 +15,9 @@ import {
   type RunSession,
   type Session,
   type SetLog,
+  type Settings,
   type StrengthSession,
+  type Trainee,
 } from '@plimsoll/training';
 
 /** The day that builders use when they are given none. */
@@ -79,6 +85,38 @@ export function aRun({
     type: 'run',
     title: 'Easy run',
     run: { mode: 'treadmill', kind: 'easy', distanceKm: 5, rpe: 4, hasRoute: false, ...run },
+    ...overrides,
+  };
+}
+
+interface TraineeOverrides extends Partial<Omit<Trainee, 'settings'>> {
+  answers?: Partial<ProfileAnswers>;
+  settings?: Partial<Settings>;
+  startDate?: Day;
+}
+
+/** Someone with a new program, made from `answers`, and no history but what is given. */
+export function aTrainee({
+  answers,
+  settings,
+  startDate = A_MONDAY,
+  ...overrides
+}: TraineeOverrides = {}): Trainee {
+  const { program = generateProgram(someAnswers(answers), { id: 'program-1', startDate }) } =
+    overrides;
+  const allSettings = { ...DEFAULT_SETTINGS, ...settings };
+  return {
+    profile: { ...someAnswers(answers), activeProgramId: program.id },
+    settings: allSettings,
+    weights: DEFAULT_WEIGHTS[allSettings.weightUnit],
+    program,
+    schedule: untouchedSchedule(program.id),
+    ownExercises: [],
+    liftPreferences: [],
+    sessions: [],
+    checkIns: [],
+    recovery: [],
+    dayChoices: [],
     ...overrides,
   };
 }

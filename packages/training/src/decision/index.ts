@@ -1,3 +1,8 @@
+export { formatLiftTarget, formatRunSize, formatRunTarget, formatScheme } from './format';
+export { alternativesFor } from './lifts/alternatives';
+export { lastOuting, type Outing } from './lifts/outings';
+export { prescribeLift } from './lifts/prescribeLift';
+export { prescribe, project } from './prescribe';
 export {
   checkInOn,
   GOOD_READINESS,
@@ -8,3 +13,5 @@ export {
   readinessScore,
   type Readiness,
 } from './readiness';
+export { dayChoiceOn } from './situation';
+export { capitalised, liftName } from './words';

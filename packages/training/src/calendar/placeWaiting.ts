@@ -1,0 +1,63 @@
+import type { Day } from '../model/fields';
+import type { PlannedSession } from '../model/program';
+import type { Schedule } from '../model/schedule';
+import { shiftDay, weekdayOf } from '../units/days';
+import { clashBetween } from './clashes';
+import { pauseOn } from './pauses';
+import type { CalendarEntry } from './planCalendar';
+
+/**
+ * Gives each waiting session its day. A moved one has the day that the trainee chose. The others
+ * keep their order, each on its own day or else the next training day that is free and well spaced.
+ */
+export function placeWaiting(
+  entries: readonly CalendarEntry[],
+  schedule: Schedule,
+  today: Day,
+): CalendarEntry[] {
+  const firstDay = pauseOn(schedule, today) ? shiftDay(today, 1) : today;
+  const trainingWeekdays = new Set(entries.map(({ planned }) => planned.weekday));
+  const { taken, cleared, movedTo } = fixedDays(entries, schedule, firstDay);
+
+  const isFree = (day: Day) => !taken.has(day) && !cleared.has(day);
+  const suits = (planned: PlannedSession, day: Day) =>
+    isFree(day) &&
+    trainingWeekdays.has(weekdayOf(day)) &&
+    !clashBetween(taken.get(shiftDay(day, -1)), planned);
+
+  let earliest = firstDay;
+  return entries.map((entry) => {
+    const { planned, plannedDay, status } = entry;
+    if (status !== 'upcoming') return entry;
+    const chosenDay = movedTo.get(planned.id);
+    if (chosenDay) return { ...entry, day: chosenDay };
+
+    let day = plannedDay < earliest ? earliest : plannedDay;
+    const onTime = day === plannedDay && isFree(day);
+    while (!onTime && !suits(planned, day)) day = shiftDay(day, 1);
+
+    taken.set(day, planned);
+    earliest = day;
+    return { ...entry, day };
+  });
+}
+
+/** What finished and moved sessions have settled. A move lapses when its day passes untrained. */
+function fixedDays(entries: readonly CalendarEntry[], { moves }: Schedule, firstDay: Day) {
+  const taken = new Map<Day, PlannedSession>();
+  const cleared = new Set<Day>();
+  const movedTo = new Map<string, Day>();
+
+  for (const { planned, day, status } of entries) {
+    const move = moves.find(({ sessionId }) => sessionId === planned.id);
+    if (status === 'done') {
+      taken.set(day, planned);
+      if (move) cleared.add(move.from);
+    } else if (status === 'upcoming' && move && move.to >= firstDay) {
+      taken.set(move.to, planned);
+      cleared.add(move.from);
+      movedTo.set(planned.id, move.to);
+    }
+  }
+  return { taken, cleared, movedTo };
+}

@@ -1,0 +1,43 @@
+import type { Day } from '../model/fields';
+import { PROGRAM_WEEKS, type PlannedSession, type Program } from '../model/program';
+import type { Session } from '../model/session';
+import type { Trainee } from '../model/trainee';
+import { daysBetween, shiftDay, weekdayOf } from '../units/days';
+import { remembered } from '../units/lists';
+import { clamp } from '../units/numbers';
+import { daysPaused } from './pauses';
+
+const daysOf = remembered(({ startDate }: Program) => ({
+  firstWeekday: weekdayOf(startDate),
+  days: Array.from({ length: PROGRAM_WEEKS * 7 }, (_, offset) => shiftDay(startDate, offset)),
+}));
+
+/** Week 1 is the seven days from the day that the program was made. */
+export function plannedDayOf(program: Program, { week, weekday }: PlannedSession): Day {
+  const { firstWeekday, days } = daysOf(program);
+  return days[(week - 1) * 7 + ((weekday - firstWeekday + 7) % 7)] ?? program.startDate;
+}
+
+/** The finished sessions of the active program, by the id of the planned session. */
+export function finishedSessions({ program, sessions }: Trainee): Map<string, Session> {
+  const finished = new Map<string, Session>();
+  for (const session of sessions) {
+    if (session.state === 'finished' && session.planned?.programId === program.id) {
+      finished.set(session.planned.sessionId, session);
+    }
+  }
+  return finished;
+}
+
+/** The week by the program's own clock, which a pause stops and late training sets back. */
+export function programWeekOn(trainee: Trainee, day: Day): number {
+  const { program, schedule } = trainee;
+  const finished = finishedSessions(trainee);
+  const furthest = program.sessions.findLast(({ id }) => finished.has(id));
+  const dueOn = furthest ? plannedDayOf(program, furthest) : program.startDate;
+  const doneOn = (furthest && finished.get(furthest.id)?.day) ?? dueOn;
+
+  const daysLost = Math.max(daysBetween(dueOn, doneOn), 0) + daysPaused(schedule, doneOn, day);
+  const daysIn = daysBetween(program.startDate, day) - daysLost;
+  return clamp(Math.floor(daysIn / 7) + 1, 1, PROGRAM_WEEKS);
+}

@@ -1,0 +1,54 @@
+import { isLoaded } from '../../loads/loadable';
+import { beginnerLoad, loadAfterFirstSet, MAX_STARTING_REPS } from '../../loads/startingLoad';
+import type { Exercise } from '../../model/exercise';
+import type { LiftPreference } from '../../model/liftPreference';
+import type { Trainee } from '../../model/trainee';
+import { formatLoad } from '../../units/format';
+import type { LiftStep } from './liftStep';
+
+function startingAmount({ measure }: Exercise, planned: number): number {
+  return measure === 'reps' ? Math.min(planned, MAX_STARTING_REPS) : planned;
+}
+
+export function firstOuting(
+  exercise: Exercise,
+  planned: number,
+  { profile, weights }: Trainee,
+): LiftStep {
+  if (!isLoaded(exercise)) {
+    return {
+      loadKg: 0,
+      amount: planned,
+      reason: 'First time: what you do today sets the next target.',
+    };
+  }
+  if (profile.experience === 'beginner') {
+    const start = exercise.resistance === 'barbell' ? 'with the empty bar' : 'light';
+    return {
+      loadKg: beginnerLoad(exercise, weights),
+      amount: planned,
+      reason: `First time: start ${start} and learn the movement.`,
+    };
+  }
+  return {
+    amount: startingAmount(exercise, planned),
+    reason: 'First time: your first set finds the load for the rest.',
+  };
+}
+
+export function fromRecentBest(
+  exercise: Exercise,
+  planned: number,
+  best: NonNullable<LiftPreference['recentBest']>,
+  { weights, settings }: Trainee,
+): LiftStep {
+  const load = formatLoad(best.loadKg, settings.weightUnit);
+  return {
+    loadKg: loadAfterFirstSet(exercise, best, weights),
+    amount: startingAmount(exercise, planned),
+    reason:
+      exercise.measure === 'reps'
+        ? `Starts at 75% of the max that your ${load} × ${best.reps} points to.`
+        : `Starts from your recent best of ${load}.`,
+  };
+}

@@ -1,0 +1,81 @@
+import type { Decision, PrescribedLift } from '../../model/prescription';
+import type { PlannedStrength } from '../../model/program';
+import { formatList } from '../../units/format';
+import type { Situation } from '../situation';
+import { decide, notEarned, type Verdict } from '../verdict';
+import { liftOutcome, schemeFor, type LiftOutcome } from './prescribeLift';
+import { shortened } from './shorten';
+import { fillSlots, type Slot } from './swaps';
+import { HIT_EVERY_REP } from './workoutVerdict';
+
+type Lift = Slot & LiftOutcome;
+
+const FIRST_TIME = notEarned('these lifts are new, so today sets your baseline', HIT_EVERY_REP);
+const OUTGROWN: Verdict = { earned: true, because: 'you are ready for a harder variation' };
+
+export function prescribeWorkout(
+  planned: PlannedStrength,
+  situation: Situation,
+): { decision: Decision; lifts: PrescribedLift[] } {
+  const slots = fillSlots(planned.items, situation);
+  const full = slots.filter(({ removed }) => !removed).map((slot) => liftFor(slot, situation));
+
+  const minutes = situation.choice?.minutes;
+  const lifts = minutes ? shortened(full, minutes) : full;
+
+  const changes = [
+    ...(situation.light ? ['Light week'] : []),
+    ...slots.flatMap(swapChange),
+    ...lifts.flatMap(({ exercise, change }) => (change ? `${exercise.name} ${change}` : [])),
+    ...new Set(lifts.flatMap(({ cuts }) => cuts)),
+    ...(lifts === full ? [] : [`Cut to ${minutes} min`]),
+  ];
+  return {
+    decision: { ...decisionFor(slots, lifts, situation), changes },
+    lifts: lifts.map(prescribed),
+  };
+}
+
+function liftFor(slot: Slot, situation: Situation): Lift {
+  const { exercise, item } = slot;
+  const scheme = exercise.id === item.exerciseId ? item : schemeFor(exercise, item);
+  return { ...slot, ...liftOutcome(exercise, scheme, situation) };
+}
+
+function prescribed({ exercise, item, target, note, reason }: Lift): PrescribedLift {
+  return {
+    exerciseId: exercise.id,
+    ...(exercise.id !== item.exerciseId && { swappedFrom: item.exerciseId }),
+    target,
+    reason: note ? `${note} ${reason}` : reason,
+  };
+}
+
+function swapChange({ exercise, ruledOut, removed, promoted }: Slot): string[] {
+  if (ruledOut) return [`${ruledOut.exercise.name} ${removed ? 'removed' : 'swapped'}`];
+  return promoted ? [`New: ${exercise.name}`] : [];
+}
+
+function decisionFor(
+  slots: readonly Slot[],
+  lifts: readonly Lift[],
+  { stance }: Situation,
+): Pick<Decision, 'kind' | 'reason'> {
+  const verdicts = lifts.flatMap(({ verdict, promoted }) =>
+    promoted ? OUTGROWN : (verdict ?? []),
+  );
+  const { kind, reason } = decide(
+    stance,
+    verdicts.find(({ earned }) => earned) ?? verdicts[0] ?? FIRST_TIME,
+  );
+
+  const obstacles = [...new Set(slots.flatMap(({ ruledOut }) => ruledOut?.by ?? []))];
+  if (lifts.length === 0) {
+    return { kind, reason: `Rest today: every lift is ruled out by ${formatList(obstacles)}.` };
+  }
+  const unsaid = obstacles.filter((obstacle) => !reason.toLowerCase().includes(obstacle));
+  return {
+    kind,
+    reason: unsaid.length > 0 ? `Adjusted for ${formatList(unsaid)}. ${reason}` : reason,
+  };
+}

@@ -1,0 +1,42 @@
+import type { Day } from '../model/fields';
+import type { PlannedRef, Prescription } from '../model/prescription';
+import type { PlannedSession } from '../model/program';
+import type { Trainee } from '../model/trainee';
+import { prescribeWorkout } from './lifts/prescribeWorkout';
+import { prescribeRun } from './runs/prescribeRun';
+import { runStance } from './runs/runStance';
+import { situationOn, type Situation } from './situation';
+import { noIncrease, type Stance } from './stance';
+
+const PROJECTED: Stance = {
+  kind: 'hold',
+  reason: 'Projected from your training so far. Your check-in on the day sets the final numbers.',
+};
+const PROJECTED_LIGHT = noIncrease(`Light week. ${PROJECTED.reason}`);
+
+/** A planned session as it should be trained on `day`. */
+export function prescribe(trainee: Trainee, session: PlannedSession, day: Day): Prescription {
+  const situation = situationOn(trainee, day, session.week === trainee.program.lightWeek);
+  const stance = session.type === 'run' ? runStance(situation) : situation.stance;
+  return prescriptionIn({ ...situation, stance }, session);
+}
+
+/** A later session as things stand, with nothing that holds only for today. */
+export function project(trainee: Trainee, session: PlannedSession, today: Day): Prescription {
+  const { limitations: avoid, equipment } = trainee.profile;
+  const light = session.week === trainee.program.lightWeek;
+  const stance = light ? PROJECTED_LIGHT : PROJECTED;
+  return prescriptionIn({ trainee, day: today, light, avoid, equipment, stance }, session);
+}
+
+function prescriptionIn(situation: Situation, session: PlannedSession): Prescription {
+  const { trainee, light } = situation;
+  const { id: sessionId, week, title } = session;
+  const planned: PlannedRef = { programId: trainee.program.id, sessionId, week, light };
+
+  if (session.type === 'strength') {
+    return { type: 'strength', planned, title, ...prescribeWorkout(session, situation) };
+  }
+  const { cut, ...run } = prescribeRun(session, situation);
+  return { type: 'run', planned: cut ? { ...planned, cut } : planned, ...run };
+}

@@ -1,0 +1,85 @@
+import type { PlannedRun, Program } from '../../model/program';
+import type { RunTarget } from '../../model/targets';
+import type { Trainee } from '../../model/trainee';
+import { RUN_WALK_LADDER } from '../../program';
+import { clamp } from '../../units/numbers';
+import { hitTarget, normalRuns, type PastRun } from './pastRuns';
+import { atDistance, scaled } from './resize';
+
+/** Two bad days are no reason to lose more than this. */
+const LEAST_SHARE_AFTER_MISSES = 0.7;
+
+export interface HeldRun {
+  target: RunTarget;
+  /** The run that it repeats. */
+  last?: PastRun;
+  /** It fell short twice running, so it has been made easier. */
+  backedOff: boolean;
+}
+
+export function plannedRunsIn({ sessions }: Program, week: number): PlannedRun[] {
+  return sessions.filter(
+    (session): session is PlannedRun => session.week === week && session.type === 'run',
+  );
+}
+
+/**
+ * A planned run at the size that the trainee has reached. The plan's later weeks are only a
+ * forecast: each weekday's run starts as week 1 has it, and from then on follows what was done.
+ */
+export function heldRun(trainee: Trainee, planned: PlannedRun): HeldRun {
+  const { program } = trainee;
+  const plannedIn = (week: number) =>
+    plannedRunsIn(program, week).find(({ weekday }) => weekday === planned.weekday)?.runTarget ??
+    planned.runTarget;
+
+  const held = planned.runTarget.runWalk
+    ? heldRunWalk(trainee, plannedIn(1))
+    : heldDistance(trainee, planned, plannedIn(1));
+  if (planned.week !== program.lightWeek) return held;
+
+  const lightShare = sizeOf(planned.runTarget) / sizeOf(plannedIn(planned.week - 1));
+  return { ...held, target: scaled(held.target, lightShare, trainee) };
+}
+
+function sizeOf({ distanceKm, minutes = 1 }: RunTarget): number {
+  return distanceKm ?? minutes;
+}
+
+function missedTwice(runs: readonly PastRun[]): boolean {
+  return runs.length >= 2 && !runs.slice(0, 2).some(hitTarget);
+}
+
+function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget): HeldRun {
+  const { program, sessions } = trainee;
+  const ids = program.sessions
+    .filter(({ weekday }) => weekday === planned.weekday)
+    .map(({ id }) => id);
+  const runs = normalRuns(sessions).filter(
+    (run) => run.planned.programId === program.id && ids.includes(run.planned.sessionId),
+  );
+
+  const [last] = runs;
+  const backedOff = missedTwice(runs);
+  const askedKm = sizeOf(last?.target ?? opening);
+  const managedKm = Math.max(...runs.slice(0, 2).map(({ distanceKm }) => distanceKm));
+  const km = backedOff ? clamp(managedKm, askedKm * LEAST_SHARE_AFTER_MISSES, askedKm) : askedKm;
+  return { target: atDistance(planned.runTarget, km, trainee), last, backedOff };
+}
+
+/** The rung reached carries over from one program to the next. */
+function heldRunWalk({ sessions }: Trainee, opening: RunTarget): HeldRun {
+  const runs = normalRuns(sessions);
+  const [last] = runs;
+  const reached = last?.target.runWalk;
+  if (!reached) return { target: opening, backedOff: false };
+
+  const easier = missedTwice(runs)
+    ? RUN_WALK_LADDER.findLast(({ jogSec }) => jogSec < reached.jogSec)
+    : undefined;
+  return {
+    target: { ...opening, runWalk: easier ?? reached },
+    last,
+    backedOff: easier !== undefined,
+  };
+}

@@ -1,0 +1,25 @@
+import type { RunTarget } from '../../model/targets';
+import type { Trainee } from '../../model/trainee';
+import { MIN_RUN_MINUTES, runOfDistance } from '../../program';
+import { roundTo } from '../../units/numbers';
+import { paceOf } from './pastRuns';
+
+const SHORTEST_KM = 0.5;
+
+/** The same run at another distance, rounded down so that it never passes a limit. */
+export function atDistance({ kind, intervals }: RunTarget, km: number, trainee: Trainee) {
+  const distanceKm = Math.max(Math.floor(roundTo(km * 10, 6)) / 10, SHORTEST_KM);
+  return runOfDistance(kind, distanceKm, paceOf(trainee), intervals?.fastM);
+}
+
+/** Timed targets take the same percentages as distances. */
+export function scaled(target: RunTarget, share: number, trainee: Trainee): RunTarget {
+  const { distanceKm, minutes = MIN_RUN_MINUTES } = target;
+  return distanceKm === undefined
+    ? { ...target, minutes: Math.max(Math.round(minutes * share), MIN_RUN_MINUTES) }
+    : atDistance(target, roundTo(distanceKm * share, 1), trainee);
+}
+
+export function madeEasy({ intervals, ...target }: RunTarget): RunTarget {
+  return { ...target, kind: 'easy' };
+}

@@ -1,0 +1,24 @@
+import type { CheckIn } from '../model/checkIn';
+import type { Exercise } from '../model/exercise';
+import { STRESS_LABELS } from '../model/labels';
+import type { Stress } from '../model/vocabulary';
+import { formatList } from '../units/format';
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** An exercise's name for the middle of a sentence: `back squat`, but `Romanian deadlift`. */
+export function liftName({ name }: Pick<Exercise, 'name'>): string {
+  return name.replace(/^(?!Romanian|Bulgarian)[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+}
+
+/** `knee and lower back` */
+export function stressNames(stresses: readonly Stress[]): string {
+  return formatList(stresses.map((stress) => STRESS_LABELS[stress].toLowerCase()));
+}
+
+/** `knee pain 4/5` */
+export function painText({ pain, painAreas }: Pick<CheckIn, 'pain' | 'painAreas'>): string {
+  return `${stressNames(painAreas)} pain ${pain}/5`;
+}
