@@ -5,11 +5,14 @@ import helmet from 'helmet';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { requireUser } from './auth/requireUser';
+import { jsonBody } from './http/body';
 import { noSuchRoute, sendError } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
-import { jsonBody } from './http/jsonBody';
 import { requestLog } from './http/requestLog';
 import { membershipRoutes } from './membership/membershipRoutes';
+import { pageRoutes } from './pages/pageRoutes';
+import { inviteRoutes } from './partners/inviteRoutes';
+import { partnerRoutes } from './partners/partnerRoutes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/syncRoutes';
 
@@ -42,8 +45,11 @@ export function createApp(services: Services, { proxyHops = 0 }: AppOptions = {}
     healthRoutes(services),
     syncRoutes(services),
     authRoutes(services),
-    accountRoutes(),
+    accountRoutes(services),
     membershipRoutes(services),
+    inviteRoutes(services),
+    partnerRoutes(services),
+    pageRoutes(services),
   );
 
   app.use(noSuchRoute, sendError);

@@ -27,16 +27,16 @@ export function setUpBackend({ replace = (_services) => ({}), options = {} } = {
     now: new Date(START),
     logLines: [],
 
-    /** A supertest agent that carries the token, with `user` and `save(...entries)`. */
+    /** Each way of signing in gives a supertest agent with `user` and `save(...entries)`. */
     async signIn(email = anEmail()) {
-      const { body } = await backend.api
-        .post('/auth/social')
-        .send({ provider: 'google', idToken: `dev:${email}` })
-        .expect(200);
-      const phone = backend.withToken(body.token);
-      const save = (...entries) =>
-        phone.put('/sync').send({ mark: null, records: entries.map((entry) => asRecord(entry)) });
-      return Object.assign(phone, { user: body.user, token: body.token, save });
+      const request = { provider: 'google', idToken: `dev:${email}` };
+      return phoneFor(await backend.api.post('/auth/social').send(request).expect(200));
+    },
+
+    async signInByMail(email = anEmail()) {
+      await backend.api.post('/auth/email').send({ email }).expect(200);
+      const request = { email, code: backend.mail.latestCode(email) };
+      return phoneFor(await backend.api.post('/auth/verify').send(request).expect(200));
     },
 
     async signInMember(email = anEmail()) {
@@ -47,6 +47,13 @@ export function setUpBackend({ replace = (_services) => ({}), options = {} } = {
 
     withToken: (token) => supertest.agent(backend.url).auth(token, { type: 'bearer' }),
   };
+
+  function phoneFor({ body: { token, user } }) {
+    const phone = backend.withToken(token);
+    const save = (...entries) =>
+      phone.put('/sync').send({ mark: null, records: entries.map((entry) => asRecord(entry)) });
+    return Object.assign(phone, { user, token, save });
+  }
 
   let database, dev, server;
 
@@ -77,3 +84,6 @@ export function setUpBackend({ replace = (_services) => ({}), options = {} } = {
 
   return backend;
 }
+
+export const atOnce = (count, request) =>
+  Promise.all(Array.from({ length: count }, (_, index) => request(index)));

@@ -50,3 +50,9 @@ export async function lockUser(db: Db, userId: string): Promise<boolean> {
   ]);
   return rowCount === 1;
 }
+
+/** Every table that names the user follows, by its foreign key. */
+export async function deleteUser(db: Db, userId: string): Promise<UserRow | undefined> {
+  const { rows } = await db.query<UserRow>('DELETE FROM users WHERE id = $1 RETURNING *', [userId]);
+  return rows[0];
+}

@@ -1,7 +1,8 @@
 import { codeRequestSchema, codeSignInSchema, socialSignInSchema } from '@plimsoll/training';
-import { Router, type RequestHandler } from 'express';
+import { Router } from 'express';
 
 import { parseInput } from '../http/input';
+import { limitByIp } from '../http/limitByIp';
 import type { Services } from '../services';
 import { sendCode, signInByCode } from './emailSignIn';
 import { bearerToken } from './requireUser';
@@ -10,23 +11,19 @@ import { deleteToken } from './tokensRepo';
 
 export function authRoutes(services: Services): Router {
   const router = Router();
+  const limited = limitByIp(services.limiter, 'signInsPerIp');
 
-  const limitByIp: RequestHandler = async (req, _res, next) => {
-    await services.limiter.count('signInsPerIp', String(req.ip));
-    next();
-  };
-
-  router.post('/auth/email', limitByIp, async (req, res) => {
+  router.post('/auth/email', limited, async (req, res) => {
     const { email } = parseInput(codeRequestSchema, req.body);
     await sendCode({ ...services, log: req.log }, email);
     res.json({ sent: true });
   });
 
-  router.post('/auth/verify', limitByIp, async (req, res) => {
+  router.post('/auth/verify', limited, async (req, res) => {
     res.json(await signInByCode(services, parseInput(codeSignInSchema, req.body)));
   });
 
-  router.post('/auth/social', limitByIp, async (req, res) => {
+  router.post('/auth/social', limited, async (req, res) => {
     res.json(await signInByProvider(services, parseInput(socialSignInSchema, req.body)));
   });
 

@@ -25,3 +25,11 @@ export async function saveIdentity(db: Db, userId: string, identity: Identity): 
     [identity.provider, identity.subject, userId, identity.refreshToken],
   );
 }
+
+export async function refreshTokensOf(db: Db, userId: string): Promise<string[]> {
+  const { rows } = await db.query<{ refresh_token: string }>(
+    'SELECT refresh_token FROM identities WHERE user_id = $1 AND refresh_token IS NOT NULL',
+    [userId],
+  );
+  return rows.map((row) => row.refresh_token);
+}

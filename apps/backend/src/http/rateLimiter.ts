@@ -15,6 +15,10 @@ export const RATE_LIMITS = {
   hourlyCodesPerEmail: { points: 10, duration: HOUR },
   dailyCodesPerEmail: { points: 20, duration: 24 * HOUR },
   requestsPerUser: { points: 6000, duration: MINUTE },
+  exportsPerUser: { points: 60, duration: HOUR },
+  invitesPerUser: { points: 50, duration: 24 * HOUR },
+  inviteTriesPerUser: { points: 20, duration: 15 * MINUTE },
+  inviteTriesPerIp: { points: 1000, duration: MINUTE },
 };
 export type RateLimits = typeof RATE_LIMITS;
 

@@ -1,9 +1,7 @@
 import type { PushReply } from '@plimsoll/training';
 import type { Pool } from 'pg';
 
-import { lockUser } from '../account/usersRepo';
-import { accountDeleted } from '../auth/requireUser';
-import { inTransaction } from '../db/transaction';
+import { asUser } from '../auth/asUser';
 import { checkRecord } from './checkRecord';
 import { advanceHead, headSince } from './marksRepo';
 import { merge } from './merge';
@@ -18,9 +16,8 @@ export function push(
   const wellFormed = checked.filter((result) => 'body' in result);
   const malformed = checked.filter((result) => 'reason' in result);
 
-  return inTransaction(pool, async (db) => {
-    // Under the lock, changes commit in the order of their numbers, so no pull skips one.
-    if (!(await lockUser(db, userId))) throw accountDeleted();
+  // Taking turns, changes commit in the order of their numbers, so no pull skips one.
+  return asUser(pool, userId, async (db) => {
     const head = await headSince(db, userId, request.mark);
 
     const merged = merge(await findRecords(db, userId, wellFormed), wellFormed);

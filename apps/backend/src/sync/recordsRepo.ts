@@ -18,6 +18,15 @@ export async function findRecords(
   return rows;
 }
 
+export async function liveRecords(db: Db, userId: string): Promise<SyncRecord[]> {
+  const { rows } = await db.query<SyncRecord>(
+    `SELECT ${RECORD_COLUMNS} FROM records
+     WHERE user_id = $1 AND body IS NOT NULL ORDER BY day, seq`,
+    [userId],
+  );
+  return rows;
+}
+
 /** Numbers the records on from `lastSeq`. The caller holds the lock on the user. */
 export async function saveRecords(
   db: Db,

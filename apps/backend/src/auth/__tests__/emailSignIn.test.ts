@@ -1,24 +1,19 @@
-import { anEmail, setUpBackend } from '../../__tests__/testBackend';
+import { anEmail, atOnce, setUpBackend } from '../../__tests__/testBackend';
 
 const backend = setUpBackend();
 
 const askForCode = (email) => backend.api.post('/auth/email').send({ email });
 const verify = (email, code) => backend.api.post('/auth/verify').send({ email, code });
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
-const times = (count, request) => Promise.all(Array.from({ length: count }, request));
 
-async function mailedCode(email = anEmail()) {
+async function mailedCode() {
+  const email = anEmail();
   await askForCode(email).expect(200);
   return { email, code: backend.mail.latestCode(email) };
 }
 
-async function signInByMail(address) {
-  const { email, code } = await mailedCode(address);
-  return (await verify(email, code).expect(200)).body;
-}
-
 test('the mailed code signs a new trainee in, with no membership', async () => {
-  const { token } = await signInByMail('new@example.com');
+  const { token } = await backend.signInByMail('new@example.com');
 
   const me = await backend.withToken(token).get('/me');
 
@@ -33,7 +28,7 @@ test('the mailed code signs a new trainee in, with no membership', async () => {
 });
 
 test('an address typed with capitals and spaces finds the same account', async () => {
-  const { user } = await signInByMail('case@example.com');
+  const { user } = await backend.signInByMail('case@example.com');
   await askForCode(' Case@Example.com ');
 
   const again = await verify('CASE@example.com', backend.mail.latestCode('case@example.com'));
@@ -55,7 +50,7 @@ test('known and unknown addresses get the same answer', async () => {
 
 test('a code works once, even when sent four times at once', async () => {
   const { email, code } = await mailedCode();
-  const replies = await times(4, () => verify(email, code));
+  const replies = await atOnce(4, () => verify(email, code));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
 });
 
@@ -70,19 +65,19 @@ test.each([
 
 test('the fifth try can still be right', async () => {
   const { email, code } = await mailedCode();
-  await times(4, () => verify(email, otherThan(code)));
+  await atOnce(4, () => verify(email, otherThan(code)));
   expect((await verify(email, code)).status).toBe(200);
 });
 
 test('five wrong tries end the code', async () => {
   const { email, code } = await mailedCode();
-  await times(5, () => verify(email, otherThan(code)));
+  await atOnce(5, () => verify(email, otherThan(code)));
   expect((await verify(email, code)).body.code).toBe('code_expired');
 });
 
 test('the eleventh code in an hour is refused, with the wait', async () => {
   const email = anEmail();
-  await times(10, () => askForCode(email).expect(200));
+  await atOnce(10, () => askForCode(email).expect(200));
 
   const reply = await askForCode(email);
 

@@ -30,3 +30,5 @@ export const jsonBody = [
   explainUnreadable,
   refuseDeepNesting,
 ];
+
+export const formBody = [express.urlencoded({ limit: `${MAX_BODY_KB}kb` }), explainUnreadable];

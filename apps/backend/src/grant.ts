@@ -1,0 +1,25 @@
+import { emailSchema } from '@plimsoll/training';
+import { z } from 'zod';
+
+import { createPool } from './db/pool';
+import { createLog } from './log';
+import { grantMembership } from './membership/membershipRepo';
+import { readOrExit, settingsSchema } from './settings';
+
+const grantSchema = settingsSchema.pick({ DATABASE_URL: true }).extend({
+  EMAIL: emailSchema,
+  LAST_DAY: z.iso.date('After the address, give the last day of membership, like 2030-12-31'),
+});
+
+/** The operator's command: `npm run grant -w apps/backend -- EMAIL LAST_DAY`. */
+async function main(): Promise<void> {
+  const [EMAIL, LAST_DAY] = process.argv.slice(2);
+  const given = readOrExit(grantSchema, { ...process.env, EMAIL, LAST_DAY });
+  const grant = { email: given.EMAIL, expiresAt: new Date(`${given.LAST_DAY}T23:59:59Z`) };
+
+  const pool = createPool(given.DATABASE_URL, createLog('warn'));
+  await grantMembership(pool, grant, new Date()).finally(() => pool.end());
+  console.log(`The membership of ${grant.email} ends at ${grant.expiresAt.toISOString()}`);
+}
+
+void main();
