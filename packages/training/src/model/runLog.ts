@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { daySchema, idSchema, instantSchema, rpeSchema } from './fields';
 import { runTargetSchema } from './targets';
-import { RUN_KINDS } from './vocabulary';
+import { RUN_KINDS, type RunKind } from './vocabulary';
 
 export const MAX_RUN_KM = 500;
 export const RECORD_DISTANCES_KM = [1, 5, 10] as const;
@@ -36,6 +36,13 @@ export const runLogSchema = z.strictObject({
 export type RunLog = z.infer<typeof runLogSchema>;
 export type RunMeasures = NonNullable<RunLog['measured']>;
 export type BestEffort = RunMeasures['bestEfforts'][number];
+
+const USUAL_RPE: Record<RunKind, number> = { easy: 3, long: 4, interval: 7 };
+
+/** The effort that the trainee gave, or else the usual one for the kind of run. */
+export function runRpe({ rpe, kind }: RunLog): number {
+  return rpe ?? USUAL_RPE[kind];
+}
 
 /** Few enough that a route fits in one sync page. */
 export const MAX_ROUTE_POINTS = 3000;

@@ -1,6 +1,16 @@
+export * from './cues';
+export * from './fitness';
 export type { Fix } from './fix';
 export { METRES_PER_KM, metresBetween, positionAt, type Offset, type Position } from './geo';
+export * from './paces';
 export * from './pauses';
 export * from './readouts';
+export * from './routeDrawing';
+export * from './runSteps';
+export * from './splitProgress';
+export type { RunTotals } from './splits';
+export * from './stepProgress';
+export type { RunStep, StepEffort, StepRole } from './steps';
+export { stepAim, stepLength, stepTitle } from './stepText';
 export * from './summary';
-export { addFixes, startTrack, type Track, type TrackPoint } from './track';
+export { startTrack, type Track, type TrackPoint } from './track';

@@ -1,6 +1,6 @@
-import { secondsBetween } from './fix';
+import { secondsBetween, type Fix } from './fix';
 import { clockAt } from './stretch';
-import type { Track } from './track';
+import { addFixes, type Track, type TrackUpdate } from './track';
 
 export const AUTO_PAUSE_MINUTES = 30;
 
@@ -33,4 +33,15 @@ export function pauseIfIdle(track: Track, now: number): Track {
   const idleSince = Math.max(track.lastMovedAt, track.stretch.from);
   const idle = secondsBetween(idleSince, now) >= AUTO_PAUSE_MINUTES * 60;
   return idle ? pauseTrack(track, idleSince) : track;
+}
+
+/**
+ * Adds a batch from the phone. Idleness is judged by the batch's own times, and before it too, so
+ * that a run left open overnight is not joined to wherever the phone wakes up.
+ */
+export function recordFixes(track: Track, fixes: readonly Fix[], now: number): TrackUpdate {
+  const times = fixes.map(({ t }) => Math.min(t, now));
+  const earliest = Math.min(now, ...times);
+  const update = addFixes(pauseIfIdle(track, earliest), fixes);
+  return { ...update, track: pauseIfIdle(update.track, Math.max(earliest, ...times)) };
 }

@@ -1,12 +1,13 @@
 import type { RoutePoint, RunMeasures } from '../model/runLog';
 import { groupBy } from '../units/lists';
 import { roundTo } from '../units/numbers';
+import { bestEffortsOf } from './bestEfforts';
 import type { Fix } from './fix';
 import { METRES_PER_KM } from './geo';
 import { pauseTrack, resumeTrack } from './pauses';
 import { movingSeconds } from './readouts';
 import { simplifyRoute } from './simplifyRoute';
-import { bestEffortsOf, splitsOf } from './splits';
+import { splitsOf } from './splits';
 import { addFixes, closingPoints, startTrack, type Track, type TrackPoint } from './track';
 
 /** Files such as GPX state no accuracy: the device that wrote them has dropped its poor fixes. */
@@ -27,7 +28,7 @@ function fromFirstMovement(stretch: TrackPoint[]): TrackPoint[] {
   return moved === -1 ? [] : stretch.slice(moved - 1);
 }
 
-/** `accepted` is every point that `addFixes` has returned for this track. */
+/** `accepted` is every point that this track has given out, in order. */
 export function summariseTrack(track: Track, accepted: readonly TrackPoint[]): TrackSummary {
   const points = [...accepted, ...closingPoints(track)];
   const stretches = [...groupBy(points, (point) => point.stretch).values()]
