@@ -34,3 +34,7 @@ export const turned = (direction: Vector3, axis: Vector3, degrees: number) =>
 /** A pendulum's direction: 0 is down, 90 forward, 180 up. `out` tips it towards the right. */
 export const swung = (degrees: number, out = 0) =>
   v(sin(degrees) * cos(out), -cos(degrees) * cos(out), sin(out));
+
+/** From 0 to 1 in equal steps, both ends included. */
+export const sharesIn = (steps: number) =>
+  Array.from({ length: steps + 1 }, (_, step) => step / steps);
