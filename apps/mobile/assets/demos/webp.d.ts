@@ -1,0 +1,5 @@
+declare module '*.webp' {
+  /** The bundler's number for the packed file. */
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,116 @@
+import { backrest, seatUnder } from '../gear/furniture';
+import { pressArms, weightStack } from '../gear/machines';
+import { crossbar, eitherSide, pedestal, rod, slab, strut } from '../gear/shapes';
+import { bar } from '../gear/weights';
+import { armAlong, bothArms, OVERHAND, UNDERHAND } from '../rig/arms';
+import { betweenHands } from '../rig/body';
+import { demo } from '../rig/demo';
+import { along, atZ, shift, swung, v } from '../rig/space';
+import { seated } from './positions';
+
+const CHEST_PIVOT = v(28, 168);
+const SHOULDER_PIVOT = v(-58, 127);
+const ROW_PIVOT = v(50, 6);
+
+export const ARM_MACHINES = {
+  'machine-chest-press': demo({
+    view: { turn: 30 },
+    keys: [
+      { lever: -11, lifted: 0 },
+      { lever: 19.5, lifted: 30 },
+    ],
+    pose: ({ lever }) => {
+      const hand = atZ(along(CHEST_PIVOT, swung(lever), 75), 28);
+      return {
+        ...seated({ lean: -8 }),
+        arms: bothArms({ hand, elbow: v(-0.5, -0.6, 1), thumb: OVERHAND }),
+      };
+    },
+    gear: (body, { lifted }) => [
+      seatUnder(body.trunk),
+      backrest(body.trunk),
+      pressArms(body, CHEST_PIVOT),
+      strut(CHEST_PIVOT, v(-52, CHEST_PIVOT.y)),
+      weightStack(v(-52, CHEST_PIVOT.y), lifted),
+    ],
+  }),
+
+  'machine-shoulder-press': demo({
+    view: { turn: 48 },
+    still: 0.7,
+    keys: [
+      { lever: 74, lifted: 0 },
+      { lever: 119, lifted: 30 },
+    ],
+    pose: ({ lever }) => {
+      const hand = atZ(along(SHOULDER_PIVOT, swung(lever), 68), 32);
+      return {
+        ...seated({ lean: -8 }),
+        arms: bothArms({ hand, elbow: v(0.5, -1, 0.7), thumb: OVERHAND }),
+      };
+    },
+    gear: (body, { lifted }) => [
+      seatUnder(body.trunk),
+      backrest(body.trunk),
+      pressArms(body, SHOULDER_PIVOT),
+      weightStack(SHOULDER_PIVOT, lifted),
+    ],
+  }),
+
+  'machine-row': demo({
+    view: { turn: -28, tilt: 14 },
+    keys: [
+      { lever: 166, reach: 4, lifted: 0 },
+      { lever: 204, reach: -3, lifted: 30 },
+    ],
+    pose: ({ lever, reach }) => {
+      const hand = atZ(along(ROW_PIVOT, swung(lever), 86), 27);
+      return {
+        ...seated({ lean: 8, reach }),
+        arms: bothArms({ hand, elbow: v(-1, -0.7, 0.4), thumb: swung(lever) }),
+      };
+    },
+    gear: ({ trunk, arms: [right] }, { lever, lifted }) => [
+      seatUnder(trunk),
+      slab(trunk.at(20, 16.5), trunk.at(48, 16.5), [24, 8], 'pad'),
+      pedestal(trunk.at(38, 23), 20),
+      crossbar(ROW_PIVOT, 60),
+      strut(v(0, 2.75), v(100, 2.75)),
+      eitherSide(right.pose.hand, (hand) => [
+        rod(atZ(ROW_PIVOT, hand.z), along(hand, swung(lever), -10), 2.3, 'iron'),
+        bar(hand, 22, swung(lever)),
+      ]),
+      weightStack(v(100, 125), lifted),
+    ],
+  }),
+
+  'preacher-curl': demo({
+    view: { turn: 20, tilt: 14 },
+    still: 0.5,
+    keys: [
+      { forearms: 60, lifted: 0 },
+      { forearms: 172, lifted: 30 },
+    ],
+    pose: ({ forearms }) => {
+      const { trunk, legs } = seated({ lean: 14, reach: 3, nod: -6 });
+      return {
+        trunk,
+        legs,
+        arms: bothArms({ ...armAlong(trunk, swung(52), swung(forearms)), thumb: UNDERHAND }),
+      };
+    },
+    gear: (body, { lifted }) => {
+      const elbows = atZ(body.arms[0].joint, 0);
+      const pad = along(elbows, swung(-38), 8);
+      return [
+        seatUnder(body.trunk),
+        slab(along(pad, swung(52), -17), along(pad, swung(52), 9), [54, 8], 'pad'),
+        pedestal(shift(pad, -2, -2), 20),
+        pressArms(body, elbows),
+        bar(betweenHands(body), 40),
+        weightStack(v(92, 120, -20), lifted),
+        rod(v(30, 2.75), v(92, 2.75), 2.7, 'frame'),
+      ];
+    },
+  }),
+};

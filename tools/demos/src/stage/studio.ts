@@ -1,0 +1,61 @@
+import {
+  Box3,
+  DirectionalLight,
+  HemisphereLight,
+  Mesh,
+  MeshLambertMaterial,
+  Shape,
+  ShapeGeometry,
+  type Vector3,
+} from 'three';
+
+import { FLOOR } from '../palette';
+import type { View } from '../rig/demo';
+import { v } from '../rig/space';
+import { bearingOf } from './camera';
+
+const LIGHT_DISTANCE = 500;
+const SHADOW_REACH = 190;
+
+function lightFrom(view: View, colour: string, strength: number) {
+  const light = new DirectionalLight(colour, strength);
+  light.position.copy(bearingOf(view).setLength(LIGHT_DISTANCE));
+  return light;
+}
+
+/** Key, fill and rim lights that turn with the camera, so that every demo is lit alike. */
+export function lightsFor({ turn }: View) {
+  const key = lightFrom({ turn: turn + 32, tilt: 54 }, '#FFFFFF', 1.75);
+  key.castShadow = true;
+  key.shadow.mapSize.set(1024, 1024);
+  key.shadow.normalBias = 1.2;
+  key.shadow.radius = 2.5;
+  const { camera } = key.shadow;
+  camera.left = camera.bottom = -SHADOW_REACH;
+  camera.right = camera.top = SHADOW_REACH;
+  camera.far = 2 * LIGHT_DISTANCE;
+  return [
+    key,
+    lightFrom({ turn: turn + 10, tilt: 5 }, '#FFFFFF', 1),
+    lightFrom({ turn: turn - 130, tilt: 20 }, '#BFD6FF', 1.2),
+    new HemisphereLight('#DCE6F5', '#55627C', 1.05),
+  ];
+}
+
+const NEAR_FLOOR = 30;
+const MAT_BORDER = 14;
+
+/** A mat with round corners under everything that comes near the floor. */
+export function matUnder(points: Vector3[]) {
+  const { min, max } = new Box3().setFromPoints(points.filter(({ y }) => y < NEAR_FLOOR));
+  const quarter = Math.PI / 2;
+  const edge = new Shape()
+    .absarc(max.x, -min.z, MAT_BORDER, 0, quarter)
+    .absarc(min.x, -min.z, MAT_BORDER, quarter, 2 * quarter)
+    .absarc(min.x, -max.z, MAT_BORDER, 2 * quarter, 3 * quarter)
+    .absarc(max.x, -max.z, MAT_BORDER, 3 * quarter, 4 * quarter);
+  const geometry = new ShapeGeometry(edge).rotateX(-quarter);
+  const mesh = new Mesh(geometry, new MeshLambertMaterial({ color: FLOOR }));
+  mesh.receiveShadow = true;
+  return { mesh, edge: edge.getPoints().map(({ x, y }) => v(x, 0, -y)) };
+}
