@@ -95,7 +95,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
     async signOut(account: Account): Promise<void> {
       const api = createApi(services.network, await services.tokenStore.read());
       await leave(account, 'chosen');
-      // Offline, the token is gone from the phone and runs out on the server by itself.
+      // Signing out must work offline too. The only copy of the token is gone either way.
       void api('POST', '/auth/sign-out').catch(() => undefined);
     },
 
