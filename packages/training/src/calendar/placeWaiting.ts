@@ -19,11 +19,12 @@ export function placeWaiting(
   const trainingWeekdays = new Set(entries.map(({ planned }) => planned.weekday));
   const { taken, cleared, movedTo } = fixedDays(entries, schedule, firstDay);
 
-  const isFree = (day: Day) => !taken.has(day) && !cleared.has(day);
-  const suits = (planned: PlannedSession, day: Day) =>
-    isFree(day) &&
-    trainingWeekdays.has(weekdayOf(day)) &&
-    !clashBetween(taken.get(shiftDay(day, -1)), planned);
+  const suits = (planned: PlannedSession, day: Day) => {
+    if (taken.has(day) || cleared.has(day)) return false;
+    const weekday = weekdayOf(day);
+    if (weekday === planned.weekday) return true;
+    return trainingWeekdays.has(weekday) && !clashBetween(taken.get(shiftDay(day, -1)), planned);
+  };
 
   let earliest = firstDay;
   return entries.map((entry) => {
@@ -33,8 +34,7 @@ export function placeWaiting(
     if (chosenDay) return { ...entry, day: chosenDay };
 
     let day = plannedDay < earliest ? earliest : plannedDay;
-    const onTime = day === plannedDay && isFree(day);
-    while (!onTime && !suits(planned, day)) day = shiftDay(day, 1);
+    while (!suits(planned, day)) day = shiftDay(day, 1);
 
     taken.set(day, planned);
     earliest = day;

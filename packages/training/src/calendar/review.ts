@@ -56,7 +56,7 @@ export function reviewProgram(trainee: Trainee): ProgramReview {
     lifting: [...new Set(lifts.map(({ exerciseId }) => exerciseId))].flatMap((id) =>
       liftImprovement(exerciseById(id, ownExercises), normal, settings.weightUnit),
     ),
-    running: runningImprovements(runs.filter(isNormal), settings.distanceUnit),
+    running: runningImprovements(runs, settings.distanceUnit),
   };
 }
 

@@ -1,9 +1,11 @@
+import { programWeekOn } from '../calendar/programDays';
 import type { Day } from '../model/fields';
 import type { PlannedRef, Prescription } from '../model/prescription';
 import type { PlannedSession } from '../model/program';
 import type { Trainee } from '../model/trainee';
 import { prescribeWorkout } from './lifts/prescribeWorkout';
 import { prescribeRun } from './runs/prescribeRun';
+import { asksMore } from './runs/resize';
 import { runStance } from './runs/runStance';
 import { situationOn, type Situation } from './situation';
 import { noIncrease, type Stance } from './stance';
@@ -21,12 +23,23 @@ export function prescribe(trainee: Trainee, session: PlannedSession, day: Day): 
   return prescriptionIn({ ...situation, stance }, session);
 }
 
-/** A later session as things stand, with nothing that holds only for today. */
+/**
+ * A later session, with nothing that holds only for today. Loads are as they stand, and a later
+ * week's run is the plan's forecast unless the trainee is already past it.
+ */
 export function project(trainee: Trainee, session: PlannedSession, today: Day): Prescription {
   const { limitations: avoid, equipment } = trainee.profile;
   const light = session.week === trainee.program.lightWeek;
   const stance = light ? PROJECTED_LIGHT : PROJECTED;
-  return prescriptionIn({ trainee, day: today, light, avoid, equipment, stance }, session);
+  const asItStands = prescriptionIn(
+    { trainee, day: today, light, avoid, equipment, stance },
+    session,
+  );
+  if (asItStands.type !== 'run' || session.type !== 'run') return asItStands;
+
+  const willGrow =
+    session.week > programWeekOn(trainee, today) && asksMore(session.runTarget, asItStands.target);
+  return willGrow ? { ...asItStands, target: session.runTarget } : asItStands;
 }
 
 function prescriptionIn(situation: Situation, session: PlannedSession): Prescription {

@@ -23,3 +23,8 @@ export function scaled(target: RunTarget, share: number, trainee: Trainee): RunT
 export function madeEasy({ intervals, ...target }: RunTarget): RunTarget {
   return { ...target, kind: 'easy' };
 }
+
+export function asksMore(a: RunTarget, b: RunTarget): boolean {
+  const demandOf = ({ distanceKm, runWalk }: RunTarget) => distanceKm ?? runWalk?.jogSec ?? 0;
+  return demandOf(a) > demandOf(b);
+}

@@ -59,7 +59,7 @@ function further(trainee: Trainee, planned: PlannedRun, { target, verdict }: Run
     return { target, verdict: notEarned(limit.because, limit.advice) };
   if (grown.distanceKm === atDistance(target, wantedKm, trainee).distanceKm)
     return { target: grown, verdict };
-  const because = `${verdict.because}. It grows by less than 10%, as ${limit.because}`;
+  const because = `${verdict.because}. The step is small because ${limit.because}`;
   return { target: grown, verdict: { earned: true, because } };
 }
 
@@ -71,18 +71,18 @@ function limitsOn(trainee: Trainee, planned: PlannedRun) {
   return [
     {
       km: kmIn(minutes, trainee),
-      because: `this run fills your ${minutes} minutes`,
+      because: `this run is at your ${minutes}-minute limit`,
       advice: 'Allow more time in Profile to go further.',
     },
     {
       km: (opening?.runTarget.distanceKm ?? Infinity) * MOST_OF_FIRST_WEEK,
-      because: 'a run grows at most 25% in one program',
-      advice: 'It grows again in your next.',
+      because: 'this run is at its limit, 25% over week 1',
+      advice: 'It grows again in your next program.',
     },
     {
       km: roomKm,
-      because: `this week is capped at 110% of your usual ${formatDistance(normalKm, settings.distanceUnit)}`,
-      advice: 'A full week of runs lifts the cap.',
+      because: `this week is at its limit, 10% over your usual ${formatDistance(normalKm, settings.distanceUnit)}`,
+      advice: 'A full week of runs raises it.',
     },
   ];
 }
