@@ -35,6 +35,7 @@ export async function startReleaseServer(
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');
+  process.once('exit', () => server.kill('SIGKILL'));
 
   const port = await portFromLog(server.stdout);
   // A log that no one reads would fill its pipe.
