@@ -1,0 +1,84 @@
+import {
+  CATALOG,
+  emergencyIn,
+  groupBy,
+  withoutHarmlessPhrases,
+  type CoachTopic,
+} from '@plimsoll/training';
+
+import { trainClassifier } from './classifier';
+import { EXAMPLES } from './examples';
+import { featuresOf } from './features';
+import { spellerFor } from './spelling';
+import { SYNONYMS } from './synonyms';
+
+/** A missed emergency costs far more than a false alarm, so it need not be the likeliest topic. */
+const EMERGENCY_CHANCE = 0.3;
+const SURE_CHANCE = 0.3;
+const GUESSES = 3;
+
+export interface Meaning {
+  topic: CoachTopic;
+  intent: string;
+}
+
+export interface Reading extends Meaning {
+  /** The message in plain words, with typos mended. */
+  words: string;
+  sure: boolean;
+  guesses: Meaning[];
+}
+
+const mend = spellerFor([
+  ...EXAMPLES.map(({ text }) => text),
+  ...Object.values(SYNONYMS),
+  ...CATALOG.map(({ name }) => name),
+]);
+
+const studied = EXAMPLES.map((example) => ({
+  ...example,
+  features: featuresOf(mend(example.text)),
+}));
+
+const rankTopics = trainClassifier(
+  studied.map(({ features, topic }) => ({ features, label: topic })),
+);
+
+const intentRankers = new Map(
+  [...groupBy(studied, ({ topic }) => topic)].map(([topic, examples]) => [
+    topic,
+    trainClassifier(examples.map(({ features, intent }) => ({ features, label: intent }))),
+  ]),
+);
+
+function meaningIn(topic: CoachTopic, features: string[]): Meaning {
+  return { topic, intent: intentRankers.get(topic)?.(features)[0]?.label ?? '' };
+}
+
+/** The rules come first. The classifier catches wording that they don't know. */
+function emergencyOf(text: string, words: string): Meaning | undefined {
+  const kind = emergencyIn(text) ?? emergencyIn(words);
+  if (kind) return { topic: 'emergency', intent: kind };
+
+  const features = featuresOf(withoutHarmlessPhrases(words));
+  const likely = rankTopics(features).some(
+    ({ label, chance }) => label === 'emergency' && chance >= EMERGENCY_CHANCE,
+  );
+  return likely ? meaningIn('emergency', features) : undefined;
+}
+
+export function understand(text: string): Reading {
+  const words = mend(text);
+  const emergency = emergencyOf(text, words);
+  if (emergency) return { ...emergency, words, sure: true, guesses: [] };
+
+  const features = featuresOf(words);
+  const topics = rankTopics(features).filter(({ label }) => label !== 'emergency');
+  const [{ label, chance } = { label: 'other' as const, chance: 0 }] = topics;
+  const guesses = topics
+    .filter((topic) => topic.label !== 'other')
+    .slice(0, GUESSES)
+    .map((topic) => meaningIn(topic.label, features));
+
+  return { ...meaningIn(label, features), words, sure: chance >= SURE_CHANCE, guesses };
+}
