@@ -1,12 +1,12 @@
 import type { ProfileAnswers } from '../model/profile';
 import type { PlannedRun, PlannedStrength, Program } from '../model/program';
-import { RUN_KIND_LABELS } from '../model/labels';
 import { weekdayOf } from '../units/days';
 import { lighten } from './lifting/lighten';
 import { itemsOf, titleOf } from './lifting/present';
 import { LIGHT_WEEK, phaseOf, WEEKS } from './phases';
 import { planWeek, type WeekPlan } from './planWeek';
 import { runInWeek } from './runs/runInWeek';
+import { runTitle } from './runs/runTitle';
 import { daysIntoWeek } from './week/weekdays';
 
 type Unplaced<Session> = Omit<Session, 'id' | 'week' | 'dayIndex'>;
@@ -26,11 +26,9 @@ function runningIn(
   { runs }: WeekPlan,
   answers: ProfileAnswers,
 ): Unplaced<PlannedRun>[] {
-  const kinds = runs.map(({ kind }) => kind);
-  return runs.map(({ weekday, kind }) => {
-    const runTarget = runInWeek(week, kind, kinds, answers);
-    const title = runTarget.runWalk ? 'Run and walk' : RUN_KIND_LABELS[runTarget.kind];
-    return { type: 'run', weekday, title, runTarget };
+  return runs.map((run) => {
+    const runTarget = runInWeek(week, run, runs, answers);
+    return { type: 'run', weekday: run.weekday, title: runTitle(runTarget), runTarget };
   });
 }
 

@@ -5,6 +5,7 @@ import type { Workout } from './lifting/workout';
 import { runningNotes } from './runs/notes';
 import { chooseLayout } from './week/chooseLayout';
 import type { RunDay } from './week/layout';
+import { withStrides } from './week/strides';
 
 export interface WeekPlan {
   workouts: Workout[];
@@ -25,7 +26,7 @@ export function planWeek(answers: ProfileAnswers): WeekPlan {
   const kinds = runs.map(({ kind }) => kind);
   return {
     workouts,
-    runs,
+    runs: withStrides(runs, answers),
     notes: [...runningNotes(kinds, answers), ...liftingNotes(workouts, answers)],
   };
 }

@@ -10,92 +10,53 @@ import {
   laggingPattern,
 } from './limits';
 import { repertoireOf } from './selection';
-import { FEWEST_SETS, liftsIn, type Lift, type Workout } from './workout';
+import { BUILD_UP, TOP_UP, type Step } from './steps';
+import { liftsIn, type Lift, type Workout } from './workout';
 
-const SOLID_SETS = 3;
-const REST_STEP_SEC = 30;
-const LONGEST_REST_SEC = { compound: 180, other: 90 };
-
-/** One way to make a workout longer: the lifts that it may change, best first, and the change. */
-interface Step {
-  candidates: (workout: Workout) => Lift[];
-  change: (lift: Lift) => Lift;
-}
-
-const addSets = (lift: Lift): Lift => ({ ...lift, sets: Math.max(lift.sets + 1, FEWEST_SETS) });
-
-const addRest = (lift: Lift): Lift => ({
-  ...lift,
-  dose: { ...lift.dose, restSec: lift.dose.restSec + REST_STEP_SEC },
-});
-
-const canRestLonger = ({ exercise, dose }: Lift) =>
-  dose.restSec + REST_STEP_SEC <= LONGEST_REST_SEC[exercise.compound ? 'compound' : 'other'];
-
-/** The essential lifts reach three sets, and then the template is worked through in order. */
-const BUILD_UP: Step[] = [
-  {
-    candidates: (workout) => liftsIn(workout).filter(({ sets }) => sets < SOLID_SETS),
-    change: addSets,
-  },
-  {
-    candidates: ({ planned }) => planned.filter(({ sets, dose }) => sets < dose.usualSets),
-    change: addSets,
-  },
-];
-
-/** A workout that is still short gets extra sets, then extra lifts, then longer rests. */
-const TOP_UP: Step[] = [
-  {
-    candidates: ({ planned }) => planned.filter(({ sets, dose }) => sets < dose.mostSets),
-    change: addSets,
-  },
-  {
-    candidates: ({ spare }) => spare.filter(({ sets, dose }) => sets < dose.mostSets),
-    change: addSets,
-  },
-  { candidates: (workout) => liftsIn(workout).filter(canRestLonger), change: addRest },
-];
-
-function staysWithinLimits(
-  lift: Lift,
-  changed: Lift,
+/** Changes the first candidate that can change within every limit, and says whether one could. */
+function tryStep(
+  { candidates, change }: Step,
   workout: Workout,
   week: readonly Workout[],
   answers: ProfileAnswers,
 ): boolean {
-  const withChange = (lifts: Lift[]) => [...lifts.filter((other) => other !== lift), changed];
-  const today = withChange(liftsIn(workout));
-  const { pattern } = lift.exercise;
-  if (isCrowded(pattern, today) || !fitsIn(answers.sessionMinutes, today)) return false;
-  if (workout.lightLegs && isHeavyOnLegs(today)) return false;
+  const liftsToday = liftsIn(workout);
+  const liftsOnOtherDays = week.filter((other) => other !== workout).flatMap(liftsIn);
 
-  const thisWeek = withChange(week.flatMap(liftsIn));
-  return !isOverWeeklyLimit(pattern, thisWeek, answers.experience) && !laggingPattern(thisWeek);
+  function mayChange(lift: Lift): boolean {
+    const { pattern } = lift.exercise;
+    const today = liftsToday.filter((other) => other !== lift).concat(change(lift));
+    const thisWeek = today.concat(liftsOnOtherDays);
+    return (
+      !isCrowded(pattern, today) &&
+      !(workout.lightLegs && isHeavyOnLegs(today)) &&
+      !isOverWeeklyLimit(pattern, thisWeek, answers.experience) &&
+      fitsIn(answers.sessionMinutes, today) &&
+      !laggingPattern(thisWeek)
+    );
+  }
+
+  const lift = candidates(workout).find(mayChange);
+  if (lift) Object.assign(lift, change(lift));
+  return lift !== undefined;
 }
 
-/** The workouts of a normal week. */
+/** The workouts of a normal week: the essentials, grown a set at a time until a limit stops them. */
 export function buildWorkouts(days: readonly LiftDay[], answers: ProfileAnswers): Workout[] {
   const repertoire = repertoireOf(answers);
   const week = days.map((day) => essentialWorkout(day, days, repertoire, answers));
 
-  function tryStep({ candidates, change }: Step, workout: Workout): boolean {
-    const lift = candidates(workout).find((candidate) =>
-      staysWithinLimits(candidate, change(candidate), workout, week, answers),
-    );
-    if (lift) Object.assign(lift, change(lift));
-    return lift !== undefined;
+  // Days take turns, smallest first, so that one does not use up the week's sets.
+  function takeTurns(steps: readonly Step[], wantsMore: (workout: Workout) => boolean): void {
+    const waiting = week.filter(wantsMore).sort((a, b) => liftsIn(a).length - liftsIn(b).length);
+    let anyGrew = false;
+    for (const workout of waiting) {
+      if (steps.some((step) => tryStep(step, workout, week, answers))) anyGrew = true;
+    }
+    if (anyGrew) takeTurns(steps, wantsMore);
   }
 
-  // Days take turns, so that the first does not use up the week's sets.
-  function takeTurns(steps: readonly Step[], workouts: () => Workout[]): void {
-    const grown = workouts().filter((workout) => steps.some((step) => tryStep(step, workout)));
-    if (grown.length > 0) takeTurns(steps, workouts);
-  }
-
-  takeTurns(BUILD_UP, () => week);
-  takeTurns(TOP_UP, () =>
-    week.filter((workout) => fallsShortOf(answers.sessionMinutes, liftsIn(workout))),
-  );
+  takeTurns(BUILD_UP, () => true);
+  takeTurns(TOP_UP, (workout) => fallsShortOf(answers.sessionMinutes, liftsIn(workout)));
   return week;
 }

@@ -1,6 +1,5 @@
 import type { Exercise } from '../../model/exercise';
 import type { ProfileAnswers } from '../../model/profile';
-import type { Pattern } from '../../model/vocabulary';
 import type { LiftDay } from '../week/layout';
 import { briefDoseOf, doseOf } from './doses';
 import { fitsIn } from './limits';
@@ -8,9 +7,17 @@ import { patternsOn, slotsOn } from './outline';
 import { fillSlots } from './selection';
 import { FEWEST_SETS, liftsIn, MAIN_PATTERNS, ofPattern, type Lift, type Workout } from './workout';
 
-const LEAST_WEEKLY_SETS = 4;
-/** Too short to hold a pattern's weekly sets in one go. */
 const SHORTEST_SESSION_MINUTES = 20;
+
+/**
+ * The sets of each main pattern that a day starts from. A half-body day may be its patterns' only
+ * day, so it starts from two lifts of each. Three such days would pass a beginner's weekly limit.
+ */
+function leastSets(day: LiftDay, week: readonly LiftDay[], sessionMinutes: number): number {
+  if (day.focus === 'full' || sessionMinutes === SHORTEST_SESSION_MINUTES) return FEWEST_SETS;
+  const alike = week.filter(({ focus }) => focus === day.focus);
+  return alike.length < 3 || day === alike[0] ? 2 * FEWEST_SETS : FEWEST_SETS;
+}
 
 /** Shares sets between the first lifts, two each if there are lifts enough. */
 function shareSets(sets: number, lifts: readonly Lift[]): void {
@@ -27,15 +34,13 @@ export function essentialWorkout(
 ): Workout {
   const patterns = patternsOn(day, repertoire);
   const suitable = repertoire.filter(({ pattern }) => patterns.includes(pattern));
-  const chosen = fillSlots(slotsOn(day, week, answers.goal, repertoire), suitable);
+  const chosen = fillSlots(
+    slotsOn(day, week, answers.goal, repertoire),
+    suitable,
+    answers.experience,
+  );
   const others = suitable.filter((exercise) => !chosen.includes(exercise));
-
-  function leastSets(pattern: Pattern): number {
-    if (week.length === 1 || answers.sessionMinutes === SHORTEST_SESSION_MINUTES)
-      return FEWEST_SETS;
-    const days = week.filter((other) => patternsOn(other, repertoire).includes(pattern));
-    return days.length === 1 ? LEAST_WEEKLY_SETS : FEWEST_SETS;
-  }
+  const sets = leastSets(day, week, answers.sessionMinutes);
 
   function dosedWith(dosing: typeof doseOf): Workout {
     const toLift = (exercise: Exercise) => ({
@@ -46,7 +51,7 @@ export function essentialWorkout(
     const planned = chosen.map(toLift);
     const spare = others.map(toLift);
     for (const pattern of MAIN_PATTERNS) {
-      shareSets(leastSets(pattern), ofPattern(pattern, [...planned, ...spare]));
+      shareSets(sets, ofPattern(pattern, [...planned, ...spare]));
     }
     return { ...day, planned, spare };
   }

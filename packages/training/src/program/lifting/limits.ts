@@ -16,8 +16,8 @@ const LEAST_SHARE_OF_SESSION = 0.7;
 export function fitsIn(minutes: number, lifts: readonly Lift[]): boolean {
   return PHASES.every((phase) => {
     const targets = lifts.map((lift) => ({
-      ...targetOf(lift, phase),
       perSide: lift.exercise.perSide,
+      ...targetOf(lift, phase),
     }));
     return liftingSeconds(targets) <= minutes * 60;
   });

@@ -38,8 +38,9 @@ export function liftingNotes(week: readonly Workout[], answers: ProfileAnswers):
     notes.push('Leg work is kept light the day before intervals or a long run.');
   }
   if (week.some((workout) => fallsShortOf(answers.sessionMinutes, liftsIn(workout)))) {
+    const cause = answers.limitations.length > 0 ? 'experience and limitations' : 'experience';
     notes.push(
-      `Some workouts take well under ${answers.sessionMinutes} minutes. Your week already holds as much lifting as will do you good.`,
+      `Some workouts take well under ${answers.sessionMinutes} minutes: your week already holds all the lifting that suits your ${cause}.`,
     );
   }
   return notes;

@@ -53,10 +53,14 @@ export function repertoireOf({ experience, equipment, limitations }: ProfileAnsw
 }
 
 /** One exercise for each slot, none of them twice. A slot that nothing suits is left out. */
-export function fillSlots(slots: readonly Slot[], repertoire: readonly Exercise[]): Exercise[] {
+export function fillSlots(
+  slots: readonly Slot[],
+  repertoire: readonly Exercise[],
+  experience: Experience,
+): Exercise[] {
   const unused = new Set(repertoire.map(({ id }) => id));
   return slots.flatMap((slot) => {
-    const choice = SLOTS[slot].find((id) => unused.has(id));
+    const choice = SLOTS[slot].find((id) => unused.has(id) && !TOO_HARD[experience].includes(id));
     if (choice === undefined) return [];
     unused.delete(choice);
     return [exerciseById(choice)];

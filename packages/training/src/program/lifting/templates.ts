@@ -23,7 +23,7 @@ export const TEMPLATES = {
   lower: [
     ['mainSquat', 'secondHinge', 'singleLeg', 'brace', 'hamstrings', 'calves'],
     ['mainHinge', 'secondSquat', 'bridge', 'abs', 'quads', 'calves'],
-    ['singleLeg', 'bridge', 'secondSquat', 'sideCore', 'hamstrings', 'calves'],
+    ['singleLeg', 'bridge', 'easySquat', 'sideCore', 'hamstrings', 'calves'],
   ],
   upper: [
     ['mainPress', 'mainRow', 'secondOverheadPress', 'secondPullDown', 'triceps', 'biceps', 'carry'],

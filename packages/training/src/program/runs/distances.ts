@@ -15,6 +15,8 @@ const MOST_EASY_TO_LONG = 0.9;
 const EASY_MINUTES_PER_HARD_MINUTE = 4;
 const MOST_KM: Distances = { easy: 16, interval: 12, long: 32 };
 
+/** Week 1 leaves some of the time free, so that every run has room to grow. */
+const MOST_OF_TIME_AT_FIRST = 0.9;
 const WEEKLY_GROWTH = 0.04;
 /** Rounding can make a short run's step a large share of it. */
 const MOST_GROWTH_IN_A_WEEK = 0.09;
@@ -53,14 +55,16 @@ function withinLimits(
   return { long, easy, interval: cut('interval', kmIn(hardMinutes, answers)) };
 }
 
-function firstWeek(kinds: readonly RunKind[], answers: ProfileAnswers): Distances {
+export function firstWeekDistances(kinds: readonly RunKind[], answers: ProfileAnswers): Distances {
   const { weeklyRunKm } = answers;
-  const longest = longestRunOn(weeklyRunKm);
-  const longShare = kinds.includes('long') ? (LONG_RUN_SHARE[kinds.length] ?? 1) : 0;
-  const long = Math.min(weeklyRunKm * longShare, longest, kmAvailable('long', answers));
-  const interval = kinds.includes('interval') ? weeklyRunKm * INTERVALS_SHARE : 0;
-  const easyRuns = Math.max(1, kinds.filter((kind) => kind === 'easy').length);
-  const easy = Math.min((weeklyRunKm - long - interval) / easyRuns, longest);
+  const toStartOn = (kind: RunKind, km: number) =>
+    Math.min(km, longestRunOn(weeklyRunKm), kmAvailable(kind, answers) * MOST_OF_TIME_AT_FIRST);
+  const count = (kind: RunKind) => kinds.filter((other) => other === kind).length;
+
+  const long = toStartOn('long', weeklyRunKm * (LONG_RUN_SHARE[kinds.length] ?? 1));
+  const interval = toStartOn('interval', weeklyRunKm * INTERVALS_SHARE);
+  const leftOver = weeklyRunKm - long * count('long') - interval * count('interval');
+  const easy = toStartOn('easy', leftOver / Math.max(1, count('easy')));
   return withinLimits({ long, easy, interval }, kinds, answers);
 }
 
@@ -70,15 +74,16 @@ export function distancesAfter(
   kinds: readonly RunKind[],
   answers: ProfileAnswers,
 ): Distances {
-  const first = firstWeek(kinds, answers);
-  if (weeks === 0) return first;
-
-  const last = distancesAfter(weeks - 1, kinds, answers);
-  const grown = (kind: RunKind) =>
-    Math.min(first[kind] * (1 + WEEKLY_GROWTH * weeks), last[kind] * (1 + MOST_GROWTH_IN_A_WEEK));
-  return withinLimits(
-    { long: grown('long'), easy: grown('easy'), interval: grown('interval') },
-    kinds,
-    answers,
-  );
+  const first = firstWeekDistances(kinds, answers);
+  let latest = first;
+  for (let week = 1; week <= weeks; week++) {
+    const grown = (kind: RunKind) =>
+      Math.min(
+        first[kind] * (1 + WEEKLY_GROWTH * week),
+        latest[kind] * (1 + MOST_GROWTH_IN_A_WEEK),
+      );
+    const wanted = { long: grown('long'), easy: grown('easy'), interval: grown('interval') };
+    latest = withinLimits(wanted, kinds, answers);
+  }
+  return latest;
 }

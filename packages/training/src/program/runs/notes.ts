@@ -4,13 +4,13 @@ import type { RunKind } from '../../model/vocabulary';
 import { formatCount, formatList } from '../../units/format';
 import { sum } from '../../units/numbers';
 import { legLimitations, runKindsFor, runsWanted } from '../week/runKinds';
+import { firstWeekDistances } from './distances';
 import { easyPaceSecPerKm } from './pace';
-import { runInWeek } from './runInWeek';
 import { MIN_RUN_MINUTES } from './runOfDistance';
 import { isNewToRunning } from './runWalk';
 
 /** A first week this close to the trainee's usual distance needs no remark. */
-const NEARLY_ALL = 0.9;
+const NEARLY_ALL = 0.85;
 
 function newRunnerNotes(jogs: number, answers: ProfileAnswers): string[] {
   const notes = ['You start with short jogs and walks, and the jogs grow as you do.'];
@@ -28,11 +28,12 @@ export function runningNotes(kinds: readonly RunKind[], answers: ProfileAnswers)
   if (isNewToRunning(answers)) return newRunnerNotes(kinds.length, answers);
 
   const notes: string[] = [];
-  const distances = kinds.map((kind) => runInWeek(1, kind, kinds, answers).distanceKm ?? 0);
+  const firstWeek = firstWeekDistances(kinds, answers);
+  const distances = kinds.map((kind) => firstWeek[kind]);
   const shareHeld = sum(distances) / answers.weeklyRunKm;
   if (shareHeld < NEARLY_ALL) {
     notes.push(
-      `This schedule holds about ${Math.round(shareHeld * 100)}% of the running you do now. More days, or more time for each run, would hold more.`,
+      `This schedule starts you on about ${Math.round(shareHeld * 100)}% of the running you do now. Add days or time to keep more of it.`,
     );
   }
   if (Math.min(...distances) * easyPaceSecPerKm(answers) < MIN_RUN_MINUTES * 60) {

@@ -3,9 +3,10 @@ import type { RunTarget } from '../../model/targets';
 import type { RunKind } from '../../model/vocabulary';
 import { roundTo } from '../../units/numbers';
 import { LIGHT_WEEK, normalWeeksBefore } from '../phases';
+import type { RunDay } from '../week/layout';
 import { distancesAfter } from './distances';
 import { easyPaceSecPerKm } from './pace';
-import { runOfDistance } from './runOfDistance';
+import { runOfDistance, STRIDES } from './runOfDistance';
 import { isNewToRunning, RUN_WALK_LADDER, STEADY_JOG } from './runWalk';
 
 const LIGHT_WEEK_SHARE = 0.75;
@@ -30,18 +31,20 @@ function runWalkInWeek(week: number, jogsAWeek: number, answers: ProfileAnswers)
   };
 }
 
-/** The target for the run of one `kind`, in a week whose runs are `kinds`. */
+/** The target for one of a week's `runs`. */
 export function runInWeek(
   week: number,
-  kind: RunKind,
-  kinds: readonly RunKind[],
+  { kind, strides }: RunDay,
+  runs: readonly RunDay[],
   answers: ProfileAnswers,
 ): RunTarget {
-  if (isNewToRunning(answers)) return runWalkInWeek(week, kinds.length, answers);
+  if (isNewToRunning(answers)) return runWalkInWeek(week, runs.length, answers);
 
   const pace = easyPaceSecPerKm(answers);
+  const kinds = runs.map((run) => run.kind);
   const km = distancesAfter(weeksOfGrowth(week), kinds, answers)[kind];
-  if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, FAST_M[week]);
+  const fastM = strides ? STRIDES.fastM : FAST_M[week];
+  if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, fastM);
 
   // A tenth of a kilometre is too coarse a cut for the shortest runs.
   const lightKm = roundTo(km * LIGHT_WEEK_SHARE, km < 2 ? 2 : 1);

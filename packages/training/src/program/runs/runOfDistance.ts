@@ -16,6 +16,10 @@ const USUAL_FAST_M = 400;
 const FEWEST_REPEATS = 4;
 const MOST_REPEATS = 10;
 
+/** Short, relaxed bursts within an easy run. They keep some speed in a week with no intervals. */
+export const STRIDES = { count: 4, fastM: 100, recoveryM: 200 };
+const LEAST_KM_FOR_STRIDES = 3;
+
 /** Warm-up and cool-down together. */
 const EASY_ENDS = { leastM: 1400, share: 0.35 };
 
@@ -32,7 +36,8 @@ function intervalsWithin(distanceKm: number, longestFastM: number): RunTarget['i
 
 /**
  * A run whose minutes and repeats agree with its distance. Repeats are `fastM` long, or shorter
- * where too few would fit. Intervals with no room for any become an easy run.
+ * where too few would fit. Intervals with no room for any become an easy run. An easy run has
+ * repeats only if `fastM` is a stride.
  */
 export function runOfDistance(
   kind: RunKind,
@@ -42,6 +47,9 @@ export function runOfDistance(
 ): RunTarget & { distanceKm: number; minutes: number } {
   // Fast repeats and slow recoveries average out at about the easy pace.
   const minutes = Math.max(MIN_RUN_MINUTES, Math.round((distanceKm * easySecPerKm) / 60));
+  if (kind === 'easy' && fastM === STRIDES.fastM && distanceKm >= LEAST_KM_FOR_STRIDES) {
+    return { kind, distanceKm, minutes, intervals: STRIDES };
+  }
   if (kind !== 'interval') return { kind, distanceKm, minutes };
 
   const intervals = intervalsWithin(distanceKm, fastM);

@@ -6,6 +6,7 @@ export type Focus = 'full' | 'lower' | 'upper';
 export interface RunDay {
   weekday: number;
   kind: RunKind;
+  strides?: boolean;
 }
 
 export interface LiftDay {
@@ -45,7 +46,7 @@ export function layoutAround(runs: RunDay[], weekdays: readonly number[]): Layou
   const liftWeekdays = weekdays.filter((weekday) => !runs.some((run) => run.weekday === weekday));
   const lifts = liftWeekdays.map((weekday) => {
     const focus = focusOn(weekday, liftWeekdays);
-    const lightLegs = focus !== 'upper' && keyRunWeekdays(runs).includes(dayAfter(weekday));
+    const lightLegs = focus === 'full' && keyRunWeekdays(runs).includes(dayAfter(weekday));
     return { weekday, focus, lightLegs };
   });
   return { runs, lifts };

@@ -1,7 +1,8 @@
 import type { ProfileAnswers } from '../../model/profile';
 import { RUNNING_STRESSES, type BodyArea, type RunKind } from '../../model/vocabulary';
-import { minutesAvailableFor } from '../runs/pace';
-import { runInWeek } from '../runs/runInWeek';
+import { firstWeekDistances } from '../runs/distances';
+import { easyPaceSecPerKm, minutesAvailableFor } from '../runs/pace';
+import { runOfDistance } from '../runs/runOfDistance';
 import { isNewToRunning } from '../runs/runWalk';
 import { backToBackPairs, picksOf } from './weekdays';
 
@@ -17,7 +18,7 @@ const SEASONED_WEEKLY_KM = 25;
 const RUNS_FOR_ANYONE = 3;
 const WEEKLY_KM_PER_RUN = 4;
 
-const LONG_RUN_NEEDS = { weeklyKm: 8, minutes: 45 };
+const LONG_RUN_NEEDS = { weeklyKm: 8, minutes: 45, timesAverageRun: 1.25 };
 const RUNS_NEEDED_FOR_INTERVALS = 3;
 
 export function runsWanted({ goal, weekdays, weeklyRunKm }: ProfileAnswers): number {
@@ -37,10 +38,17 @@ function jogsThatFit(jogs: number, weekdays: readonly number[]): number {
   return fits ? jogs : jogsThatFit(jogs - 1, weekdays);
 }
 
+/** A run is only called long if it can be long: by the clock, or beside the week's other runs. */
 function hasLongRun(runs: number, answers: ProfileAnswers): boolean {
   if (runs === 0 || answers.weeklyRunKm < LONG_RUN_NEEDS.weeklyKm) return false;
   const minutes = minutesAvailableFor('long', answers);
-  return minutes > answers.sessionMinutes || (runs > 1 && minutes >= LONG_RUN_NEEDS.minutes);
+  if (minutes > answers.sessionMinutes) return true;
+  if (runs === 1) return false;
+
+  const averageMinutes = (answers.weeklyRunKm * easyPaceSecPerKm(answers)) / 60 / runs;
+  return (
+    minutes >= Math.min(LONG_RUN_NEEDS.minutes, averageMinutes * LONG_RUN_NEEDS.timesAverageRun)
+  );
 }
 
 function filledWithEasy(runs: number, keyRuns: readonly RunKind[]): RunKind[] {
@@ -57,6 +65,7 @@ export function runKindsFor(answers: ProfileAnswers): RunKind[] {
   if (runs < RUNS_NEEDED_FOR_INTERVALS || legLimitations(answers).length > 0) return allEasy;
 
   const withIntervals = filledWithEasy(runs, [...long, 'interval']);
-  const repeatsFit = runInWeek(1, 'interval', withIntervals, answers).kind === 'interval';
+  const km = firstWeekDistances(withIntervals, answers).interval;
+  const repeatsFit = runOfDistance('interval', km, easyPaceSecPerKm(answers)).kind === 'interval';
   return repeatsFit ? withIntervals : allEasy;
 }
