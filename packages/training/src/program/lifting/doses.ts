@@ -26,7 +26,7 @@ const DOSES: Record<Experience, Record<Role, Dose>> = {
     heavy: { work: work(10, 8), restSec: 120, usualSets: 3, mostSets: 3 },
     volume: { work: work(10), restSec: 120, usualSets: 3, mostSets: 3 },
     hardBodyweight: { work: work(8), restSec: 120, usualSets: 2, mostSets: 3 },
-    unloaded: { work: work(8, 10, 12), restSec: 60, usualSets: 3, mostSets: 3 },
+    unloaded: { work: work(8, 9, 10), restSec: 60, usualSets: 3, mostSets: 3 },
     accessory: { work: work(12), restSec: 60, usualSets: 2, mostSets: 3 },
     floorWork: { work: work(8, 9, 10), restSec: 60, usualSets: 2, mostSets: 3 },
     hold: { work: work(32, 36, 40), restSec: 60, usualSets: 2, mostSets: 3 },

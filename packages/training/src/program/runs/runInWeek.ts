@@ -1,6 +1,5 @@
 import type { ProfileAnswers } from '../../model/profile';
 import type { RunTarget } from '../../model/targets';
-import type { RunKind } from '../../model/vocabulary';
 import { roundTo } from '../../units/numbers';
 import { LIGHT_WEEK, normalWeeksBefore } from '../phases';
 import type { RunDay } from '../week/layout';
