@@ -1,5 +1,7 @@
 import type { Route, RunSession, SetLog, StrengthSession, Units } from '@plimsoll/training';
 
+import type { OnProgress } from './progress';
+
 /** A lift under the name that its file gives it. */
 export interface FoundLift {
   name: string;
@@ -36,12 +38,5 @@ export interface ReadOptions {
   now: number;
   /** The trainee's answer, used only where a file states no unit. */
   units?: Units;
-  /**
-   * Called with 0 to 1 after each slice of work, and awaited: resolve it from a timer and the screen
-   * gets its turn. Throwing from it ends the read.
-   */
-  onProgress?: (fraction: number) => void | Promise<void>;
+  onProgress?: OnProgress;
 }
-
-/** How much text is read between two calls of `onProgress`. */
-export const SLICE_CHARS = 64 * 1024;

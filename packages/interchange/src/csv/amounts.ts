@@ -9,16 +9,19 @@ const GROUPED = /^\d{1,3}(?:([\s'’])\d{3}|([.,])\d{3}[.,])/;
 /** `1,200` or `1.200`, which is 1.2 to some and 1200 to others. */
 const MAYBE_GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** What spreadsheets and scripts leave in a cell that has no value. */
-const BLANK = /^(-|n\/?a|#n\/a|nan|null|none)?$/i;
+const SCIENTIFIC = /^\d+([.,]\d+)?e[+-]?\d\d?$/i;
 
-/** A blank is 0. Null where the text is not a number of 0 or more. */
+/** An empty cell or a dash is 0. Null where the text is not a number of 0 or more. */
 export function readAmount(text: string): number | null {
-  const plain = text === '' ? 0 : parseDecimal(text);
-  if (plain !== null) return plain;
-  if (BLANK.test(text)) return 0;
+  if (text === '' || text === '-') return 0;
+  return parseDecimal(text) ?? readFormatted(text.normalize('NFKC'));
+}
+
+/** A number as a spreadsheet's cell format leaves it. */
+function readFormatted(text: string): number | null {
+  if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
   const [, space, mark = space] = GROUPED.exec(text) ?? [];
-  return mark ? parseDecimal(text.replaceAll(mark, '')) : null;
+  return parseDecimal(mark ? text.replaceAll(mark, '') : text);
 }
 
 /** For seconds and metres, which nobody logs to three decimals. */

@@ -12,21 +12,21 @@ export interface DraftLift {
   name: string;
   catalogId?: string;
   sets: SetLog[];
-  notes: string[];
+  notes: Set<string>;
 }
 
 /** The rows of one workout. Its date stays text until the whole file shows how dates are written. */
 export interface Draft {
   firstRow: Row;
   lines: number[];
-  notes: string[];
+  notes: Set<string>;
   lifts: Map<string, DraftLift>;
   runs: (RunRow & { note: string })[];
 }
 
 /** Hevy repeats a note on every row, and Strong writes it once. */
-function addNote(notes: string[], note: string): void {
-  if (note && !notes.includes(note)) notes.push(note);
+function addNote(notes: Set<string>, note: string): void {
+  if (note) notes.add(note);
 }
 
 function draftFor(drafts: Map<string, Draft>, row: Row): Draft {
@@ -35,7 +35,7 @@ function draftFor(drafts: Map<string, Draft>, row: Row): Draft {
   const draft = drafts.get(key) ?? {
     firstRow: row,
     lines: [],
-    notes: [],
+    notes: new Set(),
     lifts: new Map(),
     runs: [],
   };
@@ -48,7 +48,7 @@ function liftFor({ lifts }: Draft, row: Row): DraftLift {
   const traits = traitsOf(name);
   const catalogId = catalogExercise(cell(row, 'catalogId'))?.id ?? traits.catalogId;
   const key = `${traits.key}|${catalogId}`;
-  const lift = lifts.get(key) ?? { line: row.line, name, catalogId, sets: [], notes: [] };
+  const lift = lifts.get(key) ?? { line: row.line, name, catalogId, sets: [], notes: new Set() };
   lifts.set(key, lift);
   return lift;
 }

@@ -1,5 +1,3 @@
-import { formatList } from '@plimsoll/training';
-
 import { quoted, Refusal } from '../problems';
 import { columnsOf, missingHeadings, type Columns } from './columns';
 
@@ -7,9 +5,6 @@ const SEPARATORS = [',', ';', '\t', '|'];
 
 /** Room for a title and some empty rows above the headings. */
 const SEARCHED = { chars: 8000, lines: 30 };
-
-/** With more than this missing, it is some other kind of table. */
-const MAX_NAMED_MISSING = 2;
 
 export interface Header {
   line: number;
@@ -26,12 +21,12 @@ export function findHeader(text: string): Header {
     for (const separator of SEPARATORS) {
       const headings = line.split(separator);
       const columns = columnsOf(headings);
-      const missing = missingHeadings(columns);
-      if (missing.length === 0) {
+      const [missing, alsoMissing] = missingHeadings(columns);
+      if (!missing) {
         return { line: index + 1, separator, width: headings.length, columns };
       }
-      if (missing.length <= MAX_NAMED_MISSING) {
-        message = `This file has no column for ${formatList(missing.map(quoted))}. Export it again, with the app set to English.`;
+      if (!alsoMissing) {
+        message = `This file has no column for ${quoted(missing)}. Export it again, with the app set to English.`;
       } else if (columns.rpe) {
         message = `The headings on line ${index + 1} are not ones that Plimsoll knows. Set Strong or Hevy to English and export again.`;
       }

@@ -11,7 +11,7 @@ const MONTH_NAMES = [
   'mayo maio maggio maig mei maja mayıs mayis мая маи травня',
   'june juin junio junho giugno juny czerwca haziran июня июнь червня',
   'july juillet julio julho luglio juliol lipca temmuz июля июль липня',
-  'augustus aout agosto augusti sierpnia agustos августа серпня',
+  'augustus aout agosto ag augusti sierpnia agustos августа серпня',
   'september septembre septiembre setembro settembre setembre wrzesnia eylul сентября вересня',
   'october oktober octobre octubre outubro ottobre pazdziernika ekim октября жовтня',
   'november novembre noviembre novembro listopada kasım kasim ноября листопада',
@@ -22,9 +22,9 @@ const SHORTEST_ABBREVIATION = 3;
 
 /** 1 to 12 for a folded word that begins the name of exactly one month. */
 export function monthNamed(word: string): number | undefined {
-  if (word.length < SHORTEST_ABBREVIATION) return undefined;
+  const sought = word.length < SHORTEST_ABBREVIATION ? ` ${word} ` : ` ${word}`;
   const months = MONTH_NAMES.flatMap((names, index) =>
-    ` ${names}`.includes(` ${word}`) ? [index + 1] : [],
+    ` ${names} `.includes(sought) ? [index + 1] : [],
   );
   return months.length === 1 ? months[0] : undefined;
 }

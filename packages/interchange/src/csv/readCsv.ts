@@ -1,4 +1,5 @@
 import type { FileFindings, ReadOptions, SetAsideRow } from '../found';
+import { SLICE_SESSIONS } from '../progress';
 import { dateOrderOf } from './dateOrder';
 import { addToDrafts, keepWorkoutNote, type Draft } from './drafts';
 import type { DateOrder } from './moments';
@@ -9,7 +10,6 @@ import { readTiming } from './timing';
 
 /** Reading the rows is about this much of the work, and making sessions of them is the rest. */
 const ROWS_SHARE = 0.8;
-const DRAFTS_PER_SLICE = 100;
 
 function finish(draft: Draft, order: DateOrder, now: number): FileFindings {
   const timing = readTiming(draft.firstRow, order, now);
@@ -41,7 +41,7 @@ export async function readCsv(
   const finished: FileFindings[] = [];
   for (const draft of drafts.values()) {
     finished.push(finish(draft, order, now));
-    if (finished.length % DRAFTS_PER_SLICE === 0) {
+    if (finished.length % SLICE_SESSIONS === 0) {
       await onProgress?.(ROWS_SHARE + ((1 - ROWS_SHARE) * finished.length) / drafts.size);
     }
   }

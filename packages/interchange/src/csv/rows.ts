@@ -1,9 +1,19 @@
 import Papa from 'papaparse';
 
-import { SLICE_CHARS, type ReadOptions } from '../found';
+import { SLICE_CHARS, type OnProgress } from '../progress';
 import type { Column } from './columns';
 import { withoutFormulaGuard } from './formulaGuard';
 import { findHeader, type Header } from './header';
+
+const FREE_TEXT: string[] = [
+  'title',
+  'exercise',
+  'workoutNotes',
+  'exerciseNotes',
+] satisfies Column[];
+
+/** No number or date is this long, and matching patterns against a huge one would take minutes. */
+const MAX_VALUE_CHARS = 100;
 
 export interface Row {
   /** A note with line breaks makes a row end on a later line than it starts on. */
@@ -20,14 +30,24 @@ export function cell({ cells, header }: Row, column: Column): string {
   return place ? withoutFormulaGuard(cells[place.index] ?? '').trim() : '';
 }
 
-/** Why a row's values cannot be trusted to be under their headings, if they cannot. */
+/** Why a row cannot be read at all, if it cannot. */
 export function damageTo({ line, lastLine, strayQuote, cells, header }: Row): string | null {
   if (strayQuote && lastLine > line) {
     return `A stray quotation mark runs lines ${line} to ${lastLine} together.`;
   }
   if (cells.slice(header.width).some(hasText)) return 'This row has more values than headings.';
   if (cells.length <= (header.columns.reps?.index ?? 0)) return 'This row is cut short.';
-  return null;
+  return hasOverlongValue(cells, header) ? 'This row has a value that is too long to read.' : null;
+}
+
+function hasOverlongValue(cells: string[], { columns }: Header): boolean {
+  const isOverlong = (text = '') => text.length > MAX_VALUE_CHARS;
+  return (
+    cells.some(isOverlong) &&
+    Object.entries(columns).some(
+      ([column, { index }]) => !FREE_TEXT.includes(column) && isOverlong(cells[index]),
+    )
+  );
 }
 
 function hasText(text: string): boolean {
@@ -44,7 +64,7 @@ function lineBreaksIn(cells: string[]): number {
 export function forEachRow(
   fileText: string,
   visit: (row: Row) => void,
-  onProgress: ReadOptions['onProgress'],
+  onProgress: OnProgress,
 ): Promise<void> {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
@@ -59,7 +79,7 @@ export function forEachRow(
         visit({ line, lastLine, strayQuote: misquoted.has(index), cells, header });
       }
     });
-    await onProgress?.(Math.min(1, meta.cursor / text.length));
+    await onProgress(Math.min(1, meta.cursor / text.length));
   }
 
   return new Promise((resolve, reject) => {

@@ -1,20 +1,10 @@
-import {
-  formatNumber,
-  MAX_LIFT_NOTE,
-  MAX_LIFTS,
-  MAX_NOTES,
-  MAX_SETS_PER_LIFT,
-} from '@plimsoll/training';
+import { MAX_LIFT_NOTE, MAX_LIFTS, MAX_NOTES, MAX_SETS_PER_LIFT } from '@plimsoll/training';
 
-import { fitText, MAX_NAME } from '../fitText';
+import { MAX_NAME, textFitter, type Fit } from '../fitText';
 import type { FileFindings, FoundLift, FoundRun, FoundWorkout, SetAsideRow } from '../found';
-import { quoted } from '../problems';
 import type { Draft, DraftLift } from './drafts';
 import { cell } from './rows';
 import type { Timing } from './timing';
-
-/** Makes a text fit its field, and tells the trainee where that cuts it. */
-type Fit = (text: string, maxLength: number, line?: number) => string;
 
 function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -26,14 +16,14 @@ function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
 function notesOf({ notes, lifts }: Draft): string {
   const strays = [...lifts.values()]
     .filter(({ sets }) => sets.length === 0)
-    .flatMap((lift) => lift.notes.map((note) => `${lift.name}: ${note}`));
+    .flatMap((lift) => [...lift.notes].map((note) => `${lift.name}: ${note}`));
   return [...notes, ...strays].join('\n');
 }
 
 /** More sets than one lift holds carry on under the same name. */
 function liftsOf({ line, name, catalogId, sets, notes }: DraftLift, fit: Fit): FoundLift[] {
   return inGroupsOf(MAX_SETS_PER_LIFT, sets).map((group, index) => {
-    const note = index === 0 && fit(notes.join('\n'), MAX_LIFT_NOTE, line);
+    const note = index === 0 && fit([...notes].join('\n'), MAX_LIFT_NOTE, line);
     return { name: fit(name, MAX_NAME, line), catalogId, sets: group, ...(note && { note }) };
   });
 }
@@ -58,7 +48,8 @@ function runsOf(draft: Draft, timing: Timing, fit: Fit, hasLifting: boolean): Fo
   let endedAt = timing.startedAt;
   return draft.runs.map(({ name, seconds, run, note }, index) => {
     const startedAt = endedAt;
-    endedAt += seconds * 1000;
+    const isWholeSession = draft.runs.length === 1 && seconds === timing.durationSec;
+    endedAt = isWholeSession ? timing.endedAt : startedAt + seconds * 1000;
     const title = fit((hasLifting ? '' : cell(draft.firstRow, 'title')) || name, MAX_NAME);
     const workoutNotes = hasLifting || index > 0 ? '' : notesOf(draft);
     const notes = fit(`${workoutNotes}\n${note}`.trim(), MAX_NOTES);
@@ -69,14 +60,7 @@ function runsOf(draft: Draft, timing: Timing, fit: Fit, hasLifting: boolean): Fo
 
 export function sessionsOf(draft: Draft, timing: Timing): FileFindings {
   const setAside: SetAsideRow[] = [];
-  const fit: Fit = (text, maxLength, line = draft.firstRow.line) => {
-    if (text.length > maxLength) {
-      const reason = `Only the first ${formatNumber(maxLength)} characters of ${quoted(text)} are kept.`;
-      setAside.push({ line, reason });
-    }
-    return fitText(text, maxLength);
-  };
-
+  const fit = textFitter(setAside, draft.firstRow.line);
   const workouts = workoutsOf(draft, timing, fit);
   const runs = runsOf(draft, timing, fit, workouts.length > 0);
   return { sessions: [...workouts, ...runs], setAside };

@@ -1,6 +1,7 @@
 import type { RoutePoint } from '@plimsoll/training';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { textFitter } from '../fitText';
 import type { FileFindings, ReadOptions } from '../found';
 import { EARLIEST_START } from '../plausible';
 import { Refusal, type Problem } from '../problems';
@@ -88,7 +89,7 @@ export async function readGpx(
     else recordings.push(recording);
   }
   for (const recording of joinContinued(recordings)) {
-    const run = runOf(recording, now);
+    const run = runOf(recording, now, textFitter(findings.setAside, null));
     if ('problem' in run) setAside(run);
     else findings.sessions.push(run);
     await afterSlice(0);

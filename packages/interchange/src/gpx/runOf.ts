@@ -8,7 +8,7 @@ import {
 } from '@plimsoll/training';
 import { secondsInHour } from 'date-fns/constants';
 
-import { fitText, MAX_NAME } from '../fitText';
+import { MAX_NAME, type Fit } from '../fitText';
 import type { FoundRun } from '../found';
 import { isPlausibleRun, isPlausibleStart } from '../plausible';
 import type { Problem } from '../problems';
@@ -27,6 +27,7 @@ export interface Recording {
 export function runOf(
   { track, segments, startedAt, endedAt }: Recording,
   now: number,
+  fit: Fit,
 ): FoundRun | Problem {
   const day = dayOf(startedAt);
   if (!isPlausibleStart(endedAt, now)) {
@@ -45,11 +46,11 @@ export function runOf(
     return { problem: 'This track is too long or too fast to be a run.' };
   }
 
-  const notes = fitText(track.description, MAX_NOTES);
+  const notes = fit(track.description, MAX_NOTES);
   return {
     type: 'run',
     state: 'finished',
-    title: fitText(track.name, MAX_NAME) || 'Run',
+    title: fit(track.name, MAX_NAME) || 'Run',
     day,
     startedAt,
     endedAt,

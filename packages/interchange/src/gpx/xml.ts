@@ -2,8 +2,8 @@ import type { RoutePoint } from '@plimsoll/training';
 import { parseISO } from 'date-fns/parseISO';
 import { XMLParser } from 'fast-xml-parser';
 
-import { SLICE_CHARS } from '../found';
 import { Refusal } from '../problems';
+import { SLICE_CHARS } from '../progress';
 
 // Segments stay text at first, so that their points can be parsed a slice at a time.
 const parser = new XMLParser({

@@ -16,6 +16,7 @@ import Papa from 'papaparse';
 import { NEEDS_FORMULA_GUARD } from '../csv/formulaGuard';
 import type { Held } from '../merge/preview';
 import { catalogExercise } from '../names/matchCatalog';
+import { SLICE_SESSIONS, type OnProgress } from '../progress';
 
 const FIELDS = [
   'session_day',
@@ -84,7 +85,6 @@ function setRows(
     };
     if (sets.length === 0) return [{ ...lift, set_type: 'skipped', exercise_notes: note }];
     return sets.map((set, setIndex): Cells => ({
-      ...lift,
       set_number: setIndex + 1,
       set_type: typeOf(set),
       reps: set.reps,
@@ -93,6 +93,7 @@ function setRows(
       rpe: set.rpe,
       seconds: set.seconds,
       exercise_notes: setIndex === 0 ? note : undefined,
+      ...lift,
     }));
   });
 }
@@ -122,7 +123,15 @@ function linesOf(session: Session, ownExercises: readonly OwnExercise[], units: 
 }
 
 /** One row for each set and each run, oldest first, in the trainee's units. It imports back. */
-export function historyCsv({ sessions, ownExercises }: Held, units: Units): string {
-  const lines = oldestFirst(sessions).map((session) => linesOf(session, ownExercises, units));
+export async function historyCsv(
+  { sessions, ownExercises }: Held,
+  units: Units,
+  onProgress?: OnProgress,
+): Promise<string> {
+  const lines = [];
+  for (const session of oldestFirst(sessions)) {
+    lines.push(linesOf(session, ownExercises, units));
+    if (lines.length % SLICE_SESSIONS === 0) await onProgress?.(lines.length / sessions.length);
+  }
   return BYTE_ORDER_MARK + [FIELDS.join(','), ...lines, ''].join('\r\n');
 }

@@ -1,0 +1,101 @@
+import { sizeRefusal } from '..';
+import { imported, read, strongCsv } from './fixtures';
+
+const CLEAN = strongCsv({ Weight: 62.5, 'Set Order': 'W' }).replaceAll('"', '');
+const withHeadings = (headings) => CLEAN.replace(/.*/, headings);
+
+test.each([
+  ['a byte-order mark', `\uFEFF${CLEAN}`],
+  ['CRLF', CLEAN.replaceAll('\n', '\r\n')],
+  ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  ['capitals', CLEAN.toUpperCase()],
+  ['empty rows', CLEAN.replaceAll('\n', '\n\n,,,\n')],
+  ['a title row', `My training; 2024\n\n${CLEAN}`],
+  ['units in its cells', CLEAN.replace('62.5', '62.5 kg')],
+  ['scientific numbers', CLEAN.replace('62.5', '6.25E+01')],
+  [
+    'French headings',
+    withHeadings(
+      "Date,Titre,Durée,Nom de l'exercice,Ordre de la série,Poids,Réps,Distance,Secondes",
+    ),
+  ],
+  [
+    'German headings',
+    withHeadings(
+      'Datum,Titel,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden',
+    ),
+  ],
+  [
+    'headings in another language, in Strong’s order',
+    withHeadings(
+      'Data,Treino,Duração,Exercício,Ordem,Peso,Reps,Distância,Segundos,Notas,Notas do treino,RPE',
+    ),
+  ],
+])('a file with %s reads like a clean one', async (_, text) => {
+  const { lifts, setAside } = await imported(text);
+  expect(lifts).toEqual([
+    { exerciseId: 'bench-press', sets: [{ reps: 5, loadKg: 62.5, warmup: true }] },
+  ]);
+  expect(setAside).toEqual([]);
+});
+
+test.each([
+  ['an empty file', '', 'This file is empty.'],
+  ['headings alone', strongCsv(), 'This file holds no workouts or runs.'],
+  ['a bank statement', 'Date,Payee,Amount\n2024-03-15,Gym,30', 'not a Strong or Hevy CSV'],
+  ['a zip file', 'PK\u0003\u0004\u0000\uFFFD', 'not a Strong or Hevy CSV'],
+  ['a TCX file', '<?xml version="1.0"?><TrainingCenterDatabase/>', 'not a Strong or Hevy CSV'],
+  ['a file without weights', 'Date,Exercise Name,Set Order,Reps\n', 'no column for “weight”'],
+])('%s is refused', async (_, text, message) => {
+  expect(await read(text)).toEqual({
+    status: 'refused',
+    message: expect.stringContaining(message),
+  });
+});
+
+test('the limit is 25 MB', () => {
+  expect(sizeRefusal(26_214_400)).toBeNull();
+  expect(sizeRefusal(26_214_401)).toContain('over the limit of 25 MB');
+});
+
+test('a decimal comma that shifts the columns sets its row aside', async () => {
+  const { setAside } = await imported(`${CLEAN}\n2024-03-15,Push,1h,Dip,1,7,5,8,0,0,,,9`);
+  expect(setAside).toEqual(['3: This row has more values than headings.']);
+});
+
+test('a quotation mark that is never closed names the lines it swallows', async () => {
+  const { setAside } = await imported(`${CLEAN}\n2024-03-15,Push,1h,"Dip,1,0,8\na\nb`);
+  expect(setAside).toEqual(['3: A stray quotation mark runs lines 3 to 5 together.']);
+});
+
+test('a number with a million digits is set aside unread', async () => {
+  const { setAside } = await imported(strongCsv({}, { Weight: `${'1'.repeat(1_000_000)}!` }));
+  expect(setAside).toEqual(['3: This row has a value that is too long to read.']);
+});
+
+describe('a long file', () => {
+  const rows = Array.from({ length: 3000 }, () => ({ Notes: 'two\n"lines"' }));
+  const text = strongCsv(...rows, { Weight: 9000 });
+
+  test('keeps every set, past what one lift and one session hold', async () => {
+    expect((await imported(text)).sets).toHaveLength(3000);
+  });
+
+  test('counts the line breaks in notes when it names a line', async () => {
+    expect((await imported(text)).preview.setAside).toMatchObject([{ line: 6002 }]);
+  });
+
+  test('reports rising progress that ends at 1', async () => {
+    const seen = [];
+    await read(text, { onProgress: (fraction) => void seen.push(fraction) });
+    expect(seen.length).toBeGreaterThan(5);
+    expect(seen).toEqual([...seen].sort());
+    expect(seen.at(-1)).toBe(1);
+  });
+
+  test('can be cancelled', async () => {
+    const onProgress = () => Promise.reject(new Error('Cancelled'));
+    await expect(read(text, { onProgress })).rejects.toThrow('Cancelled');
+  });
+});
