@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../context/useClock';
 import { spacing } from '../../theme/tokens';
 import { Icon, surfaces, Text, Touchable } from '../../ui';
-import { activeSeconds, isPaused, type SessionClock } from './sessionClock';
+import { elapsedSeconds, type ActiveSession } from './activeSession';
+import { isPaused } from './sessionClock';
 import { useActiveSession } from './useActiveSession';
 
 /** Sits on the tab bar while a session is under way, and leads back to it. */
@@ -31,8 +32,8 @@ export function ActiveSessionBar() {
   );
 }
 
-function Elapsed({ session }: { session: SessionClock }) {
-  const time = useClock((now) => formatClock(activeSeconds(session, now)));
+function Elapsed({ session }: { session: ActiveSession }) {
+  const time = useClock((now) => formatClock(elapsedSeconds(session, now)));
   return (
     <Text weight="semibold" tabular>
       {isPaused(session) ? `Paused · ${time}` : time}

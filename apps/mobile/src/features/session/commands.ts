@@ -5,8 +5,13 @@ import { applyWorkoutAction, type WorkoutAction } from '../workout/workoutAction
 import type { ActiveSession } from './activeSession';
 import { paused, resumed } from './sessionClock';
 
+/** A run takes `pause`, `resume`, `finish` and `discard`. */
 export type SessionAction =
-  { type: 'pause' } | { type: 'resume' } | { type: 'finish' } | WorkoutAction;
+  | WorkoutAction
+  | { type: 'finish' }
+  /** Keeps a workout's sets in history, and leaves its planned session still to do. */
+  | { type: 'abandon' }
+  | { type: 'discard' };
 
 /** An action, with the session and turn that the trainee was looking at when they chose it. */
 export interface SessionCommand {
@@ -15,14 +20,20 @@ export interface SessionCommand {
   action: SessionAction;
 }
 
+type Stores = Pick<Account, 'active' | 'records'>;
+
 function apply(
+  { records }: Stores,
   session: ActiveSession,
-  action: Exclude<SessionAction, { type: 'finish' }>,
+  action: WorkoutAction,
   now: number,
 ): ActiveSession {
+  if (session.type === 'strength') {
+    const { trainee } = records.state.getState();
+    return trainee ? applyWorkoutAction(session, action, trainee, now) : session;
+  }
   if (action.type === 'pause') return paused(session, now);
-  if (action.type === 'resume') return resumed(session, now);
-  return session.type === 'strength' ? applyWorkoutAction(session, action, now) : session;
+  return action.type === 'resume' ? resumed(session, now) : session;
 }
 
 /**
@@ -30,18 +41,21 @@ function apply(
  * the turn on, so one that is repeated, stale or out of order changes nothing.
  */
 export function handleCommand(
-  { active }: Pick<Account, 'active'>,
+  stores: Stores,
   { sessionId, turn, action }: SessionCommand,
   now: number,
 ): Promise<void> {
-  if (action.type === 'finish') {
+  const { active } = stores;
+  if (action.type === 'finish' || action.type === 'abandon' || action.type === 'discard') {
     return active.end(sessionId, (session) => {
       if (session.turn !== turn) return null;
-      return session.type === 'run' ? finishRun(session, active, now) : finishWorkout(session, now);
+      if (action.type === 'discard') return [];
+      if (session.type === 'run') return finishRun(session, active, now);
+      return finishWorkout(session, now, action.type === 'abandon' ? 'abandoned' : 'finished');
     });
   }
   return active.update(sessionId, (session) => {
-    const next = session.turn === turn ? apply(session, action, now) : session;
+    const next = session.turn === turn ? apply(stores, session, action, now) : session;
     return next === session ? session : { ...next, turn: turn + 1 };
   });
 }

@@ -1,9 +1,56 @@
-import type { LiftLog } from '@plimsoll/training';
+import type { BodyArea, PrescribedLift, SetLog, StrengthPrescription } from '@plimsoll/training';
 
-import type { OpenSession } from '../session/openSession';
+import type { Services } from '../../services';
+import { openSession, type OpenSession } from '../session/openSession';
+
+/** What a set is done with. No `loadKg` means that the trainee has yet to pick one. */
+export type SetAim = Pick<SetLog, 'reps' | 'seconds'> & { loadKg?: number };
+
+export interface ActiveLift extends PrescribedLift {
+  /** The working sets logged so far. */
+  sets: SetLog[];
+  warmups: SetLog[];
+  /** How many working sets the trainee means to do. A skipped lift has none. */
+  setCount: number;
+  /** What was typed for the next set, or given back by an undo. */
+  draft?: SetAim;
+  note?: string;
+  /** The trainee added it, so its target is only a suggestion. */
+  extra?: boolean;
+}
 
 export interface ActiveWorkout extends OpenSession {
   type: 'strength';
-  lifts: LiftLog[];
+  lifts: ActiveLift[];
+  /** The lift on show, in the player and on the wrist. */
+  liftIndex: number;
+  /** Stays set once the rest is over, until the next set. */
   restEndsAt: number | null;
+  /** The whole length of that rest. */
+  restSec: number;
+  /** Where it has hurt during this workout. */
+  hurts: BodyArea[];
+  lastActiveAt: number;
+}
+
+export function openLift(lift: PrescribedLift): ActiveLift {
+  return { ...lift, sets: [], warmups: [], setCount: lift.target.sets };
+}
+
+/** The prescribed workout, or an empty one for null. */
+export function openWorkout(
+  prescription: StrengthPrescription | null,
+  services: Pick<Services, 'clock' | 'newId'>,
+): ActiveWorkout {
+  const session = openSession(prescription ?? { title: 'Workout' }, services);
+  return {
+    ...session,
+    type: 'strength',
+    lifts: (prescription?.lifts ?? []).map(openLift),
+    liftIndex: 0,
+    restEndsAt: null,
+    restSec: 0,
+    hurts: [],
+    lastActiveAt: session.startedAt,
+  };
 }

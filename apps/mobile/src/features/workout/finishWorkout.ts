@@ -1,9 +1,30 @@
-import type { Entry } from '@plimsoll/training';
+import { MAX_SETS_PER_LIFT, type Entry, type LiftLog, type Session } from '@plimsoll/training';
 
 import { closeSession } from '../session/openSession';
-import type { ActiveWorkout } from './activeWorkout';
+import type { ActiveLift, ActiveWorkout } from './activeWorkout';
+import { totalSetsDone } from './currentSet';
+import { wasForgotten } from './idleTime';
 
-export function finishWorkout(workout: ActiveWorkout, now: number): Entry[] {
-  const { type, lifts } = workout;
-  return [{ kind: 'session', body: { ...closeSession(workout, 'finished', now), type, lifts } }];
+function closeLift(lift: ActiveLift): LiftLog {
+  const { exerciseId, swappedFrom, note, target, reason } = lift;
+  const sets = [...lift.warmups, ...lift.sets].slice(-MAX_SETS_PER_LIFT);
+  // Extra work is saved with no target, so that it can never count as missed.
+  return { exerciseId, swappedFrom, note, sets, ...(!lift.extra && { target, reason }) };
+}
+
+/** A workout with no working set leaves nothing behind. */
+export function finishWorkout(
+  workout: ActiveWorkout,
+  now: number,
+  state: Session['state'] = 'finished',
+): Entry[] {
+  if (totalSetsDone(workout) === 0) return [];
+  const endedAt = wasForgotten(workout, now) ? workout.lastActiveAt : now;
+  const lifts = workout.lifts.map(closeLift);
+  return [
+    {
+      kind: 'session',
+      body: { ...closeSession(workout, state, endedAt), type: 'strength', lifts },
+    },
+  ];
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAccount, useServices } from '../../context/AppContext';
 import { useAction } from '../../context/useAction';
-import { openSession } from '../session/openSession';
+import { openWorkout } from './activeWorkout';
 
 /** Starts the prescribed workout, or an empty one for null, and opens the player. */
 export function useStartWorkout() {
@@ -12,12 +12,7 @@ export function useStartWorkout() {
   const navigation = useNavigation();
   return useAction(
     (prescription: StrengthPrescription | null) =>
-      active.start({
-        ...openSession(prescription ?? { title: 'Workout' }, services),
-        type: 'strength',
-        lifts: (prescription?.lifts ?? []).map((lift) => ({ ...lift, sets: [] })),
-        restEndsAt: null,
-      }),
+      active.start(openWorkout(prescription, services)),
     () => navigation.navigate('Workout'),
   );
 }

@@ -1,13 +1,82 @@
+import type { BodyArea, PrescribedLift, SetLog } from '@plimsoll/training';
+
+import { isPaused, paused, resumed } from '../session/sessionClock';
 import type { ActiveWorkout } from './activeWorkout';
+import { restSecondsLeft, type Lifter } from './currentSet';
+import { withoutIdleTime } from './idleTime';
+import { addLift, changeLift, planSets, stopForPain, swapLift } from './liftChanges';
+import { addRest, logSet, toggleWarmup, undoSet } from './setChanges';
 
-export type WorkoutAction = { type: 'skipRest' } | { type: 'addRest'; seconds: number };
+export type WorkoutAction =
+  | { type: 'pause' }
+  | { type: 'resume' }
+  /** Without `set` it is the current set on target, with no RPE, as from the wrist. */
+  | { type: 'logSet'; set?: SetLog }
+  | { type: 'skipRest' }
+  | { type: 'addRest'; seconds: number }
+  | { type: 'addLift'; lift: PrescribedLift }
+  | { type: 'showLift'; liftIndex: number }
+  | { type: 'editSet'; liftIndex: number; setIndex: number; set: SetLog }
+  | { type: 'undoSet'; liftIndex: number; setIndex: number }
+  | { type: 'toggleWarmup'; liftIndex: number; set: SetLog }
+  | { type: 'planSets'; liftIndex: number; count: number }
+  | { type: 'swapLift'; liftIndex: number; to: PrescribedLift }
+  | { type: 'stopForPain'; liftIndex: number; area: BodyArea; to: PrescribedLift | null }
+  | { type: 'retarget'; liftIndex: number; to: PrescribedLift }
+  | { type: 'noteLift'; liftIndex: number; note: string };
 
+function change(
+  workout: ActiveWorkout,
+  action: WorkoutAction,
+  lifter: Lifter,
+  now: number,
+): ActiveWorkout {
+  switch (action.type) {
+    case 'pause':
+      return isPaused(workout) ? workout : { ...paused(workout, now), restEndsAt: null };
+    case 'resume':
+      return resumed(workout, now);
+    case 'logSet':
+      return logSet(workout, action.set, lifter, now);
+    case 'skipRest':
+      return addRest(workout, -restSecondsLeft(workout, now), now);
+    case 'addRest':
+      return addRest(workout, action.seconds, now);
+    case 'addLift':
+      return addLift(workout, action.lift);
+    case 'showLift':
+      return { ...workout, liftIndex: action.liftIndex };
+    case 'editSet':
+      return changeLift(workout, action.liftIndex, ({ sets }) => ({
+        sets: sets.map((set, index) => (index === action.setIndex ? action.set : set)),
+      }));
+    case 'undoSet':
+      return undoSet(workout, action.liftIndex, action.setIndex);
+    case 'toggleWarmup':
+      return toggleWarmup(workout, action.liftIndex, action.set);
+    case 'planSets':
+      return planSets(workout, action.liftIndex, action.count);
+    case 'swapLift':
+      return swapLift(workout, action.liftIndex, action.to);
+    case 'stopForPain':
+      return stopForPain(workout, action.liftIndex, action.area, action.to);
+    case 'retarget':
+      return changeLift(workout, action.liftIndex, () => ({ ...action.to, draft: undefined }));
+    case 'noteLift':
+      return changeLift(workout, action.liftIndex, () => ({
+        note: action.note.trim() || undefined,
+      }));
+  }
+}
+
+/** Gives back the same workout where the action changes nothing. */
 export function applyWorkoutAction(
   workout: ActiveWorkout,
   action: WorkoutAction,
+  lifter: Lifter,
   now: number,
 ): ActiveWorkout {
-  if (workout.restEndsAt === null || workout.restEndsAt <= now) return workout;
-  if (action.type === 'skipRest') return { ...workout, restEndsAt: null };
-  return { ...workout, restEndsAt: workout.restEndsAt + action.seconds * 1000 };
+  const before = withoutIdleTime(workout, now);
+  const after = change(before, action, lifter, now);
+  return after === before ? workout : { ...after, lastActiveAt: now };
 }

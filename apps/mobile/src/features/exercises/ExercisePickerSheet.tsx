@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { BottomSheet, Button } from '../../ui';
+import { ExerciseSearch } from './ExerciseSearch';
+import { OwnExerciseSheet } from './OwnExerciseSheet';
+import { useSheetAction } from './useSheetAction';
+
+interface ExercisePickerSheetProps {
+  title?: string;
+  /** The ids of exercises to leave out. */
+  except?: readonly string[];
+  /** The sheet closes once this is done, and shows its failure. */
+  onPick: (exerciseId: string) => unknown;
+  onClose: () => void;
+}
+
+/** Picks an exercise, or makes a new one. Mount it to show it. */
+export function ExercisePickerSheet({
+  title = 'Add exercise',
+  except,
+  onPick,
+  onClose,
+}: ExercisePickerSheetProps) {
+  const [query, setQuery] = useState('');
+  const [creating, setCreating] = useState(false);
+  const pick = useSheetAction(onPick, onClose);
+  return (
+    <>
+      <BottomSheet
+        visible
+        title={title}
+        scroll={false}
+        onClose={onClose}
+        footer={
+          <>
+            {pick.failure}
+            <Button
+              label="Create your own"
+              icon="add"
+              variant="secondary"
+              onPress={() => setCreating(true)}
+            />
+          </>
+        }
+      >
+        <ExerciseSearch
+          query={query}
+          onQuery={setQuery}
+          except={except}
+          onPick={({ id }) => pick.run(id)}
+        />
+      </BottomSheet>
+      {creating && (
+        <OwnExerciseSheet
+          initial={{ name: query }}
+          onSaved={pick.run}
+          onClose={() => setCreating(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  ownExerciseSchema,
+  PATTERN_LABELS,
+  PATTERNS,
+  RESISTANCES,
+  type OwnExercise,
+} from '@plimsoll/training';
+import { useController, useForm } from 'react-hook-form';
+
+import { useAccount, useServices } from '../../context/AppContext';
+import { BottomSheet, Button, ChipGroup, FormInput, SegmentedControl, ToggleRow } from '../../ui';
+import { RESISTANCE_LABELS } from './exerciseWords';
+import { useSheetAction } from './useSheetAction';
+
+const USUAL = { pattern: 'push', resistance: 'dumbbell', measure: 'reps', perSide: false } as const;
+const MOVEMENTS = PATTERNS.map((value) => ({ value, label: PATTERN_LABELS[value] }));
+const LOADS = RESISTANCES.map((value) => ({ value, label: RESISTANCE_LABELS[value] }));
+const MEASURES = [
+  { value: 'reps', label: 'Reps' },
+  { value: 'seconds', label: 'Seconds' },
+] as const;
+
+interface OwnExerciseSheetProps {
+  /** A whole exercise to edit, or only the name for a new one. */
+  initial: OwnExercise | Pick<OwnExercise, 'name'>;
+  onSaved?: (exerciseId: string) => unknown;
+  onClose: () => void;
+}
+
+export function OwnExerciseSheet({ initial, onSaved, onClose }: OwnExerciseSheetProps) {
+  const { records } = useAccount();
+  const { newId } = useServices();
+  const isNew = !('id' in initial);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(ownExerciseSchema),
+    defaultValues: { id: newId(), ...USUAL, ...initial },
+  });
+  const pattern = useController({ control, name: 'pattern' }).field;
+  const resistance = useController({ control, name: 'resistance' }).field;
+  const measure = useController({ control, name: 'measure' }).field;
+  const perSide = useController({ control, name: 'perSide' }).field;
+
+  const save = useSheetAction(async (body: OwnExercise) => {
+    await records.save([{ kind: 'ownExercise', body }]);
+    await onSaved?.(body.id);
+  }, onClose);
+
+  return (
+    <BottomSheet
+      visible
+      title={isNew ? 'Your own exercise' : 'Edit exercise'}
+      onClose={onClose}
+      footer={
+        <>
+          {save.failure}
+          <Button label="Save exercise" loading={save.isPending} onPress={handleSubmit(save.run)} />
+        </>
+      }
+    >
+      <FormInput control={control} name="name" label="Name" placeholder="Landmine press" />
+      <ChipGroup
+        label="Movement"
+        options={MOVEMENTS}
+        value={pattern.value}
+        onChange={pattern.onChange}
+      />
+      <ChipGroup
+        label="Load"
+        options={LOADS}
+        value={resistance.value}
+        onChange={resistance.onChange}
+      />
+      {/* Sets that are already logged would lose their meaning in another measure. */}
+      {isNew && (
+        <SegmentedControl
+          label="Counted in"
+          options={MEASURES}
+          value={measure.value}
+          onChange={measure.onChange}
+        />
+      )}
+      <ToggleRow title="One side at a time" value={perSide.value} onChange={perSide.onChange} />
+    </BottomSheet>
+  );
+}

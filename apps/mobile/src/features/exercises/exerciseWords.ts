@@ -1,0 +1,48 @@
+import {
+  capitalised,
+  formatCount,
+  formatLiftTarget,
+  formatNumber,
+  fromKg,
+  isLoaded,
+  type Exercise,
+  type LiftTarget,
+  type Muscle,
+  type Resistance,
+  type SetLog,
+  type WeightUnit,
+} from '@plimsoll/training';
+
+export const RESISTANCE_LABELS: Record<Resistance, string> = {
+  barbell: 'Barbell',
+  dumbbell: 'Dumbbell',
+  kettlebell: 'Kettlebell',
+  stack: 'Machine or cable',
+  band: 'Band',
+  bodyweight: 'Body weight',
+};
+
+const TWO_WORD_MUSCLES: Partial<Record<Muscle, string>> = {
+  upperBack: 'upper back',
+  lowerBack: 'lower back',
+};
+
+/** `Barbell · Quads, glutes` */
+export function describeExercise({ resistance, muscles }: Exercise): string {
+  const worked = muscles.map((muscle) => TWO_WORD_MUSCLES[muscle] ?? muscle).join(', ');
+  return `${RESISTANCE_LABELS[resistance]} · ${capitalised(worked) || 'Your own exercise'}`;
+}
+
+/** `3 × 8 · 60 kg` or `3 × 8 · body weight` */
+export function describeTarget(exercise: Exercise, target: LiftTarget, unit: WeightUnit): string {
+  const text = formatLiftTarget(exercise, target, unit);
+  if (isLoaded(exercise) || target.loadKg) return text;
+  return `${text} · ${RESISTANCE_LABELS[exercise.resistance].toLowerCase()}`;
+}
+
+/** `60 × 8`, `20 × 30 s`, `12 reps` or `30 s`, for where the unit goes without saying. */
+export function describeSet({ reps, seconds, loadKg }: SetLog, unit: WeightUnit): string {
+  const amount = seconds === undefined ? `${reps}` : `${seconds} s`;
+  if (loadKg > 0) return `${formatNumber(fromKg(loadKg, unit), 2)} × ${amount}`;
+  return seconds === undefined ? formatCount(reps, 'rep') : amount;
+}
