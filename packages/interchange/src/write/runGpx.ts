@@ -1,5 +1,5 @@
 import type { Route, RoutePoint, RunSession } from '@plimsoll/training';
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@', format: true });
 
