@@ -32,3 +32,9 @@ export function withJumps(fixes: readonly Fix[], seed: number): Fix[] {
     return displaced(fix, { x: JUMP_M * Math.cos(angle), y: JUMP_M * Math.sin(angle) });
   });
 }
+
+/** An error with no memory, as from a receiver that does no smoothing of its own. */
+export function withScatter(fixes: readonly Fix[], seed: number, metresPerAxis: number): Fix[] {
+  const draw = randomNormal.source(randomLcg(seed))(0, metresPerAxis);
+  return fixes.map((fix) => displaced(fix, { x: draw(), y: draw() }));
+}

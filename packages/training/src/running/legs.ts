@@ -2,11 +2,14 @@ import { clamp } from '../units/numbers';
 import { secondsBetween, speedBetween, type UsableFix } from './fix';
 import { metresBetween, offsetFrom, type Offset } from './geo';
 
-/** The shortest leg after one second. Drift grows with the root of time, and so does this. */
+/** Drift grows with the root of time, so a leg needs this much for each root of its seconds. */
 const LEG_M = 7;
+/** A jittery receiver needs this many times its jitter instead. */
+const LEG_JITTERS = 3.5;
+const MIN_LEG_M = 12;
 /** Drift wanders no farther than this, however long the runner stands. */
 const MAX_LEG_M = 24;
-/** A fix that reports a worse accuracy needs a longer leg, in proportion. */
+/** A fix that reports a worse accuracy raises both limits in proportion. */
 const USUAL_ACCURACY_M = 10;
 /** A corner that adds less is not worth a point of the route. */
 const MIN_CORNER_M = 0.1;
@@ -57,10 +60,11 @@ export function extendLeg(leg: Leg, fix: UsableFix): Leg {
   return metresVia(moved) > metresVia(kept) ? moved : kept;
 }
 
-export function outgrowsDrift({ start, end }: Leg): boolean {
-  const usual = clamp(LEG_M * Math.sqrt(secondsBetween(start.t, end.t)), LEG_M, MAX_LEG_M);
+export function outgrowsDrift({ start, end, jitter }: Leg): boolean {
+  const growth = Math.max(LEG_M, LEG_JITTERS * jitter) * Math.sqrt(secondsBetween(start.t, end.t));
   const accuracy = Math.max(start.accuracy, end.accuracy, USUAL_ACCURACY_M);
-  return metresBetween(start, end) >= (usual * accuracy) / USUAL_ACCURACY_M;
+  const scale = accuracy / USUAL_ACCURACY_M;
+  return metresBetween(start, end) >= clamp(growth, MIN_LEG_M * scale, MAX_LEG_M * scale);
 }
 
 export function isOnTheMove({ start, end }: Leg): boolean {

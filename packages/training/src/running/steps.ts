@@ -6,6 +6,7 @@ import { metresPer, type RunTotals } from './splits';
 const MAX_EASING_SHARE = 0.2;
 const EASING_SEC = 300;
 const EASING_DISTANCE: Record<DistanceUnit, number> = { km: 0.5, mi: 0.3 };
+const MIN_JOG_SEC = 30;
 
 export type StepRole = 'warmUp' | 'steady' | 'fast' | 'recovery' | 'jog' | 'walk' | 'coolDown';
 export type StepEffort = 'walk' | 'gentle' | 'easy' | 'fast';
@@ -74,9 +75,17 @@ export function runWalkSteps(totalSec: number, jogSec: number, walkSec: number):
   const jog = (amount: number): StepOutline => ({ role: 'jog', effort: 'easy', amount });
   if (jogSec === 0) return [walk(totalSec)];
 
+  // The last jog is cut short to fit, so that a higher rung never means less jogging.
   const warmUp = easingSeconds(totalSec);
-  const count = walkSec === 0 ? 0 : Math.floor((totalSec - warmUp) / (jogSec + walkSec));
-  const unbrokenSec = Math.min(totalSec - 2 * warmUp, walkSec === 0 ? Infinity : jogSec);
-  const main = count > 1 ? repeats(count, jog(jogSec), walk(walkSec)) : [jog(unbrokenSec)];
+  const mainSec = totalSec - 2 * warmUp;
+  const roundSec = walkSec === 0 ? mainSec : jogSec + walkSec;
+  const count = Math.floor((mainSec - MIN_JOG_SEC) / roundSec) + 1;
+  if (count <= 1)
+    return eased([jog(Math.min(roundSec - walkSec, mainSec))], totalSec, warmUp, 'walk');
+
+  const lastJogSec = Math.min(jogSec, mainSec - (count - 1) * roundSec);
+  const main = repeats(count, jog(jogSec), walk(walkSec)).map((step) =>
+    step.repeat?.number === count ? { ...step, amount: lastJogSec } : step,
+  );
   return eased(main, totalSec, warmUp, 'walk');
 }
