@@ -4,6 +4,7 @@ import { onShutdown } from '../../apps/backend/src/shutdown';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './database';
 import { createDevApp } from './devApp';
 import { startDevServices } from './devServices';
+import { SAMPLE_EMAIL, seedSample } from './seedSample';
 
 async function main(): Promise<void> {
   await createDevDatabaseIfMissing();
@@ -12,9 +13,10 @@ async function main(): Promise<void> {
     createLog('warn'),
     (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
   );
+  await seedSample(services);
 
   const server = await listen(createDevApp(services, mail), Number(process.env.PORT ?? 4000));
-  console.log(`API on http://localhost:${server.port}`);
+  console.log(`API on http://localhost:${server.port}. The sample trainee is ${SAMPLE_EMAIL}`);
 
   onShutdown(async () => {
     await server.close();

@@ -1,7 +1,7 @@
 CREATE TABLE records (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  kind text NOT NULL,
-  id text NOT NULL,
+  kind text COLLATE "C" NOT NULL,
+  id text COLLATE "C" NOT NULL,
   -- The trainee's local day, 2027-01-07.
   day text,
   version integer NOT NULL,

@@ -37,5 +37,5 @@ CREATE VIEW shared_sessions AS
   SELECT user_id AS owner_id, id AS session_id, (body ->> 'startedAt')::bigint AS started_at, body
   FROM records
   WHERE kind = 'session' AND body ->> 'state' = 'finished' AND NOT body ? 'importId';
-CREATE INDEX shared_sessions_by_start ON records (user_id, ((body ->> 'startedAt')::bigint))
+CREATE INDEX shared_sessions_by_start ON records (user_id, ((body ->> 'startedAt')::bigint), id)
   WHERE kind = 'session' AND body ->> 'state' = 'finished' AND NOT body ? 'importId';

@@ -37,7 +37,7 @@ export function createApp(services: Services, { proxyHops = 0 }: AppOptions = {}
   app.set('trust proxy', proxyHops);
   app.set('etag', false);
 
-  app.use(requestLog(services.log), helmet(), compression());
+  app.use(requestLog(services.log), helmet(), compression({ threshold: '4kb' }));
   app.use(SIGNED_IN_PATHS, requireUser(services));
   app.use(jsonBody);
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { keyOf } from '@plimsoll/training';
 import supertest from 'supertest';
 
+import { asRecord } from '../../../../dev/backend/asRecord';
 import { createThrowAwayDatabase } from '../../../../dev/backend/database';
 import { startDevServices } from '../../../../dev/backend/devServices';
 import { createApp } from '../app';
@@ -13,10 +13,7 @@ const START = '2027-01-07T12:00:00Z';
 
 export const anEmail = () => `${randomUUID()}@example.com`;
 
-/** An entry, `{kind, body}`, as a phone first sends it. */
-export function asRecord(entry, overrides = {}) {
-  return { ...keyOf(entry), version: 1, editId: randomUUID(), body: entry.body, ...overrides };
-}
+export { asRecord };
 
 /**
  * Runs the real app for one test file, on a throw-away database and real SMTP. `replace` gives the

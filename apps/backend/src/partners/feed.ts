@@ -1,6 +1,5 @@
 import {
-  sessionVolumeKg,
-  workingSets,
+  totalsOf,
   type FeedItem,
   type FeedPage,
   type Session,
@@ -38,8 +37,8 @@ function shared(session: Session): SharedSession {
   const common = { id, title, day, durationSec };
   if (session.type === 'run') return { ...common, type: 'run', distanceKm: session.run.distanceKm };
 
-  const sets = session.lifts.flatMap(workingSets).length;
-  return { ...common, type: 'strength', sets, volumeKg: sessionVolumeKg(session) };
+  const { sets, volumeKg } = totalsOf([session]);
+  return { ...common, type: 'strength', sets, volumeKg };
 }
 
 function toItem(row: FeedRow): FeedItem {

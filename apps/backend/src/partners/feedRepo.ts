@@ -32,24 +32,28 @@ const PARTNERS_SESSIONS = `
   FROM partners
   JOIN users ON users.id = partner_id
   CROSS JOIN LATERAL (
-    SELECT * FROM (SELECT *, partnership_id || ':' || session_id AS key FROM shared_sessions) AS keyed
+    SELECT * FROM shared_sessions, LATERAL (SELECT partnership_id || ':' || session_id AS key) AS k
     WHERE owner_id = partner_id AND (started_at, key) < ($2, $3)
-    ORDER BY started_at DESC, key DESC LIMIT $4
+    ORDER BY started_at DESC, session_id DESC LIMIT $4
   ) AS newest
   WHERE user_id = $1`;
 
+// Its LIMIT makes PostgreSQL look each cheered session up, and not scan the history.
 const OWN_CHEERED_SESSIONS = `
   SELECT started_at, session_id, body, NULL, NULL, false, cheered_by
-  FROM shared_sessions
-  JOIN (
+  FROM (
     SELECT session_id, array_agg(partner_name ORDER BY cheers.created_at) AS cheered_by
     FROM partners
     JOIN cheers USING (partnership_id)
     JOIN users ON users.id = partner_id
     WHERE user_id = $1 AND from_user = partner_id
     GROUP BY session_id
-  ) AS received USING (session_id)
-  WHERE owner_id = $1 AND (started_at, session_id) < ($2, $3)`;
+  ) AS received
+  CROSS JOIN LATERAL (
+    SELECT started_at, body FROM shared_sessions
+    WHERE owner_id = $1 AND session_id = received.session_id LIMIT 1
+  ) AS own
+  WHERE (started_at, session_id) < ($2, $3)`;
 
 export async function feedRows(
   db: Db,

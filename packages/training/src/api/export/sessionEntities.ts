@@ -1,6 +1,6 @@
 import type { Route } from '../../model/runLog';
 import type { RunSession, Session, StrengthSession } from '../../model/session';
-import { sessionVolumeKg } from '../../progress';
+import { historyOf, personalRecords, sessionVolumeKg } from '../../progress';
 
 function isoTime(instant: number): string {
   return new Date(instant).toISOString();
@@ -56,6 +56,20 @@ function runLog({ id, durationSec, run: { hasRoute, ...run } }: RunSession, rout
   };
 }
 
+/** A lift's record has an `exerciseId`, and a run's a `runDistance` in kilometres. */
+function records(userId: string, sessions: Session[]) {
+  const { lifts, runs } = personalRecords(historyOf(sessions));
+  const endOf = new Map(sessions.map(({ id, endedAt }) => [id, isoTime(endedAt)]));
+  const runRecords = runs.map(({ distanceKm, ...run }) => ({ ...run, runDistance: distanceKm }));
+
+  return [...lifts, ...runRecords].map(({ key, day, ...record }) => ({
+    id: key,
+    userId,
+    ...record,
+    achievedAt: endOf.get(record.sessionId),
+  }));
+}
+
 /** The sessions come oldest first. */
 export function sessionEntities(userId: string, sessions: Session[], routes: Route[]) {
   const routeOf = new Map(routes.map((route) => [route.sessionId, route]));
@@ -67,5 +81,6 @@ export function sessionEntities(userId: string, sessions: Session[], routes: Rou
     decisions: sessions.flatMap(decisions),
     setLogs: workouts.flatMap(setLogs),
     runLogs: runs.map((run) => runLog(run, routeOf.get(run.id))),
+    personalRecords: records(userId, sessions),
   };
 }
