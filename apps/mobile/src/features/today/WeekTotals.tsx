@@ -1,0 +1,42 @@
+import { formatNumber, fromKg, fromKm, mondayOf, totalsOf } from '@plimsoll/training';
+
+import { Row, SectionHeader, Stack, StatCard } from '../../ui';
+import { usePlan } from '../plan/usePlan';
+import { weekOf } from '../plan/week';
+
+/** What has been done since Monday, under its own heading. */
+export function WeekTotals() {
+  const { trainee, today, calendar } = usePlan();
+  const { weightUnit, distanceUnit } = trainee.settings;
+  const monday = mondayOf(today);
+  const totals = totalsOf(trainee.sessions.filter(({ day }) => day >= monday));
+  const stillDue = weekOf(trainee, calendar, today).filter(({ due }) => due).length;
+  const runs = totals.distanceKm > 0 || trainee.profile.goal !== 'strength';
+
+  return (
+    <Stack gap="sm">
+      <SectionHeader title="This week" />
+      <Row align="stretch">
+        <StatCard
+          label="Sessions"
+          value={totals.sessions}
+          unit={stillDue > 0 ? `of ${totals.sessions + stillDue}` : undefined}
+        />
+        <StatCard
+          label="Lifted"
+          value={formatNumber(fromKg(totals.volumeKg, weightUnit))}
+          unit={weightUnit}
+        />
+        {runs ? (
+          <StatCard
+            label="Run"
+            value={formatNumber(fromKm(totals.distanceKm, distanceUnit), 1)}
+            unit={distanceUnit}
+          />
+        ) : (
+          <StatCard label="Sets" value={totals.sets} />
+        )}
+      </Row>
+    </Stack>
+  );
+}
