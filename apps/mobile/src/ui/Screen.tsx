@@ -19,6 +19,8 @@ interface ScreenProps {
   /** For a tab's screen, where the tab bar already clears the home bar. */
   aboveTabBar?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Told the height that the content scrolls in, which the keyboard takes from. */
+  onScrollHeight?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Screen({
   padded = true,
   aboveTabBar,
   scrollRef,
+  onScrollHeight,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -52,6 +55,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            onLayout={({ nativeEvent }) => onScrollHeight?.(nativeEvent.layout.height)}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={[styles.scrolled, padded && styles.padded]}

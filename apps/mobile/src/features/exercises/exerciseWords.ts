@@ -2,8 +2,10 @@ import {
   capitalised,
   formatCount,
   formatLiftTarget,
+  formatLoad,
   formatNumber,
   fromKg,
+  groupBy,
   isLoaded,
   type Exercise,
   type LiftTarget,
@@ -45,4 +47,16 @@ export function describeSet({ reps, seconds, loadKg }: SetLog, unit: WeightUnit)
   const amount = seconds === undefined ? `${reps}` : `${seconds} s`;
   if (loadKg > 0) return `${formatNumber(fromKg(loadKg, unit), 2)} × ${amount}`;
   return seconds === undefined ? formatCount(reps, 'rep') : amount;
+}
+
+/** `80 kg × 5, 5 · 77.5 kg × 4`, `12, 10 reps` or `30, 25 s` */
+export function describeSets(sets: readonly SetLog[], unit: WeightUnit): string {
+  return [...groupBy(sets, ({ loadKg }) => loadKg)]
+    .map(([loadKg, alike]) => {
+      const amounts = alike.map(({ reps, seconds }) => seconds ?? reps).join(', ');
+      const isTimed = alike.some(({ seconds }) => seconds !== undefined);
+      if (loadKg === 0) return `${amounts} ${isTimed ? 's' : 'reps'}`;
+      return `${formatLoad(loadKg, unit)} × ${amounts}${isTimed ? ' s' : ''}`;
+    })
+    .join(' · ');
 }

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../context/useClock';
 import { spacing } from '../../theme/tokens';
 import { Icon, surfaces, Text, Touchable } from '../../ui';
+import { restSecondsLeft } from '../workout/currentSet';
+import { TimeUpAlert } from '../workout/TimeUpAlert';
 import { elapsedSeconds, type ActiveSession } from './activeSession';
 import { isPaused } from './sessionClock';
 import { useActiveSession } from './useActiveSession';
@@ -26,17 +28,26 @@ export function ActiveSessionBar() {
       <Text weight="semibold" numberOfLines={1} grow>
         {session.title}
       </Text>
-      <Elapsed session={session} />
+      <Status session={session} />
+      {/* The tabs stay mounted under the player, so this one alert serves both. */}
+      {!isRun && <TimeUpAlert at={session.restEndsAt} />}
       <Icon name="chevron-up" tone={session.type} />
     </Touchable>
   );
 }
 
-function Elapsed({ session }: { session: ActiveSession }) {
-  const time = useClock((now) => formatClock(elapsedSeconds(session, now)));
+function statusOf(session: ActiveSession, now: number): string {
+  const rest = session.type === 'strength' ? restSecondsLeft(session, now) : 0;
+  if (rest > 0) return `Rest · ${formatClock(rest)}`;
+  const time = formatClock(elapsedSeconds(session, now));
+  return isPaused(session) ? `Paused · ${time}` : time;
+}
+
+function Status({ session }: { session: ActiveSession }) {
+  const status = useClock((now) => statusOf(session, now));
   return (
     <Text weight="semibold" tabular>
-      {isPaused(session) ? `Paused · ${time}` : time}
+      {status}
     </Text>
   );
 }

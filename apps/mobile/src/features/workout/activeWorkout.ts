@@ -31,6 +31,8 @@ export interface ActiveWorkout extends OpenSession {
   /** Where it has hurt during this workout. */
   hurts: BodyArea[];
   lastActiveAt: number;
+  /** Whether the last thing done was to log a set. */
+  setJustLogged?: boolean;
 }
 
 export function openLift(lift: PrescribedLift): ActiveLift {

@@ -11,10 +11,13 @@ import type { ActiveLift, ActiveWorkout, SetAim } from './activeWorkout';
 /** What the workout needs to know of the trainee. */
 export type Lifter = Pick<Trainee, 'weights' | 'ownExercises'>;
 
-export interface CurrentSet {
+export interface ShownLift {
   liftIndex: number;
   lift: ActiveLift;
   exercise: Exercise;
+}
+
+export interface CurrentSet extends ShownLift {
   /** From 1 to the lift's `setCount`. */
   number: number;
   aim: SetAim;
@@ -47,6 +50,10 @@ export function plannedAim(lift: ActiveLift, { weights, ownExercises }: Lifter):
   return { reps: amount.reps, seconds: amount.seconds, loadKg: last.loadKg };
 }
 
+export function nextAim(lift: ActiveLift, lifter: Lifter): SetAim {
+  return lift.draft ?? plannedAim(lift, lifter);
+}
+
 /** The set to do next. Null once every set is logged or skipped. */
 export function currentSet(workout: ActiveWorkout, lifter: Lifter): CurrentSet | null {
   const liftIndex = unfinishedFrom(workout, workout.liftIndex) ?? -1;
@@ -57,10 +64,14 @@ export function currentSet(workout: ActiveWorkout, lifter: Lifter): CurrentSet |
     lift,
     exercise: exerciseById(lift.exerciseId, lifter.ownExercises),
     number: lift.sets.length + 1,
-    aim: lift.draft ?? plannedAim(lift, lifter),
+    aim: nextAim(lift, lifter),
   };
 }
 
+export function secondsUntil(instant: number | null, now: number): number {
+  return instant === null ? 0 : Math.max(0, Math.ceil((instant - now) / 1000));
+}
+
 export function restSecondsLeft({ restEndsAt }: ActiveWorkout, now: number): number {
-  return restEndsAt === null ? 0 : Math.max(0, Math.ceil((restEndsAt - now) / 1000));
+  return secondsUntil(restEndsAt, now);
 }

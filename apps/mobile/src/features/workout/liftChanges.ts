@@ -2,7 +2,7 @@ import {
   clamp,
   MAX_LIFTS,
   MAX_SETS_PER_LIFT,
-  type BodyArea,
+  type LiftTarget,
   type PrescribedLift,
 } from '@plimsoll/training';
 
@@ -39,7 +39,17 @@ export function addLift(workout: ActiveWorkout, lift: PrescribedLift): ActiveWor
   return moveOn({ ...workout, lifts: [...workout.lifts, { ...openLift(lift), extra: true }] });
 }
 
-/** The new lift takes over the sets that are left. Those already logged stay with the old one. */
+/** What a replacement takes over: the sets that are left, or all of them if none is. */
+export function targetLeft(lift: ActiveLift): LiftTarget {
+  return { ...lift.target, sets: setsLeft(lift) || lift.target.sets };
+}
+
+/** What rules an exercise out as a replacement. */
+export function swapContext({ day, hurts, lifts }: ActiveWorkout) {
+  return { day, avoid: hurts, inSession: lifts.map(({ exerciseId }) => exerciseId) };
+}
+
+/** Sets that are already logged stay with the old lift. */
 export function swapLift(
   workout: ActiveWorkout,
   liftIndex: number,
@@ -50,7 +60,7 @@ export function swapLift(
 
   const plannedId = old.swappedFrom ?? old.exerciseId;
   const replacement = {
-    ...openLift({ ...to, target: { ...to.target, sets: setsLeft(old) || to.target.sets } }),
+    ...openLift(to),
     swappedFrom: plannedId === to.exerciseId ? undefined : plannedId,
     extra: old.extra,
   };
@@ -59,15 +69,4 @@ export function swapLift(
   const lifts = workout.lifts.flatMap((lift) => (lift === old ? [...kept, replacement] : [lift]));
   if (lifts.length > MAX_LIFTS) return workout;
   return { ...workout, lifts, liftIndex: liftIndex + kept.length };
-}
-
-/** Swaps the lift that hurt, or skips what is left of it, and remembers where. */
-export function stopForPain(
-  workout: ActiveWorkout,
-  liftIndex: number,
-  area: BodyArea,
-  to: PrescribedLift | null,
-): ActiveWorkout {
-  const sore = { ...workout, hurts: [...new Set([...workout.hurts, area])] };
-  return to ? swapLift(sore, liftIndex, to) : planSets(sore, liftIndex, 0);
 }

@@ -1,10 +1,11 @@
-import type { BodyArea, PrescribedLift, SetLog } from '@plimsoll/training';
+import type { PrescribedLift, SetLog, Trainee } from '@plimsoll/training';
 
 import { isPaused, paused, resumed } from '../session/sessionClock';
 import type { ActiveWorkout } from './activeWorkout';
-import { restSecondsLeft, type Lifter } from './currentSet';
+import { restSecondsLeft } from './currentSet';
 import { withoutIdleTime } from './idleTime';
-import { addLift, changeLift, planSets, stopForPain, swapLift } from './liftChanges';
+import { addLift, changeLift, planSets, swapLift } from './liftChanges';
+import { stopForPain, type PainReport } from './pain';
 import { addRest, logSet, toggleWarmup, undoSet } from './setChanges';
 
 export type WorkoutAction =
@@ -21,14 +22,14 @@ export type WorkoutAction =
   | { type: 'toggleWarmup'; liftIndex: number; set: SetLog }
   | { type: 'planSets'; liftIndex: number; count: number }
   | { type: 'swapLift'; liftIndex: number; to: PrescribedLift }
-  | { type: 'stopForPain'; liftIndex: number; area: BodyArea; to: PrescribedLift | null }
+  | ({ type: 'stopForPain' } & PainReport)
   | { type: 'retarget'; liftIndex: number; to: PrescribedLift }
   | { type: 'noteLift'; liftIndex: number; note: string };
 
 function change(
   workout: ActiveWorkout,
   action: WorkoutAction,
-  lifter: Lifter,
+  trainee: Trainee,
   now: number,
 ): ActiveWorkout {
   switch (action.type) {
@@ -37,7 +38,7 @@ function change(
     case 'resume':
       return resumed(workout, now);
     case 'logSet':
-      return logSet(workout, action.set, lifter, now);
+      return logSet(workout, action.set, trainee, now);
     case 'skipRest':
       return addRest(workout, -restSecondsLeft(workout, now), now);
     case 'addRest':
@@ -59,7 +60,7 @@ function change(
     case 'swapLift':
       return swapLift(workout, action.liftIndex, action.to);
     case 'stopForPain':
-      return stopForPain(workout, action.liftIndex, action.area, action.to);
+      return stopForPain(workout, action, trainee);
     case 'retarget':
       return changeLift(workout, action.liftIndex, () => ({ ...action.to, draft: undefined }));
     case 'noteLift':
@@ -73,10 +74,11 @@ function change(
 export function applyWorkoutAction(
   workout: ActiveWorkout,
   action: WorkoutAction,
-  lifter: Lifter,
+  trainee: Trainee,
   now: number,
 ): ActiveWorkout {
   const before = withoutIdleTime(workout, now);
-  const after = change(before, action, lifter, now);
-  return after === before ? workout : { ...after, lastActiveAt: now };
+  const after = change(before, action, trainee, now);
+  if (after === before) return workout;
+  return { ...after, lastActiveAt: now, setJustLogged: action.type === 'logSet' };
 }

@@ -1,3 +1,5 @@
+import { CatalogScreen } from '../../screens/CatalogScreen';
+import { ExerciseScreen } from '../../screens/ExerciseScreen';
 import { RootStack } from '../RootStack';
 
 export type ExerciseRoutes = {
@@ -5,4 +7,9 @@ export type ExerciseRoutes = {
   Exercise: { exerciseId: string };
 };
 
-export const exerciseRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const exerciseRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="Catalog" component={CatalogScreen} />
+    <RootStack.Screen name="Exercise" component={ExerciseScreen} />
+  </RootStack.Group>
+);

@@ -1,3 +1,5 @@
+import { WorkoutScreen } from '../../screens/WorkoutScreen';
+import { WorkoutSummaryScreen } from '../../screens/WorkoutSummaryScreen';
 import { RootStack } from '../RootStack';
 
 export type WorkoutRoutes = {
@@ -5,4 +7,13 @@ export type WorkoutRoutes = {
   WorkoutSummary: { sessionId: string };
 };
 
-export const workoutRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const workoutRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen
+      name="Workout"
+      component={WorkoutScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <RootStack.Screen name="WorkoutSummary" component={WorkoutSummaryScreen} />
+  </RootStack.Group>
+);

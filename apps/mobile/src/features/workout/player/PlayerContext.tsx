@@ -1,0 +1,67 @@
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAccount, useServices } from '../../../context/AppContext';
+import { useClock } from '../../../context/useClock';
+import { useSnackbar } from '../../../ui';
+import { handleCommand, type SessionAction } from '../../session/commands';
+import { useCommand } from '../../session/useActiveSession';
+import type { ActiveWorkout } from '../activeWorkout';
+
+const DOUBLE_TAP_MS = 500;
+
+interface Player {
+  workout: ActiveWorkout;
+  /** A set has only just been logged, so a tap now would be the second half of a double tap. */
+  settling: boolean;
+  /** A failure shows in the snackbar, with Try again. */
+  send: (action: SessionAction, onSent?: () => void) => void;
+  /** For a sheet, which shows a failure itself. */
+  attempt: (action: SessionAction) => Promise<void>;
+  /** Offers to take back what has just been sent. */
+  offerUndo: (message: string, undo: SessionAction) => void;
+}
+
+const PlayerContext = createContext<Player | null>(null);
+
+export function PlayerProvider({
+  workout,
+  children,
+}: {
+  workout: ActiveWorkout;
+  children: ReactNode;
+}) {
+  const account = useAccount();
+  const { clock } = useServices();
+  const snackbar = useSnackbar();
+  const { mutate } = useCommand();
+  const settling = useClock(
+    (now) => !!workout.setJustLogged && Math.abs(now - workout.lastActiveAt) < DOUBLE_TAP_MS,
+  );
+
+  const player = useMemo((): Player => {
+    const { id: sessionId, turn } = workout;
+    return {
+      workout,
+      settling,
+      send(action, onSent) {
+        Keyboard.dismiss();
+        snackbar.hide();
+        mutate({ sessionId, turn, action }, { onSuccess: onSent });
+      },
+      attempt: (action) => handleCommand(account, { sessionId, turn, action }, clock.now()),
+      offerUndo(message, undo) {
+        const onPress = () => mutate({ sessionId, turn: turn + 1, action: undo });
+        snackbar.show({ message, action: { label: 'Undo', onPress } });
+      },
+    };
+  }, [workout, settling, account, clock, snackbar, mutate]);
+
+  return <PlayerContext value={player}>{children}</PlayerContext>;
+}
+
+export function usePlayer(): Player {
+  const player = useContext(PlayerContext);
+  if (!player) throw new Error('usePlayer needs a PlayerProvider above it');
+  return player;
+}

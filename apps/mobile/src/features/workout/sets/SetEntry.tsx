@@ -1,0 +1,89 @@
+import { formatLoad } from '@plimsoll/training';
+import { useImperativeHandle, type Ref } from 'react';
+import { View } from 'react-native';
+
+import { useSettings } from '../../../context/useRecords';
+import { ConfirmDialog, Field, IconButton, Row, surfaces } from '../../../ui';
+import type { CurrentSet } from '../currentSet';
+import { usePlayer } from '../player/PlayerContext';
+import type { CurrentSetInView } from '../player/useCurrentSetInView';
+import { setLabels } from '../setLabels';
+import { HoldTimer } from './HoldTimer';
+import { Cell, placeCells, rowStyles, SetColumns, type SetPlace } from './SetColumns';
+import { SetInput } from './SetInput';
+import { useHold } from './useHold';
+import { useSetEntry } from './useSetEntry';
+
+export interface SetEntryHandle {
+  log: (rpe?: number) => void;
+}
+
+/** How the rest of the player reaches the current set: to log it, and to scroll to it. */
+export interface EntrySlot {
+  ref: Ref<SetEntryHandle>;
+  frame: CurrentSetInView['row'];
+}
+
+interface SetEntryProps extends EntrySlot {
+  current: CurrentSet;
+  place: SetPlace;
+}
+
+/** The current set. It keeps its own form, so that a keystroke renders nothing outside it. */
+export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
+  const { settling } = usePlayer();
+  const { weightUnit } = useSettings();
+  const { form, doubted, ...entry } = useSetEntry(current);
+  const hold = useHold((seconds) => form.setValue('amount', String(seconds)));
+
+  function log(rpe?: number) {
+    hold.stop();
+    entry.log(rpe);
+  }
+  useImperativeHandle(ref, () => ({ log }));
+
+  const { exercise, number } = current;
+  const labels = setLabels(exercise);
+  const { errors } = form.formState;
+  const input = { control: form.control, onBlur: entry.keepTyped };
+  return (
+    <View {...frame}>
+      <Field error={errors.load?.message ?? errors.amount?.message}>
+        <Row style={[rowStyles.row, surfaces.selected('accent')]}>
+          <SetColumns
+            {...placeCells(place, 'accent')}
+            load={<SetInput {...input} name="load" label={labels.load} />}
+            amount={<SetInput {...input} name="amount" label={labels.amount} />}
+            rpe={<Cell text="–" tone="muted" />}
+          />
+          <IconButton
+            icon="checkmark"
+            label={`Log set ${number} without an RPE`}
+            variant="outline"
+            tone="accent"
+            disabled={settling}
+            onPress={() => log()}
+          />
+        </Row>
+      </Field>
+      {exercise.measure === 'seconds' && (
+        <HoldTimer
+          hold={hold}
+          perSide={exercise.perSide}
+          onStart={form.handleSubmit(({ seconds = 0 }) => hold.start(seconds))}
+        />
+      )}
+      {doubted && (
+        <ConfirmDialog
+          visible
+          title={`Was it ${formatLoad(doubted.loadKg, weightUnit)}${doubted.seconds ? '' : ` × ${doubted.reps}`}?`}
+          message="That is far more than expected. A slip here would set a false record and skew your next target."
+          confirmLabel="Yes, log it"
+          cancelLabel="Change it"
+          onConfirm={() => entry.logAsTyped(doubted)}
+          onCancel={entry.dropDoubted}
+        />
+      )}
+    </View>
+  );
+}

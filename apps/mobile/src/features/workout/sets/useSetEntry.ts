@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { SetLog } from '@plimsoll/training';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useAccount, useServices } from '../../../context/AppContext';
+import { useTrainee } from '../../../context/useRecords';
+import { plannedAim, type CurrentSet } from '../currentSet';
+import { isLikelyTypo } from '../likelyTypo';
+import { usePlayer } from '../player/PlayerContext';
+import { keepDraft } from '../setChanges';
+import { setFieldsOf, setFieldsSchema } from '../setFields';
+
+/** The form behind the current set. */
+export function useSetEntry(current: CurrentSet) {
+  const { liftIndex, lift, exercise, number, aim } = current;
+  const { active } = useAccount();
+  const { device } = useServices();
+  const { workout, send, offerUndo } = usePlayer();
+  const trainee = useTrainee();
+  const [doubted, setDoubted] = useState<SetLog | null>(null);
+
+  const unit = trainee.settings.weightUnit;
+  const schema = setFieldsSchema(exercise, unit, aim.loadKg);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: setFieldsOf(aim, unit) });
+  const isDoubtful = (set: SetLog) =>
+    isLikelyTypo(set, plannedAim(lift, trainee), exercise.resistance);
+
+  function logAsTyped(set: SetLog) {
+    setDoubted(null);
+    send({ type: 'logSet', set }, () => {
+      device.vibrate('tap');
+      // The player has moved on, and taken this set's tick out of reach.
+      if (number === lift.setCount) {
+        offerUndo(`${exercise.name} done`, { type: 'undoSet', liftIndex, setIndex: number - 1 });
+      }
+    });
+  }
+
+  function log(rpe?: number) {
+    void form.handleSubmit((typed) => {
+      const set = rpe ? { ...typed, rpe } : typed;
+      if (isDoubtful(set)) setDoubted(set);
+      else logAsTyped(set);
+    })();
+  }
+
+  /** Lets what was typed outlive a look at another lift, and reach the plates and the wrist. */
+  function keepTyped() {
+    const { data: set } = schema.safeParse(form.getValues());
+    if (!set || isDoubtful(set)) return;
+    if (set.loadKg === aim.loadKg && set.reps === aim.reps && set.seconds === aim.seconds) return;
+    // The fields still hold it, and logging the set will report a full disk.
+    active
+      .update(workout.id, (latest) =>
+        latest.type === 'strength' ? keepDraft(latest, current, set) : latest,
+      )
+      .catch(() => undefined);
+  }
+
+  return { form, log, keepTyped, doubted, logAsTyped, dropDoubted: () => setDoubted(null) };
+}

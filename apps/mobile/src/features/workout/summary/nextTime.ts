@@ -1,0 +1,35 @@
+import {
+  NORMAL_CHECK_IN,
+  planCalendar,
+  prescribe,
+  readinessScore,
+  shiftDay,
+  type Day,
+  type PrescribedLift,
+  type Trainee,
+} from '@plimsoll/training';
+
+/** Two weeks of the fullest schedule, within which every main lift comes round. */
+const SESSIONS_AHEAD = 12;
+
+export interface NextTime extends PrescribedLift {
+  day: Day;
+  light: boolean;
+}
+
+/** The lifts of the coming sessions, soonest first, as a normal check-in would set them. */
+export function comingLifts(trainee: Trainee, today: Day): NextTime[] {
+  // As of tomorrow: on their own days, the sessions still to come before them would be time off.
+  const date = shiftDay(today, 1);
+  const checkIn = { ...NORMAL_CHECK_IN, date, readiness: readinessScore(NORMAL_CHECK_IN) };
+  const feelingNormal = { ...trainee, checkIns: [checkIn], dayChoices: [] };
+
+  return planCalendar(trainee, today)
+    .filter(({ status }) => status === 'next' || status === 'upcoming')
+    .slice(0, SESSIONS_AHEAD)
+    .flatMap(({ planned, day }) => {
+      const next = planned.type === 'strength' ? prescribe(feelingNormal, planned, date) : null;
+      if (next?.type !== 'strength') return [];
+      return next.lifts.map((lift) => ({ ...lift, day, light: next.planned.light }));
+    });
+}

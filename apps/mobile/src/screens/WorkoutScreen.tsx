@@ -1,0 +1,16 @@
+import { useActiveSession } from '../features/session/useActiveSession';
+import { Player } from '../features/workout/player/Player';
+import { PlayerProvider } from '../features/workout/player/PlayerContext';
+import { useLeaveWhenEnded } from '../features/workout/player/useLeaveWhenEnded';
+import type { ScreenProps } from '../navigation/types';
+
+export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>) {
+  const workout = useActiveSession((session) => (session?.type === 'strength' ? session : null));
+  useLeaveWhenEnded(workout, navigation);
+  if (!workout) return null;
+  return (
+    <PlayerProvider workout={workout}>
+      <Player />
+    </PlayerProvider>
+  );
+}
