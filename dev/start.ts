@@ -5,8 +5,16 @@ import { DatabaseError } from 'pg';
 
 import { createDevDatabaseIfMissing } from './backend/database';
 
-/** A development build and the preview need no Expo account, and so no network. */
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const hasDisplay =
+  process.platform !== 'linux' || process.env.DISPLAY || process.env.WAYLAND_DISPLAY;
+
+const EXPO_ENV = {
+  // A development build and the preview need no Expo account, and so no network.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Otherwise Expo installs its desktop debugger, which cannot start without a display.
+  EXPO_UNSTABLE_HEADLESS: hasDisplay ? '0' : '1',
+};
 
 const COMMANDS = [
   { name: 'api', command: 'node --import tsx dev/backend/main.ts', env: { PORT: '4000' } },

@@ -2,6 +2,7 @@ import type { User } from '@plimsoll/training';
 
 import { onlyRow } from '../db/onlyRow';
 import type { Db } from '../db/pool';
+import { prepared } from '../db/prepared';
 
 export interface UserRow {
   id: string;
@@ -22,6 +23,14 @@ export function toUser(row: UserRow, now: Date): User {
     entitlementActive: expiresAt !== null && expiresAt > now,
     entitlementExpiresAt: expiresAt?.toISOString() ?? null,
   };
+}
+
+export async function findVerifiedUser(db: Db, email: string): Promise<UserRow | undefined> {
+  const { rows } = await db.query<UserRow>(
+    'SELECT * FROM users WHERE email = $1 AND email_verified',
+    [email],
+  );
+  return rows[0];
 }
 
 interface Applicant {
@@ -45,9 +54,10 @@ export async function findOrCreateUser(db: Db, applicant: Applicant, now: Date):
 
 /** Until the transaction ends, the user's other writes and deletion wait. False if they are gone. */
 export async function lockUser(db: Db, userId: string): Promise<boolean> {
-  const { rowCount } = await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-    userId,
-  ]);
+  const { rowCount } = await db.query(
+    prepared('lockUser', 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE'),
+    [userId],
+  );
   return rowCount === 1;
 }
 

@@ -1,7 +1,6 @@
 import { SIGN_IN_CODE_MINUTES, type SignedIn } from '@plimsoll/training';
 
 import { findOrCreateUser, toUser } from '../account/usersRepo';
-import { inTransaction } from '../db/transaction';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { issueCode, redeemCode, spendTry } from './codesRepo';
@@ -36,21 +35,30 @@ export async function sendCode(services: Services, email: string): Promise<void>
   });
 }
 
-export async function signInByCode(
+interface Proof {
+  email: string;
+  code: string;
+}
+
+/** Uses the code up, or refuses. */
+export async function proveAddress(
   { pool, clock }: Services,
-  { email, code }: { email: string; code: string },
-): Promise<SignedIn> {
-  const now = clock();
-  // The try is spent first and for good, so that parallel guesses cannot share one.
-  if (!(await spendTry(pool, email, now))) {
+  { email, code }: Proof,
+): Promise<void> {
+  // The try is spent first, so that parallel guesses cannot share one.
+  if (!(await spendTry(pool, email, clock()))) {
     throw new HttpError(400, 'code_expired', 'That code no longer works. Ask for a new one.');
   }
+  if (!(await redeemCode(pool, email, code))) {
+    throw new HttpError(400, 'wrong_code', 'That is not the code in our latest e-mail.');
+  }
+}
 
-  return inTransaction(pool, async (db) => {
-    if (!(await redeemCode(db, email, code))) {
-      throw new HttpError(400, 'wrong_code', 'That is not the code in our latest e-mail.');
-    }
-    const user = await findOrCreateUser(db, { email, emailVerified: true, provider: 'email' }, now);
-    return { token: await issueToken(db, user.id), user: toUser(user, now) };
-  });
+export async function signInByCode(services: Services, proof: Proof): Promise<SignedIn> {
+  await proveAddress(services, proof);
+
+  const { pool, clock } = services;
+  const applicant = { email: proof.email, emailVerified: true, provider: 'email' } as const;
+  const user = await findOrCreateUser(pool, applicant, clock());
+  return { token: await issueToken(pool, user.id), user: toUser(user, clock()) };
 }

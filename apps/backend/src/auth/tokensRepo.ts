@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { UserRow } from '../account/usersRepo';
 import type { Db } from '../db/pool';
+import { prepared } from '../db/prepared';
 import { sha256 } from '../hash';
 
 export async function issueToken(db: Db, userId: string): Promise<string> {
@@ -15,7 +16,10 @@ export async function issueToken(db: Db, userId: string): Promise<string> {
 
 export async function ownerOf(db: Db, token: string): Promise<UserRow | 'deleted' | 'unknown'> {
   const { rows } = await db.query<UserRow | { id: null }>(
-    'SELECT users.* FROM tokens LEFT JOIN users ON users.id = user_id WHERE token_hash = $1',
+    prepared(
+      'ownerOf',
+      'SELECT users.* FROM tokens LEFT JOIN users ON users.id = user_id WHERE token_hash = $1',
+    ),
     [sha256(token)],
   );
   const [owner] = rows;

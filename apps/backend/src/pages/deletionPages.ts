@@ -63,3 +63,10 @@ export const DELETED_PAGE = page(
   'Account deleted',
   `<p>That address no longer has a Plimsoll account.</p>${BILLING_WARNING}`,
 );
+
+export const NO_ACCOUNT_PAGE = page(
+  'Nothing was deleted',
+  `<p>No account signs in with that e-mail address.</p>
+  <p>If you sign in with Apple or Google, delete your account from Profile in the app, or reply to
+  the e-mail that we just sent you.</p>`,
+);

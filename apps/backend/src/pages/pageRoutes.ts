@@ -3,12 +3,13 @@ import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 import { z } from 'zod';
 
 import { deleteAccount } from '../account/deleteAccount';
-import { sendCode, signInByCode } from '../auth/emailSignIn';
+import { findVerifiedUser } from '../account/usersRepo';
+import { proveAddress, sendCode } from '../auth/emailSignIn';
 import { formBody } from '../http/body';
 import { HttpError } from '../http/errors';
 import { limitByIp } from '../http/limitByIp';
 import type { Services } from '../services';
-import { askForEmailPage, confirmPage, DELETED_PAGE } from './deletionPages';
+import { askForEmailPage, confirmPage, DELETED_PAGE, NO_ACCOUNT_PAGE } from './deletionPages';
 import { PRIVACY_PAGE } from './privacyPage';
 import { TERMS_PAGE } from './termsPage';
 
@@ -40,9 +41,11 @@ export function pageRoutes(services: Services): Router {
   };
 
   const confirmDeletion: RequestHandler = async (req, res) => {
-    const { user } = await signInByCode(services, confirmationSchema.parse(req.body));
-    await deleteAccount(services, user.id);
-    res.send(DELETED_PAGE);
+    const proof = confirmationSchema.parse(req.body);
+    await proveAddress(services, proof);
+    const user = await findVerifiedUser(services.pool, proof.email);
+    if (user) await deleteAccount(services, user.id);
+    res.send(user ? DELETED_PAGE : NO_ACCOUNT_PAGE);
   };
 
   return Router()

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Db } from '../db/pool';
+import { prepared } from '../db/prepared';
 import { HttpError } from '../http/errors';
 
 /** A phone that has missed more pushes than this sends everything again, as after a restore. */
@@ -18,9 +19,12 @@ const NO_CHANGES: Head = { mark: null, pushNumber: 0, lastSeq: 0 };
 /** Refuses a phone whose mark we don't know: it has seen changes that this database has lost. */
 export async function headSince(db: Db, userId: string, mark: string | null): Promise<Head> {
   const { rows } = await db.query<Head & { known: boolean }>(
-    `SELECT mark, push_number AS "pushNumber", last_seq AS "lastSeq",
-            EXISTS (SELECT FROM sync_marks WHERE user_id = $1 AND mark = $2) AS known
-     FROM sync_marks WHERE user_id = $1 ORDER BY push_number DESC LIMIT 1`,
+    prepared(
+      'headSince',
+      `SELECT mark, push_number AS "pushNumber", last_seq AS "lastSeq",
+              EXISTS (SELECT FROM sync_marks WHERE user_id = $1 AND mark = $2) AS known
+       FROM sync_marks WHERE user_id = $1 ORDER BY push_number DESC LIMIT 1`,
+    ),
     [userId, mark],
   );
   const [head] = rows;
@@ -40,8 +44,11 @@ export async function advanceHead(
   const mark = randomUUID();
   const pushNumber = head.pushNumber + 1;
   await db.query(
-    `WITH forgotten AS (DELETE FROM sync_marks WHERE user_id = $1 AND push_number <= $5)
-     INSERT INTO sync_marks (user_id, mark, push_number, last_seq) VALUES ($1, $2, $3, $4)`,
+    prepared(
+      'advanceHead',
+      `WITH forgotten AS (DELETE FROM sync_marks WHERE user_id = $1 AND push_number <= $5)
+       INSERT INTO sync_marks (user_id, mark, push_number, last_seq) VALUES ($1, $2, $3, $4)`,
+    ),
     [userId, mark, pushNumber, head.lastSeq + changes, pushNumber - MARKS_KEPT],
   );
   return mark;

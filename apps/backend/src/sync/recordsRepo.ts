@@ -1,6 +1,7 @@
 import { SYNC_PAGE_RECORDS, type RecordKey, type SyncRecord } from '@plimsoll/training';
 
 import type { Db } from '../db/pool';
+import { prepared } from '../db/prepared';
 import { bytesInPage, ROOM_FOR_RECORDS } from './pageSize';
 
 const RECORD_COLUMNS = 'kind, id, day, version, edit_id AS "editId", body';
@@ -40,13 +41,16 @@ export async function saveRecords(
     bytes: bytesInPage(record),
   }));
   await db.query(
-    `INSERT INTO records (user_id, kind, id, day, version, edit_id, body, seq, bytes)
-     SELECT $1, * FROM jsonb_to_recordset($2) AS (
-       kind text, id text, day text, version int, "editId" text, body jsonb, seq int, bytes int
-     )
-     ON CONFLICT (user_id, kind, id) DO UPDATE SET
-       version = excluded.version, edit_id = excluded.edit_id, body = excluded.body,
-       seq = excluded.seq, bytes = excluded.bytes`,
+    prepared(
+      'saveRecords',
+      `INSERT INTO records (user_id, kind, id, day, version, edit_id, body, seq, bytes)
+       SELECT $1, * FROM jsonb_to_recordset($2) AS (
+         kind text, id text, day text, version int, "editId" text, body jsonb, seq int, bytes int
+       )
+       ON CONFLICT (user_id, kind, id) DO UPDATE SET
+         version = excluded.version, edit_id = excluded.edit_id, body = excluded.body,
+         seq = excluded.seq, bytes = excluded.bytes`,
+    ),
     [userId, JSON.stringify(rows)],
   );
 }
@@ -58,11 +62,14 @@ export async function pageAfter(
   after: number,
 ): Promise<{ records: SyncRecord[]; cursor: number }> {
   const { rows } = await db.query<SyncRecord & { seq: number }>(
-    `SELECT ${RECORD_COLUMNS}, seq FROM (
-       SELECT *, sum(bytes) OVER (ORDER BY seq) AS filled FROM records
-       WHERE user_id = $1 AND seq > $2::bigint ORDER BY seq LIMIT $3
-     ) AS upcoming
-     WHERE filled <= $4 ORDER BY seq`,
+    prepared(
+      'pageAfter',
+      `SELECT ${RECORD_COLUMNS}, seq FROM (
+         SELECT *, sum(bytes) OVER (ORDER BY seq) AS filled FROM records
+         WHERE user_id = $1 AND seq > $2::bigint ORDER BY seq LIMIT $3
+       ) AS upcoming
+       WHERE filled <= $4 ORDER BY seq`,
+    ),
     [userId, after, SYNC_PAGE_RECORDS, ROOM_FOR_RECORDS],
   );
   return { records: rows.map(({ seq, ...record }) => record), cursor: rows.at(-1)?.seq ?? after };

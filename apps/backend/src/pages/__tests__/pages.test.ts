@@ -35,6 +35,14 @@ describe('deleting an account on the web', () => {
     });
   });
 
+  test('an address with no account is told that nothing was deleted', async () => {
+    const email = 'nobody@example.com';
+    await submit('/delete-account', { email });
+    const form = { email, code: backend.mail.latestCode(email), confirmation: 'DELETE' };
+
+    expect((await submit('/delete-account/confirm', form)).text).toContain('Nothing was deleted');
+  });
+
   test.each([
     [{ code: '000000' }, 'That is not the code'],
     [{ confirmation: 'yes' }, 'Type DELETE, in capitals'],
