@@ -1,3 +1,4 @@
+export { aPlannedRef, aProgram } from './aProgram';
 export * from './builders';
 export { entriesOf } from './entries';
 export { longHistory } from './longHistory';

@@ -15,8 +15,18 @@ import { entriesOf, entriesOfKind } from './entries';
 import { simulate } from './simulate';
 
 const WEEKS = 12;
-/** Days after the first of the week. */
-const TRAINING_DAYS = [0, 1, 3, 5];
+/** Ways to spread four sessions over a week, as days after its first, the most even first. */
+const SPREADS = [
+  [0, 1, 3, 5],
+  [0, 2, 4, 6],
+  [0, 2, 4, 5],
+  [0, 2, 3, 5],
+  [0, 1, 3, 4],
+  [0, 2, 3, 6],
+  [0, 1, 4, 5],
+  [0, 3, 4, 6],
+  [0, 2, 3, 4],
+] as const;
 const ANSWERS = { goal: 'hybrid', weeklyRunKm: 12, recent5kSec: 1470, longRunMinutes: 75 } as const;
 
 /**
@@ -41,19 +51,17 @@ export function sampleEntries(today: Day): Entry[] {
   ];
 }
 
-/** Turns the week so that it opens with squats, whichever weekday it starts on. */
+/** Picks training days that open the week with squats, where the weekday allows. */
 function squatsFirst(startDate: Day): Trainee {
-  const turnedBy = (turn: number) => {
-    const weekdays = TRAINING_DAYS.map((days) =>
-      weekdayOf(shiftDay(startDate, days - turn)),
-    ).sort();
+  const trainingOn = (spread: readonly number[]) => {
+    const weekdays = spread.map((days) => weekdayOf(shiftDay(startDate, days))).sort();
     return aTrainee({ answers: { ...ANSWERS, weekdays }, startDate });
   };
   const opensWithSquats = ({ program }: Trainee) => {
     const [first] = program.sessions;
     return first?.type === 'strength' && first.items[0]?.exerciseId === 'back-squat';
   };
-  return TRAINING_DAYS.map(turnedBy).find(opensWithSquats) ?? turnedBy(0);
+  return SPREADS.map(trainingOn).find(opensWithSquats) ?? trainingOn(SPREADS[0]);
 }
 
 /** The same run round a park, measured from GPS fixes as the recorder would. */

@@ -47,7 +47,7 @@ export function moveWarning(
     after.find((entry) => entry.day === day && entry.status !== 'skipped')?.planned;
 
   return [to, from ?? to]
-    .flatMap((day) => [day, shiftDay(day, -1)])
+    .flatMap((day) => [shiftDay(day, -1), day])
     .map((day) => clashBetween(on(day), on(shiftDay(day, 1))))
     .find((warning) => warning !== undefined);
 }

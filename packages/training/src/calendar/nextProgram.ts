@@ -5,7 +5,7 @@ import type { ProfileAnswers } from '../model/profile';
 import type { Entry } from '../model/records';
 import type { Trainee } from '../model/trainee';
 import { generateProgram } from '../program';
-import { daysBetween } from '../units/days';
+import { daysBetween, shiftDay } from '../units/days';
 import { roundTo, sum } from '../units/numbers';
 import { DAYS_OFF_TO_RESTART } from './timeOff';
 
@@ -26,9 +26,13 @@ export function nextProgramEntries(
   const carried = restated
     ? answers
     : { ...answers, weeklyRunKm: roundTo(weeklyKmReached(trainee, today), 1) };
+  const trainedToday = trainee.sessions.some(
+    ({ day, state, planned }) => day === today && state === 'finished' && planned,
+  );
+  const startDate = trainedToday ? shiftDay(today, 1) : today;
   // The program goes first, so that no profile ever names one that was not saved.
   return [
-    { kind: 'program', body: generateProgram(carried, { id, startDate: today }) },
+    { kind: 'program', body: generateProgram(carried, { id, startDate }) },
     { kind: 'profile', body: { ...carried, activeProgramId: id } },
   ];
 }

@@ -44,19 +44,18 @@ export function placeWaiting(
 
 /** What finished and moved sessions have settled. A move lapses when its day passes untrained. */
 function fixedDays(entries: readonly CalendarEntry[], { moves }: Schedule, firstDay: Day) {
-  const taken = new Map<Day, PlannedSession>();
+  const done = entries.filter(({ status }) => status === 'done');
+  const taken = new Map(done.map(({ day, planned }) => [day, planned]));
   const cleared = new Set<Day>();
   const movedTo = new Map<string, Day>();
 
-  for (const { planned, day, status } of entries) {
-    const move = moves.find(({ sessionId }) => sessionId === planned.id);
-    if (status === 'done') {
-      taken.set(day, planned);
-      if (move) cleared.add(move.from);
-    } else if (status === 'upcoming' && move && move.to >= firstDay) {
-      taken.set(move.to, planned);
-      cleared.add(move.from);
-      movedTo.set(planned.id, move.to);
+  for (const { sessionId, from, to } of moves) {
+    const entry = entries.find(({ planned }) => planned.id === sessionId);
+    const stands = entry?.status === 'upcoming' && to >= firstDay && !taken.has(to);
+    if (stands || entry?.status === 'done') cleared.add(from);
+    if (stands) {
+      taken.set(to, entry.planned);
+      movedTo.set(sessionId, to);
     }
   }
   return { taken, cleared, movedTo };

@@ -3,7 +3,7 @@ import type { PlannedSession } from '../model/program';
 import type { Session } from '../model/session';
 import type { Trainee } from '../model/trainee';
 import { placeWaiting } from './placeWaiting';
-import { finishedSessions, plannedDayOf } from './programDays';
+import { finishedLongAgo, finishedSessions, plannedDayOf } from './programDays';
 
 export interface CalendarEntry {
   planned: PlannedSession;
@@ -19,11 +19,13 @@ export interface CalendarEntry {
 export function planCalendar(trainee: Trainee, today: Day): CalendarEntry[] {
   const { program, schedule } = trainee;
   const finished = finishedSessions(trainee);
+  const longAgo = finishedLongAgo(trainee);
 
   const entries = program.sessions.map((planned): CalendarEntry => {
     const plannedDay = plannedDayOf(program, planned);
     const session = finished.get(planned.id);
     if (session) return { planned, plannedDay, day: session.day, status: 'done', session };
+    if (longAgo.includes(planned)) return { planned, plannedDay, day: plannedDay, status: 'done' };
 
     const skipped = schedule.skipped.includes(planned.id);
     return { planned, plannedDay, day: plannedDay, status: skipped ? 'skipped' : 'upcoming' };

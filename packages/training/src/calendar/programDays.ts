@@ -1,8 +1,8 @@
 import type { Day } from '../model/fields';
 import { PROGRAM_WEEKS, type PlannedSession, type Program } from '../model/program';
 import type { Session } from '../model/session';
-import type { Trainee } from '../model/trainee';
-import { daysBetween, shiftDay, weekdayOf } from '../units/days';
+import { RECENT_MONTHS, type Trainee } from '../model/trainee';
+import { daysBetween, monthOf, shiftDay, weekdayOf } from '../units/days';
 import { remembered } from '../units/lists';
 import { clamp } from '../units/numbers';
 import { daysPaused } from './pauses';
@@ -27,6 +27,23 @@ export function finishedSessions({ program, sessions }: Trainee): Map<string, Se
     }
   }
   return finished;
+}
+
+/**
+ * A program that drags on for months outlasts the history that the rules are given. What the plan
+ * has before the first session still in view was dealt with then, and must not come round again.
+ */
+export function finishedLongAgo(trainee: Trainee): PlannedSession[] {
+  const { program, schedule, sessions } = trainee;
+  const [oldest] = sessions;
+  if (!oldest || monthOf(oldest.day) <= monthOf(program.startDate)) return [];
+  if (new Set(sessions.map(({ day }) => monthOf(day))).size < RECENT_MONTHS) return [];
+
+  const finished = finishedSessions(trainee);
+  const firstInView = program.sessions.findIndex(({ id }) => finished.has(id));
+  return program.sessions
+    .slice(0, Math.max(firstInView, 0))
+    .filter(({ id }) => !schedule.skipped.includes(id));
 }
 
 /** The week by the program's own clock, which a pause stops and late training sets back. */

@@ -13,7 +13,7 @@ import { sessionVolumeKg } from '../progress/volume';
 import { formatDistance } from '../units/format';
 import { groupBy } from '../units/lists';
 import { sum } from '../units/numbers';
-import { finishedSessions } from './programDays';
+import { finishedLongAgo, finishedSessions } from './programDays';
 
 /** `Back squat`, from `80 kg × 5` to `95 kg × 5`: 19%. */
 export interface Improvement {
@@ -44,7 +44,7 @@ export function reviewProgram(trainee: Trainee): ProgramReview {
   const normal = sessions.filter(isNormal);
 
   return {
-    sessionsDone: sessions.length,
+    sessionsDone: sessions.length + finishedLongAgo(trainee).length,
     sessionsPlanned: program.sessions.length,
     volumeKg: sum(sessions.map(sessionVolumeKg)),
     distanceKm: sum(runs.map(({ run }) => run.distanceKm)),
@@ -95,7 +95,10 @@ function runningImprovements(runs: readonly RunSession[], unit: DistanceUnit): I
   const weeks = [...groupBy(runs, ({ planned }) => planned?.week).values()].map((week) =>
     week.map(({ run }) => run.distanceKm),
   );
-  const jogs = runs.flatMap(({ run }) => run.target?.runWalk?.jogSec || []);
+  const jogs = runs.flatMap(({ run }) => {
+    const { runWalk, minutes = Infinity } = run.target ?? {};
+    return runWalk?.jogSec ? Math.min(runWalk.jogSec, minutes * 60) : [];
+  });
   const distance = (km: number) => formatDistance(km, unit);
   return [
     ...improvement('Unbroken jog', jogs, Number, formatSpell),

@@ -2,7 +2,10 @@ import type { Dose } from '../loads/dose';
 import type { Exercise } from '../model/exercise';
 import type { LiftTarget, RunTarget } from '../model/targets';
 import type { DistanceUnit, WeightUnit } from '../model/vocabulary';
+import { MIN_RUN_MINUTES } from '../program';
 import { formatCount, formatDistance, formatLoad, formatNumber } from '../units/format';
+
+const KM_THAT_FILL_THE_SHORTEST_RUN = 1.9;
 
 /** `8 reps` or `30 s` */
 export function formatAmount({ measure }: Pick<Exercise, 'measure'>, amount: number): string {
@@ -48,9 +51,12 @@ export function formatSpell(seconds: number): string {
 
 /** `5.5 km at a talking pace`, `6 km with 4 × 400 m fast` or `25 min: jog 60 s, walk 90 s` */
 export function formatRunTarget(target: RunTarget, unit: DistanceUnit): string {
-  const { intervals, runWalk } = target;
+  const { intervals, runWalk, minutes, distanceKm = Infinity } = target;
   const size = formatRunSize(target, unit);
   if (intervals) return `${size} with ${intervals.count} × ${intervals.fastM} m fast`;
+  if (minutes === MIN_RUN_MINUTES && distanceKm < KM_THAT_FILL_THE_SHORTEST_RUN) {
+    return `${size} at a talking pace, then walk to ${minutes} min`;
+  }
   if (!runWalk || runWalk.walkSec === 0) return `${size} at a talking pace`;
   if (runWalk.jogSec === 0) return `${size} brisk walk`;
   return `${size}: jog ${formatSpell(runWalk.jogSec)}, walk ${formatSpell(runWalk.walkSec)}`;

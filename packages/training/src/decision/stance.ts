@@ -8,6 +8,7 @@ import { checkInOn, GOOD_READINESS, isRunDown, readinessOn, type Readiness } fro
 import { capitalised, painText } from './words';
 
 export const SEVERE_PAIN = 4;
+const NO_CHECK_IN = 'No check-in today';
 
 /**
  * The most that a day allows, whatever was done last time. Under `progress` the reason is only the
@@ -43,7 +44,7 @@ export function stanceOn(
   { light, easier }: { light: boolean; easier?: boolean },
 ): Stance {
   const readiness = readinessOn(trainee, day);
-  return mostCareful(
+  const stance = mostCareful(
     [
       fromWarningSigns(readiness, checkInOn(trainee, day)),
       easier ? conservative('You asked to go easier today.') : undefined,
@@ -55,6 +56,8 @@ export function stanceOn(
     ],
     fromReadiness(readiness),
   );
+  const alsoUnchecked = !readiness && stance.kind === 'hold' && stance.capped;
+  return alsoUnchecked ? { ...stance, reason: `${NO_CHECK_IN}. ${stance.reason}` } : stance;
 }
 
 function scoreText({ score, checkInScore, ringScore }: Readiness): string {
@@ -93,7 +96,7 @@ function fromPause(trainee: Trainee, day: Day): Stance | undefined {
 }
 
 function fromReadiness(readiness: Readiness | null): Stance {
-  if (!readiness) return { kind: 'hold', reason: 'No check-in today' };
+  if (!readiness) return { kind: 'hold', reason: NO_CHECK_IN };
   const opening = `Readiness ${scoreText(readiness)}`;
   return readiness.level === 'Good'
     ? { kind: 'progress', reason: opening }

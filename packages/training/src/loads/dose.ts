@@ -12,6 +12,7 @@ export interface Dose {
 }
 
 const ONE_MORE = { reps: 1, seconds: 5 };
+const FEWEST_REPS = 3;
 const LONGEST_SET = { reps: 20, seconds: 60 };
 
 /** Last time's effort, at the amount that the plan now asks for and a load that can be set up. */
@@ -21,7 +22,7 @@ export function matchingDose(
   planned: number,
   weights: WeightsOwned,
 ): Dose {
-  if (!isLoaded(exercise)) return last;
+  if (!isLoaded(exercise) || last.loadKg === 0) return last;
   if (exercise.measure === 'seconds') {
     return { ...last, loadKg: loadAtMost(exercise, last.loadKg, weights) };
   }
@@ -30,6 +31,8 @@ export function matchingDose(
   const idealKg = loadForReps(oneRepMax, planned);
   const loadKg = loadAtMost(exercise, idealKg, weights);
   const reps = repsForLoad(oneRepMax, loadKg);
+  // The trainee found something lighter than all that they list, which would be too heavy.
+  if (loadKg > last.loadKg && reps < Math.min(planned, FEWEST_REPS)) return last;
 
   const repsMakeUpTheGap = reps < planned || stepUp(exercise, loadKg, weights) === undefined;
   if (repsMakeUpTheGap) return { loadKg, amount: clamp(reps, 1, LONGEST_SET.reps) };
@@ -49,13 +52,16 @@ export function harderDose(
   const stepped = dose.amount >= planned ? stepUp(exercise, dose.loadKg, weights) : undefined;
   if (stepped !== undefined) return { ...dose, loadKg: stepped };
 
-  const longer = { ...dose, amount: dose.amount + ONE_MORE[measure] };
-  const tooLong = longer.amount > LONGEST_SET[measure];
+  const longer = {
+    ...dose,
+    amount: Math.min(dose.amount + ONE_MORE[measure], LONGEST_SET[measure]),
+  };
+  const atLongest = dose.amount >= LONGEST_SET[measure];
   const nextKg = loadAbove(exercise, dose.loadKg, weights);
-  if (nextKg === undefined) return tooLong ? undefined : longer;
+  if (nextKg === undefined) return atLongest ? undefined : longer;
 
   const withinReach =
     measure === 'reps' &&
     repsForLoad(estimatedOneRepMax(longer.loadKg, longer.amount), nextKg) >= planned;
-  return withinReach || tooLong ? { loadKg: nextKg, amount: planned } : longer;
+  return withinReach || atLongest ? { loadKg: nextKg, amount: planned } : longer;
 }

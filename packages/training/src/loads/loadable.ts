@@ -45,6 +45,11 @@ export function loadAtMost(exercise: Resisted, kg: number, weights: WeightsOwned
   return (firstHeavier === -1 ? loads.at(-1) : loads[Math.max(firstHeavier - 1, 0)]) ?? kg;
 }
 
+/** A lunge with empty hands, or a bar lighter than the one listed. */
+export function isBelowLightest(exercise: Resisted, kg: number, weights: WeightsOwned): boolean {
+  return kg + SAME_LOAD_KG < loadAtMost(exercise, 0, weights);
+}
+
 /** The lightest load that is heavier than `kg`, if the trainee has one. */
 export function loadAbove(
   exercise: Resisted,

@@ -1,7 +1,7 @@
 import type { Exercise } from '../model/exercise';
 import type { SetLog } from '../model/liftLog';
 import type { WeightsOwned } from '../model/weights';
-import { isLoaded, loadAtMost } from './loadable';
+import { isBelowLightest, isLoaded, loadAtMost } from './loadable';
 import { estimatedOneRepMax } from './oneRepMax';
 import { BODY_HALF } from './steps';
 
@@ -33,6 +33,7 @@ export function loadAfterFirstSet(
   set: Pick<SetLog, 'loadKg' | 'reps'>,
   weights: WeightsOwned,
 ): number | undefined {
+  if (isBelowLightest(exercise, set.loadKg, weights)) return set.loadKg;
   if (!isLoaded(exercise) || exercise.measure === 'seconds') {
     return loadAtMost(exercise, set.loadKg, weights);
   }

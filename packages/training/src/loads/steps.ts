@@ -37,5 +37,5 @@ export function stepUp(exercise: Exercise, kg: number, weights: WeightsOwned): n
 
 /** 10% off, down to a load that can be set up. The lightest load stays as it is. */
 export function stepDown(exercise: Exercise, kg: number, weights: WeightsOwned): number {
-  return isLoaded(exercise) ? loadAtMost(exercise, kg * (1 - CUT), weights) : kg;
+  return isLoaded(exercise) ? Math.min(loadAtMost(exercise, kg * (1 - CUT), weights), kg) : kg;
 }

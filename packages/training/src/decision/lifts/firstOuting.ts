@@ -27,7 +27,7 @@ export function firstOuting(
     return {
       loadKg: beginnerLoad(exercise, weights),
       amount: planned,
-      reason: `First time: start ${start} and learn the movement.`,
+      reason: `First time: start ${start} and learn the movement. Next time follows what you lift.`,
     };
   }
   return {

@@ -1,6 +1,7 @@
 import { workingSets, type LiftLog } from '../../model/liftLog';
 import type { Session, StrengthSession } from '../../model/session';
 import { groupBy, remembered } from '../../units/lists';
+import { madeAnySet } from './performance';
 
 /** One lift as it was trained in one workout. */
 export interface Outing {
@@ -8,11 +9,14 @@ export interface Outing {
   lift: LiftLog;
 }
 
+/** Failed attempts say nothing of a lift, unless they were at a load that it had been given. */
+function isTelling(lift: LiftLog): boolean {
+  return madeAnySet(lift) || (workingSets(lift).length > 0 && lift.target?.loadKg !== undefined);
+}
+
 const outingsIn = remembered((session: Session): Outing[] =>
   session.type === 'strength' && session.state === 'finished'
-    ? session.lifts
-        .filter((lift) => workingSets(lift).length > 0)
-        .map((lift) => ({ session, lift }))
+    ? session.lifts.filter(isTelling).map((lift) => ({ session, lift }))
     : [],
 );
 

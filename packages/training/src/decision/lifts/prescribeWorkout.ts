@@ -3,6 +3,7 @@ import type { PlannedStrength } from '../../model/program';
 import { formatList } from '../../units/format';
 import type { Situation } from '../situation';
 import { decide, notEarned, type Verdict } from '../verdict';
+import { obstaclesTo } from './obstacles';
 import { liftOutcome, schemeFor, type LiftOutcome } from './prescribeLift';
 import { shortened } from './shorten';
 import { fillSlots, type Slot } from './swaps';
@@ -22,13 +23,14 @@ export function prescribeWorkout(
 
   const minutes = situation.choice?.minutes;
   const lifts = minutes ? shortened(full, minutes) : full;
+  const isCut = full.some((lift) => !lifts.includes(lift));
 
   const changes = [
     ...(situation.light ? ['Light week'] : []),
     ...slots.flatMap(swapChange),
     ...lifts.flatMap(({ exercise, change }) => (change ? `${exercise.name} ${change}` : [])),
     ...new Set(lifts.flatMap(({ cuts }) => cuts)),
-    ...(lifts === full ? [] : [`Cut to ${minutes} min`]),
+    ...(isCut ? [`Cut to ${minutes} min`] : []),
   ];
   return {
     decision: { ...decisionFor(slots, lifts, situation), changes },
@@ -52,24 +54,25 @@ function prescribed({ exercise, item, target, note, reason }: Lift): PrescribedL
 }
 
 function swapChange({ exercise, ruledOut, removed, promoted }: Slot): string[] {
-  if (ruledOut) return [`${ruledOut.exercise.name} ${removed ? 'removed' : 'swapped'}`];
+  if (ruledOut) return [`${ruledOut.name} ${removed ? 'removed' : 'swapped'}`];
   return promoted ? [`New: ${exercise.name}`] : [];
 }
 
 function decisionFor(
   slots: readonly Slot[],
   lifts: readonly Lift[],
-  { stance }: Situation,
+  situation: Situation,
 ): Pick<Decision, 'kind' | 'reason'> {
   const verdicts = lifts.flatMap(({ verdict, promoted }) =>
     promoted ? OUTGROWN : (verdict ?? []),
   );
-  const { kind, reason } = decide(
-    stance,
-    verdicts.find(({ earned }) => earned) ?? verdicts[0] ?? FIRST_TIME,
-  );
+  const verdict = verdicts.find(({ earned }) => earned) ?? verdicts[0] ?? FIRST_TIME;
+  const { kind, reason } = decide(situation.stance, verdict);
 
-  const obstacles = [...new Set(slots.flatMap(({ ruledOut }) => ruledOut?.by ?? []))];
+  const obstacles = obstaclesTo(
+    slots.flatMap(({ ruledOut }) => ruledOut ?? []),
+    situation,
+  );
   if (lifts.length === 0) {
     return { kind, reason: `Rest today: every lift is ruled out by ${formatList(obstacles)}.` };
   }

@@ -8,7 +8,8 @@ import { formatAmount } from '../format';
 import type { Situation } from '../situation';
 import { notEarned, rpeText, type Verdict } from '../verdict';
 import { liftName } from '../words';
-import type { HeldStep, LiftStep } from './liftStep';
+import type { HeldStep } from './heldLift';
+import type { LiftStep } from './liftStep';
 import type { Outing } from './outings';
 import { averageRpe, HIT_EVERY_REP, workoutVerdict } from './workoutVerdict';
 

@@ -11,10 +11,22 @@ export function shortened<Lift extends LiftOutcome>(
   lifts: readonly Lift[],
   minutes: number,
 ): readonly Lift[] {
+  const setsBefore = new Map(lifts.map(({ exercise, target }) => [exercise, target.sets]));
+  return cutToFit(lifts, minutes).map((lift) =>
+    lift.target.sets === setsBefore.get(lift.exercise)
+      ? lift
+      : { ...lift, reason: `${lift.reason} Fewer sets, to fit ${minutes} minutes.` },
+  );
+}
+
+function cutToFit<Lift extends LiftOutcome>(
+  lifts: readonly Lift[],
+  minutes: number,
+): readonly Lift[] {
   const targets = lifts.map(({ exercise, target }) => ({ ...target, perSide: exercise.perSide }));
   if (liftingSeconds(targets) <= minutes * 60) return lifts;
   const less = oneCut(lifts);
-  return less ? shortened(less, minutes) : lifts;
+  return less ? cutToFit(less, minutes) : lifts;
 }
 
 function oneCut<Lift extends LiftOutcome>(lifts: readonly Lift[]): readonly Lift[] | undefined {

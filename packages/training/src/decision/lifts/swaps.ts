@@ -1,10 +1,11 @@
 import { exerciseById } from '../../catalog';
 import type { Exercise } from '../../model/exercise';
 import type { PlannedItem } from '../../model/program';
+import { formatList } from '../../units/format';
 import { isDoable, isSafe, type Situation } from '../situation';
 import { liftName } from '../words';
 import { allAlternatives, listedAlternatives } from './alternatives';
-import { obstacleTo } from './obstacle';
+import { obstaclesTo } from './obstacles';
 import { outingsOf } from './outings';
 import { harderVariation } from './variations';
 
@@ -13,8 +14,8 @@ export interface Selection {
   exercise: Exercise;
   /** Why it is not the planned one. */
   note?: string;
-  /** What ruled out the exercise that would have been trained. */
-  ruledOut?: { exercise: Exercise; by: string };
+  /** What would have been trained, but for pain, a restriction or missing equipment. */
+  ruledOut?: Exercise;
   /** Nothing could take its place. */
   removed?: boolean;
   /** A harder variation, for the first time. */
@@ -67,15 +68,17 @@ function atCurrentLevel(pick: Selection, situation: Situation, isFree: IsFree): 
 }
 
 function aroundObstacles(pick: Selection, situation: Situation, isFree: IsFree): Selection {
-  const usual = pick.exercise;
-  if (isDoable(usual, situation)) return pick;
+  const ruledOut = pick.exercise;
+  if (isDoable(ruledOut, situation)) return pick;
 
-  const ruledOut = { exercise: usual, by: obstacleTo(usual, situation) };
-  const options = isSafe(usual, situation) ? allAlternatives(usual) : listedAlternatives(usual);
+  const options = isSafe(ruledOut, situation)
+    ? allAlternatives(ruledOut)
+    : listedAlternatives(ruledOut);
   const exercise = options.find((option) => isDoable(option, situation) && isFree(option));
-  return exercise
-    ? { exercise, ruledOut, note: `Replaces ${liftName(usual)} because of ${ruledOut.by}.` }
-    : { exercise: usual, ruledOut, removed: true };
+  if (!exercise) return { exercise: ruledOut, ruledOut, removed: true };
+
+  const cause = formatList(obstaclesTo([ruledOut], situation));
+  return { exercise, ruledOut, note: `Replaces ${liftName(ruledOut)} because of ${cause}.` };
 }
 
 /** A swap can name the planned lift, or whichever the trainee was being shown. */

@@ -2,7 +2,7 @@ import { exerciseById } from '../../catalog';
 import type { OwnExercise } from '../../model/exercise';
 import { workingSets, type LiftLog } from '../../model/liftLog';
 import type { StrengthSession } from '../../model/session';
-import { formatList } from '../../units/format';
+import { formatCount } from '../../units/format';
 import { sum } from '../../units/numbers';
 import { MAX_RPE_TO_PROGRESS, notEarned, rpeText, type Verdict } from '../verdict';
 import { liftName } from '../words';
@@ -20,13 +20,10 @@ export function workoutVerdict(
   { lifts }: StrengthSession,
   ownExercises: readonly OwnExercise[],
 ): Verdict {
-  const namesOf = (found: LiftLog[]) =>
-    formatList(found.map(({ exerciseId }) => liftName(exerciseById(exerciseId, ownExercises))));
-
-  const missed = namesOf(lifts.filter(missedReps));
+  const missed = namesOf(lifts.filter(missedReps), ownExercises);
   if (missed) return notEarned(`last time you fell short on ${missed}`, HIT_EVERY_REP);
 
-  const unfinished = namesOf(lifts.filter(leftUnfinished));
+  const unfinished = namesOf(lifts.filter(leftUnfinished), ownExercises);
   if (unfinished) {
     return notEarned(
       `last time you left out sets of ${unfinished}`,
@@ -38,7 +35,15 @@ export function workoutVerdict(
   if (rpe === undefined) {
     return notEarned('last time has no effort ratings', 'Rate your sets to earn Progress.');
   }
-  if (rpe > MAX_RPE_TO_PROGRESS)
+  if (rpe > MAX_RPE_TO_PROGRESS) {
     return notEarned(`last time averaged ${rpeText(rpe)}`, HIT_EVERY_REP);
+  }
   return { earned: true, because: `last time you hit every rep at ${rpeText(rpe)}` };
+}
+
+/** `back squat and 2 other lifts` */
+function namesOf([first, ...others]: LiftLog[], ownExercises: readonly OwnExercise[]): string {
+  if (!first) return '';
+  const name = liftName(exerciseById(first.exerciseId, ownExercises));
+  return others.length > 0 ? `${name} and ${formatCount(others.length, 'other lift')}` : name;
 }

@@ -1,10 +1,11 @@
 import type { PlannedRun, Program } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
+import { RUNNING_STRESSES } from '../../model/vocabulary';
 import { RUN_WALK_LADDER } from '../../program';
 import { clamp } from '../../units/numbers';
 import { hitTarget, normalRuns, type PastRun } from './pastRuns';
-import { atDistance, scaled } from './resize';
+import { atDistance, madeEasy, scaled } from './resize';
 
 /** Two bad days are no reason to lose more than this. */
 const LEAST_SHARE_AFTER_MISSES = 0.7;
@@ -23,22 +24,26 @@ export function plannedRunsIn({ sessions }: Program, week: number): PlannedRun[]
   );
 }
 
+/** What the plan has on this run's weekday in another week. */
+export function sameRunIn(program: Program, week: number, planned: PlannedRun): RunTarget {
+  const run = plannedRunsIn(program, week).find(({ weekday }) => weekday === planned.weekday);
+  return (run ?? planned).runTarget;
+}
+
 /**
  * A planned run at the size that the trainee has reached. The plan's later weeks are only a
  * forecast: each weekday's run starts as week 1 has it, and from then on follows what was done.
  */
 export function heldRun(trainee: Trainee, planned: PlannedRun): HeldRun {
   const { program } = trainee;
-  const plannedIn = (week: number) =>
-    plannedRunsIn(program, week).find(({ weekday }) => weekday === planned.weekday)?.runTarget ??
-    planned.runTarget;
-
+  const opening = sameRunIn(program, 1, planned);
   const held = planned.runTarget.runWalk
-    ? heldRunWalk(trainee, plannedIn(1))
-    : heldDistance(trainee, planned, plannedIn(1));
+    ? heldRunWalk(trainee, opening)
+    : heldDistance(trainee, planned, opening);
   if (planned.week !== program.lightWeek) return held;
 
-  const lightShare = sizeOf(planned.runTarget) / sizeOf(plannedIn(planned.week - 1));
+  const lightShare =
+    sizeOf(planned.runTarget) / sizeOf(sameRunIn(program, planned.week - 1, planned));
   return { ...held, target: scaled(held.target, lightShare, trainee) };
 }
 
@@ -51,7 +56,7 @@ function missedTwice(runs: readonly PastRun[]): boolean {
 }
 
 function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget): HeldRun {
-  const { program, sessions } = trainee;
+  const { profile, program, sessions } = trainee;
   const ids = program.sessions
     .filter(({ weekday }) => weekday === planned.weekday)
     .map(({ id }) => id);
@@ -64,11 +69,14 @@ function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget)
   const askedKm = sizeOf(last?.target ?? opening);
   const managedKm = Math.max(...runs.slice(0, 2).map(({ distanceKm }) => distanceKm));
   const km = backedOff ? clamp(managedKm, askedKm * LEAST_SHARE_AFTER_MISSES, askedKm) : askedKm;
-  return { target: atDistance(planned.runTarget, km, trainee), last, backedOff };
+  const hasLegLimitation = profile.limitations.some((area) => RUNNING_STRESSES.includes(area));
+  const { runTarget } = planned;
+  const shape = runTarget.intervals && hasLegLimitation ? madeEasy(runTarget) : runTarget;
+  return { target: atDistance(shape, km, trainee), last, backedOff };
 }
 
 /** The rung reached carries over from one program to the next. */
-function heldRunWalk({ sessions }: Trainee, opening: RunTarget): HeldRun {
+function heldRunWalk({ program, sessions }: Trainee, opening: RunTarget): HeldRun {
   const runs = normalRuns(sessions);
   const [last] = runs;
   const reached = last?.target.runWalk;
@@ -77,8 +85,9 @@ function heldRunWalk({ sessions }: Trainee, opening: RunTarget): HeldRun {
   const easier = missedTwice(runs)
     ? RUN_WALK_LADDER.findLast(({ jogSec }) => jogSec < reached.jogSec)
     : undefined;
+  const { minutes } = last.planned.programId === program.id ? last.target : opening;
   return {
-    target: { ...opening, runWalk: easier ?? reached },
+    target: { ...opening, minutes, runWalk: easier ?? reached },
     last,
     backedOff: easier !== undefined,
   };

@@ -1,5 +1,5 @@
 import { RUN_KIND_LABELS } from '../../model/labels';
-import type { RunPrescription } from '../../model/prescription';
+import type { Decision, RunPrescription } from '../../model/prescription';
 import type { PlannedRun } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
@@ -26,18 +26,17 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
   const walked = mustWalk(situation);
   const target = walked ? walkFor(fitted) : fitted;
 
+  const { distanceUnit } = trainee.settings;
   const changes = [
     situation.light && 'Light week',
     held.backedOff && 'Eased after two short runs',
-    walked
-      ? 'Walk in place of the run'
-      : changeFrom(held.target, decided, trainee.settings.distanceUnit),
-    held.target.intervals && !target.intervals && 'No fast repeats',
+    walked ? 'Walk in place of the run' : changeFrom(held.target, target, distanceUnit),
+    planned.runTarget.intervals && !target.intervals && 'No fast repeats',
     fitted !== decided && `Cut to ${choice?.minutes} min`,
   ].filter((change) => typeof change === 'string');
 
   return {
-    title: walked ? 'Brisk walk' : titleOf(target, planned),
+    title: titleOf(target, planned),
     decision: { ...decision, changes },
     target,
     restAdvised: isRestAdvised(situation),
@@ -45,14 +44,25 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
   };
 }
 
-function decideRun(planned: PlannedRun, held: HeldRun, { trainee, stance }: Situation) {
+function decideRun(
+  planned: PlannedRun,
+  held: HeldRun,
+  { trainee, stance, choice }: Situation,
+): Omit<Decision, 'changes'> & { target: RunTarget } {
   const { kind, reason } = stance;
-  if (kind === 'hold') return { kind, reason, target: held.target };
   if (kind === 'conservative') {
     return { kind, reason, target: scaled(madeEasy(held.target), CONSERVATIVE_SHARE, trainee) };
   }
-  const { target, verdict } = progressedRun(trainee, planned, held);
-  return { ...decide(stance, verdict), target };
+
+  const step = kind === 'progress' ? progressedRun(trainee, planned, held) : undefined;
+  const { minutes = 0 } = step?.target ?? held.target;
+  if (choice?.minutes && choice.minutes < minutes) {
+    const shortOfTime = `You have ${choice.minutes} minutes today. The full run is back next time.`;
+    return { kind: 'hold', reason: shortOfTime, target: held.target };
+  }
+  return step
+    ? { ...decide(stance, step.verdict), target: step.target }
+    : { kind, reason, target: held.target };
 }
 
 function withinMinutes(target: RunTarget, minutes: number, trainee: Trainee): RunTarget {
@@ -68,8 +78,9 @@ function walkFor({ minutes: running = LONGEST_WALK_MINUTES }: RunTarget): RunTar
   return { kind: 'easy', minutes, runWalk: { jogSec: 0, walkSec: minutes * 60 } };
 }
 
-function titleOf({ kind }: RunTarget, planned: PlannedRun): string {
-  return kind === planned.runTarget.kind ? planned.title : RUN_KIND_LABELS[kind];
+function titleOf({ kind, runWalk }: RunTarget, planned: PlannedRun): string {
+  if (runWalk?.jogSec === 0) return 'Brisk walk';
+  return runWalk?.walkSec ? planned.title : RUN_KIND_LABELS[kind];
 }
 
 /** `5 km → 5.5 km` or `Jog 60 s → 90 s` */

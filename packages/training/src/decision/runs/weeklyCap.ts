@@ -14,8 +14,10 @@ function runsByWeek({ program, sessions }: Trainee): Map<number, RunSession[]> {
   const weeks = new Map<number, RunSession[]>();
   let week = 1;
   for (const session of sessions) {
-    if (session.day < program.startDate || session.state !== 'finished') continue;
-    if (session.planned?.programId === program.id) week = session.planned.week;
+    const { planned, day, state } = session;
+    const inProgram = planned ? planned.programId === program.id : day >= program.startDate;
+    if (!inProgram || state !== 'finished') continue;
+    week = planned?.week ?? week;
     if (session.type === 'run') weeks.set(week, [...(weeks.get(week) ?? []), session]);
   }
   return weeks;

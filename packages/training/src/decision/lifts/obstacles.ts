@@ -1,0 +1,24 @@
+import { canEquip } from '../../catalog';
+import type { Exercise } from '../../model/exercise';
+import type { Stress } from '../../model/vocabulary';
+import type { Situation } from '../situation';
+import { painText, stressNames } from '../words';
+
+/** What rules these exercises out today: `knee pain 4/5`, `today's equipment`. */
+export function obstaclesTo(
+  exercises: readonly Exercise[],
+  { trainee, checkIn, equipment }: Situation,
+): string[] {
+  const isStressed = (stress: Stress) =>
+    exercises.some(({ areasStressed }) => areasStressed.includes(stress));
+  const painAreas = checkIn?.painAreas.filter(isStressed) ?? [];
+  const restricted = checkIn?.restrictions.filter(isStressed) ?? [];
+  const limited = trainee.profile.limitations.filter(isStressed);
+
+  return [
+    checkIn && painAreas.length > 0 && painText({ pain: checkIn.pain, painAreas }),
+    restricted.length > 0 && `your ${stressNames(restricted)} restriction`,
+    limited.length > 0 && `your ${stressNames(limited)} limitation`,
+    exercises.some((exercise) => !canEquip(exercise, equipment)) && "today's equipment",
+  ].filter((obstacle) => typeof obstacle === 'string');
+}
