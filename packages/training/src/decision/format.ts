@@ -53,7 +53,10 @@ export function formatSpell(seconds: number): string {
 export function formatRunTarget(target: RunTarget, unit: DistanceUnit): string {
   const { intervals, runWalk, minutes, distanceKm = Infinity } = target;
   const size = formatRunSize(target, unit);
-  if (intervals) return `${size} with ${intervals.count} × ${intervals.fastM} m fast`;
+  if (intervals) {
+    const effort = target.kind === 'interval' ? 'fast' : 'strides';
+    return `${size} with ${intervals.count} × ${intervals.fastM} m ${effort}`;
+  }
   if (minutes === MIN_RUN_MINUTES && distanceKm < KM_THAT_FILL_THE_SHORTEST_RUN) {
     return `${size} at a talking pace, then walk to ${minutes} min`;
   }

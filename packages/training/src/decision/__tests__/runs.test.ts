@@ -128,6 +128,12 @@ describe('a bad day', () => {
     expect(read(prescription)).toBe('4.8 km at a talking pace');
   });
 
+  test('and takes the strides out of an easy run and its title', () => {
+    const strides = { ...easy(), intervals: { count: 4, fastM: 100, recoveryM: 200 } };
+    expect(read(run({}, strides))).toBe('5.5 km with 4 × 100 m strides');
+    expect(run({ choice: { easier: true } }, strides).title).toBe('Easy run');
+  });
+
   test('any knee pain stops the increase', () => {
     expect(run(knee(1))).toMatchObject({
       decision: { kind: 'hold' },

@@ -1,9 +1,9 @@
-import { RUN_KIND_LABELS } from '../../model/labels';
 import type { Decision, RunPrescription } from '../../model/prescription';
 import type { PlannedRun } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
 import type { DistanceUnit } from '../../model/vocabulary';
+import { runTitle } from '../../program';
 import { formatRunSize, formatSpell } from '../format';
 import type { Situation } from '../situation';
 import { decide } from '../verdict';
@@ -36,7 +36,7 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
   ].filter((change) => typeof change === 'string');
 
   return {
-    title: titleOf(target, planned),
+    title: walked ? 'Brisk walk' : runTitle(target),
     decision: { ...decision, changes },
     target,
     restAdvised: isRestAdvised(situation),
@@ -76,11 +76,6 @@ function withinMinutes(target: RunTarget, minutes: number, trainee: Trainee): Ru
 function walkFor({ minutes: running = LONGEST_WALK_MINUTES }: RunTarget): RunTarget {
   const minutes = Math.min(running, LONGEST_WALK_MINUTES);
   return { kind: 'easy', minutes, runWalk: { jogSec: 0, walkSec: minutes * 60 } };
-}
-
-function titleOf({ kind, runWalk }: RunTarget, planned: PlannedRun): string {
-  if (runWalk?.jogSec === 0) return 'Brisk walk';
-  return runWalk?.walkSec ? planned.title : RUN_KIND_LABELS[kind];
 }
 
 /** `5 km → 5.5 km` or `Jog 60 s → 90 s` */
