@@ -15,6 +15,7 @@ import { exerciseRoutes } from './routes/exerciseRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { progressRoutes } from './routes/progressRoutes';
 import { runRoutes } from './routes/runRoutes';
+import { setupRoutes } from './routes/setupRoutes';
 import { todayRoutes } from './routes/todayRoutes';
 import { workoutRoutes } from './routes/workoutRoutes';
 
@@ -44,6 +45,7 @@ export function RootNavigator() {
             {runRoutes}
             {progressRoutes}
             {profileRoutes}
+            {setupRoutes}
           </>
         )}
         {accountRoutes}

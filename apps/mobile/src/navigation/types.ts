@@ -6,6 +6,7 @@ import type { ExerciseRoutes } from './routes/exerciseRoutes';
 import type { ProfileRoutes } from './routes/profileRoutes';
 import type { ProgressRoutes } from './routes/progressRoutes';
 import type { RunRoutes } from './routes/runRoutes';
+import type { SetupRoutes } from './routes/setupRoutes';
 import type { TodayRoutes } from './routes/todayRoutes';
 import type { WorkoutRoutes } from './routes/workoutRoutes';
 
@@ -25,6 +26,7 @@ export type RootRoutes = {
   ProfileRoutes &
   ProgressRoutes &
   RunRoutes &
+  SetupRoutes &
   TodayRoutes &
   WorkoutRoutes;
 

@@ -1,7 +1,6 @@
 import { RootStack } from '../RootStack';
 
 export type ProfileRoutes = {
-  EditProfile: undefined;
   Notifications: undefined;
   Partners: undefined;
   Import: undefined;

@@ -1,0 +1,8 @@
+import { RootStack } from '../RootStack';
+
+export type SetupRoutes = {
+  EditProfile: undefined;
+  Membership: undefined;
+};
+
+export const setupRoutes = <RootStack.Group>{null}</RootStack.Group>;
