@@ -1,7 +1,7 @@
 import { describeWeek, liftingSeconds } from '..';
 import { CATALOG } from '../../catalog';
 import { SLOTS } from '../lifting/slots';
-import { aProfile, idsIn, itemsIn, programFor, weeksOf } from './programs';
+import { aProfile, idsIn, itemsIn, programFor, setsIn, weeksOf } from './programs';
 
 const firstWeek = (changes) => weeksOf(programFor(changes))[0];
 const titlesOf = (week) => week.map(({ title }) => title);
@@ -58,6 +58,20 @@ test('with a bad knee, I am told why there are no squats', () => {
   expect(describeWeek(aProfile({ limitations: ['knee'] })).notes).toEqual([
     'Squat lifts are left out to spare your knee. Smaller exercises take their place.',
   ]);
+});
+
+test('with no leg work left, days in a row take turns between push and pull', () => {
+  const week = firstWeek({ weekdays: [4, 5, 6], limitations: ['hip', 'knee'] });
+  expect(titlesOf(week)).toEqual(['Pull A', 'Push', 'Pull B']);
+});
+
+test('two pull days stay in balance with a push day that has one exercise', () => {
+  const week = firstWeek({
+    weekdays: [4, 5, 6],
+    equipment: ['cables'],
+    limitations: ['elbow', 'hip', 'knee'],
+  });
+  expect([setsIn(week, 'push'), setsIn(week, 'pull')]).toEqual([4, 6]);
 });
 
 test('starting on a Thursday puts Friday first, with the work that Fridays always have', () => {

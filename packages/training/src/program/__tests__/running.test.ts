@@ -50,6 +50,11 @@ describe('my week', () => {
     ]);
   });
 
+  test('it has no intervals where even 15 minutes would be over a fifth of my running', () => {
+    const fast = { goal: 'running', sessionMinutes: 30, weeklyRunKm: 25, recent5kSec: 867 };
+    expect(titlesIn(1, fast)).toEqual(['Easy run with strides', 'Easy run', 'Easy run']);
+  });
+
   test('as a non-runner, my jogs go from one minute to nine', () => {
     const weeks = weeksOf(programFor({ goal: 'running' }));
     expect(weeks.map((week) => runsIn(week)[0].runWalk.jogSec)).toEqual([

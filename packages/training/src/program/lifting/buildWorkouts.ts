@@ -7,7 +7,7 @@ import {
   isCrowded,
   isHeavyOnLegs,
   isOverWeeklyLimit,
-  laggingPattern,
+  isTooFarAhead,
 } from './limits';
 import { repertoireOf } from './selection';
 import { BUILD_UP, TOP_UP, type Step } from './steps';
@@ -32,7 +32,7 @@ function tryStep(
       !(workout.lightLegs && isHeavyOnLegs(today)) &&
       !isOverWeeklyLimit(pattern, thisWeek, answers.experience) &&
       fitsIn(answers.sessionMinutes, today) &&
-      !laggingPattern(thisWeek)
+      !isTooFarAhead(pattern, thisWeek)
     );
   }
 

@@ -3,20 +3,27 @@ import type { ProfileAnswers } from '../../model/profile';
 import type { LiftDay } from '../week/layout';
 import { briefDoseOf, doseOf } from './doses';
 import { fitsIn } from './limits';
-import { patternsOn, slotsOn } from './outline';
+import { hasLegDays, patternsOn, slotsOn } from './outline';
 import { fillSlots } from './selection';
 import { FEWEST_SETS, liftsIn, MAIN_PATTERNS, ofPattern, type Lift, type Workout } from './workout';
 
 const SHORTEST_SESSION_MINUTES = 20;
 
-/**
- * The sets of each main pattern that a day starts from. A half-body day may be its patterns' only
- * day, so it starts from two lifts of each. Three such days would pass a beginner's weekly limit.
- */
-function leastSets(day: LiftDay, week: readonly LiftDay[], sessionMinutes: number): number {
-  if (day.focus === 'full' || sessionMinutes === SHORTEST_SESSION_MINUTES) return FEWEST_SETS;
+/** Whether a day starts from two lifts of each main pattern, in place of one. */
+function startsDoubled(
+  day: LiftDay,
+  week: readonly LiftDay[],
+  repertoire: readonly Exercise[],
+  sessionMinutes: number,
+): boolean {
+  if (day.focus === 'full' || sessionMinutes === SHORTEST_SESSION_MINUTES) return false;
   const alike = week.filter(({ focus }) => focus === day.focus);
-  return alike.length < 3 || day === alike[0] ? 2 * FEWEST_SETS : FEWEST_SETS;
+  // It may be the only day that its patterns get.
+  if (alike.length === 1) return true;
+  // Push days and pull days start small, so that they can grow in balance.
+  if (!hasLegDays(repertoire)) return false;
+  // Three doubled days would pass a beginner's weekly limit.
+  return alike.length === 2 || day === alike[0];
 }
 
 /** Shares sets between the first lifts, two each if there are lifts enough. */
@@ -40,7 +47,8 @@ export function essentialWorkout(
     answers.experience,
   );
   const others = suitable.filter((exercise) => !chosen.includes(exercise));
-  const sets = leastSets(day, week, answers.sessionMinutes);
+  const doubled = startsDoubled(day, week, repertoire, answers.sessionMinutes);
+  const sets = doubled ? 2 * FEWEST_SETS : FEWEST_SETS;
 
   function dosedWith(dosing: typeof doseOf): Workout {
     const toLift = (exercise: Exercise) => ({

@@ -56,3 +56,8 @@ export function laggingPattern(week: readonly Lift[]): Pattern | undefined {
   if (pull < push * PULL_TO_PUSH.least) return 'pull';
   return pull > push * PULL_TO_PUSH.most ? 'push' : undefined;
 }
+
+export function isTooFarAhead(pattern: Pattern, week: readonly Lift[]): boolean {
+  if (pattern === 'push') return laggingPattern(week) === 'pull';
+  return pattern === 'pull' && laggingPattern(week) === 'push';
+}

@@ -24,7 +24,8 @@ function nameOf(workout: Workout): string {
   const pull = setsOf('pull', lifts) > 0;
   if (legs && workout.lightLegs) return 'Upper body, light legs';
   if (legs) return push || pull ? 'Full body' : 'Lower body';
-  return push || pull ? 'Upper body' : 'Core';
+  if (push) return pull ? 'Upper body' : 'Push';
+  return pull ? 'Pull' : 'Core';
 }
 
 /** `Full body`, or `Full body B` where the week has more than one. */

@@ -2,7 +2,7 @@ import type { ProfileAnswers } from '../../model/profile';
 import type { RunKind } from '../../model/vocabulary';
 import { roundTo, sum } from '../../units/numbers';
 import { easyPaceSecPerKm, minutesAvailableFor } from './pace';
-import { runOfDistance } from './runOfDistance';
+import { MIN_RUN_MINUTES, runOfDistance } from './runOfDistance';
 
 /** Kilometres for one run of each kind. */
 type Distances = Record<RunKind, number>;
@@ -52,7 +52,8 @@ function withinLimits(
       .map((kind) => runOfDistance(kind, kind === 'long' ? long : easy, pace).minutes),
   );
   const hardMinutes = Math.floor(easyMinutes / EASY_MINUTES_PER_HARD_MINUTE);
-  return { long, easy, interval: cut('interval', kmIn(hardMinutes, answers)) };
+  const interval = hardMinutes < MIN_RUN_MINUTES ? 0 : cut('interval', kmIn(hardMinutes, answers));
+  return { long, easy, interval };
 }
 
 export function firstWeekDistances(kinds: readonly RunKind[], answers: ProfileAnswers): Distances {
