@@ -1,5 +1,6 @@
 import type { Day } from '../model/fields';
 import type { SyncRecord } from '../model/records';
+import type { Equipment } from '../model/vocabulary';
 
 export const MAX_COACH_TEXT = 2000;
 export const COACH_MESSAGES_A_DAY = 50;
@@ -28,6 +29,7 @@ export type CoachTopic = (typeof COACH_TOPICS)[number];
 export type CoachChange =
   | { type: 'goEasier' }
   | { type: 'shorten'; minutes: number }
+  | { type: 'useEquipment'; equipment: Equipment[] }
   | { type: 'swap'; from: string; to: string }
   | { type: 'swapForGood'; from: string; to: string }
   | { type: 'move'; sessionId: string; to: Day }

@@ -5,7 +5,6 @@ import { CATALOG, OTHER_NAMES, plainWords, type Exercise } from '@plimsoll/train
 /** Loose names. Each stands for every exercise whose name has the words after it. */
 const FAMILIES = {
   squat: 'squat',
-  deadlift: 'deadlift',
   rdl: 'romanian deadlift',
   romanian: 'romanian deadlift',
   bench: 'bench press',

@@ -6,7 +6,7 @@ import {
   type CoachTopic,
 } from '@plimsoll/training';
 
-import { trainClassifier } from './classifier';
+import { trainClassifier, type Features } from './classifier';
 import { EXAMPLES } from './examples';
 import { featuresOf } from './features';
 import { spellerFor } from './spelling';
@@ -51,7 +51,7 @@ const intentRankers = new Map(
   ]),
 );
 
-function meaningIn(topic: CoachTopic, features: string[]): Meaning {
+function meaningIn(topic: CoachTopic, features: Features): Meaning {
   return { topic, intent: intentRankers.get(topic)?.(features)[0]?.label ?? '' };
 }
 

@@ -1,0 +1,191 @@
+import {
+  capitalised,
+  daysBetween,
+  formatCount,
+  formatDay,
+  formatDistance,
+  formatList,
+  formatMinutes,
+  formatVolume,
+  liftName,
+  liftVolumeKg,
+  shiftDay,
+  sum,
+  totalsOf,
+  workingSets,
+  type CoachFact,
+  type Session,
+} from '@plimsoll/training';
+
+import { says } from '../understanding/details';
+import { allTime, lastDays, monthBefore, weekOf, type Period } from '../understanding/periods';
+import { liftAsked, type Answer, type Answers, type Asked } from './answer';
+import {
+  latestSession,
+  liftsDone,
+  openFinished,
+  outingText,
+  recap,
+  sessionsDuring,
+  setFacts,
+  setsText,
+} from './finished';
+import { isOfKind, SESSION_NOUNS } from './sessionKinds';
+import { answerForNearest, waiting } from './upcoming';
+import { during, onDay, paragraphs, sentences } from './wording';
+
+const ROWS_SHOWN = 8;
+const LATELY_DAYS = 14;
+
+/** The sessions that the question is about: those with its lift, or of its kind. */
+function isAsked({ exerciseIds: [id] = [], sessionKind }: Asked) {
+  return (session: Session) =>
+    id ? liftsDone(session, id).length > 0 : isOfKind(session, sessionKind);
+}
+
+function nounOf(asked: Asked): string {
+  const lift = liftAsked(asked);
+  if (lift) return `${liftName(lift)} session`;
+  return asked.sessionKind ? SESSION_NOUNS[asked.sessionKind] : 'session';
+}
+
+/** `8,520 kg lifted and 11.5 km run`, or one lift's sets, reps and volume. */
+function workText(asked: Asked, sessions: readonly Session[]): string {
+  const { weightUnit, distanceUnit } = asked.trainee.settings;
+  const [id] = asked.exerciseIds ?? [];
+  const lifts = sessions.flatMap((session) => liftsDone(session, id));
+  const sets = lifts.flatMap(workingSets);
+  const reps = id ? sum(sets.map((set) => set.reps)) : 0;
+  const volumeKg = sum(lifts.map(liftVolumeKg));
+  const { distanceKm } = totalsOf(sessions);
+  return formatList(
+    [
+      sets.length > 0 && formatCount(sets.length, 'set'),
+      reps > 0 && formatCount(reps, 'rep'),
+      volumeKg > 0 && `${formatVolume(volumeKg, weightUnit)} lifted`,
+      distanceKm > 0 &&
+        `${formatDistance(distanceKm, distanceUnit)}${lifts.length > 0 ? ' run' : ''}`,
+    ].filter((part) => part !== false),
+  );
+}
+
+function summary(asked: Asked, period: Period, sessions: readonly Session[]): string {
+  const when = capitalised(during(period, asked.today));
+  if (sessions.length === 0) return `${when} you logged no ${nounOf(asked)}s`;
+  return `${when} you logged ${formatCount(totalsOf(sessions).sessions, nounOf(asked))}: ${workText(asked, sessions)}`;
+}
+
+function rowOf(asked: Asked, session: Session): CoachFact {
+  const { weightUnit, distanceUnit } = asked.trainee.settings;
+  const { volumeKg, distanceKm, sets } = totalsOf([session]);
+  const [lift] = asked.exerciseIds ? liftsDone(session, asked.exerciseIds[0]) : [];
+  const lifted = volumeKg > 0 ? formatVolume(volumeKg, weightUnit) : formatCount(sets, 'set');
+  const size = session.type === 'run' ? formatDistance(distanceKm, distanceUnit) : lifted;
+  return {
+    label: formatDay(session.day),
+    value: lift ? setsText(asked, lift) : `${session.title} · ${size}`,
+  };
+}
+
+function oneSession(asked: Asked, session: Session): Answer {
+  const exercise = liftAsked(asked);
+  const [lift] = liftsDone(session, exercise?.id);
+  const when = capitalised(onDay(session.day, asked.today));
+  const actions = [openFinished(session.id)];
+  return exercise && lift
+    ? {
+        text: `${when} you did ${liftName(exercise)}: ${outingText(asked, lift)}.`,
+        actions,
+        suggestions: [`What’s my best ${liftName(exercise)}?`],
+      }
+    : {
+        text: `${when} you did ${session.title}: ${recap(asked, session)}.`,
+        facts: setFacts(asked, session),
+        actions,
+      };
+}
+
+async function within(asked: Asked, period: Period): Promise<Answer> {
+  const sessions = (await sessionsDuring(asked, period)).filter(isAsked(asked));
+  const [first] = sessions;
+  if (first && sessions.length === 1 && !period.name) return oneSession(asked, first);
+  if (!first) {
+    const latest = await last({ ...asked, periods: undefined });
+    return { ...latest, text: sentences(summary(asked, period, sessions), latest.text) };
+  }
+  return {
+    text: sentences(
+      `${summary(asked, period, sessions)}${liftAsked(asked) ? '' : `, in ${formatMinutes(totalsOf(sessions).durationSec)}`}`,
+      sessions.length > ROWS_SHOWN && `The latest ${ROWS_SHOWN}:`,
+    ),
+    facts: sessions.slice(-ROWS_SHOWN).map((session) => rowOf(asked, session)),
+  };
+}
+
+async function last(asked: Asked): Promise<Answer> {
+  const [period] = asked.periods ?? [];
+  if (period) return within(asked, period);
+
+  const session = await latestSession(asked, isAsked(asked));
+  if (session) return oneSession(asked, session);
+  const lift = liftAsked(asked);
+  return lift
+    ? answerForNearest(asked, lift, `You haven’t logged ${liftName(lift)} yet`, last)
+    : { text: `You haven’t logged any ${nounOf(asked)}s yet.` };
+}
+
+function periodAsked({ periods: [period] = [], words, today }: Asked, otherwise: Period): Period {
+  if (period) return period;
+  if (says(words, 'week, weekly')) return lastDays(today, 7);
+  return says(words, 'lately, recent*') ? lastDays(today, LATELY_DAYS) : otherwise;
+}
+
+async function compare(asked: Asked): Promise<Answer> {
+  const { today, periods = [] } = asked;
+  const byMonth = periods.some(({ from, to }) => daysBetween(from, to) > LATELY_DAYS);
+  const current = byMonth ? monthBefore(today, 0) : weekOf(today, 'this week');
+  const before = byMonth ? monthBefore(today, 1) : weekOf(shiftDay(today, -7), 'last week');
+  const tell = async (period: Period) =>
+    summary(asked, period, (await sessionsDuring(asked, period)).filter(isAsked(asked)));
+  const toCome = waiting(asked).filter(
+    ({ day, planned }) => day <= current.to && isOfKind(planned, asked.sessionKind),
+  );
+  return {
+    text: paragraphs(
+      sentences(await tell(current), await tell(before)),
+      toCome.length > 0 &&
+        `You still have ${formatCount(toCome.length, 'session')} to come ${during(current, today)}.`,
+    ),
+  };
+}
+
+function adherence(asked: Asked): Answer {
+  const { calendar, today, periods: [period] = [] } = asked;
+  const due = calendar
+    .filter(({ plannedDay, session }) => session || plannedDay < today)
+    .filter(({ plannedDay }) => !period || (plannedDay >= period.from && plannedDay <= period.to));
+  const done = due.filter(({ status }) => status === 'done').length;
+  const skipped = due.filter(({ status }) => status === 'skipped').length;
+  const when = period ? during(period, today) : 'so far';
+  if (due.length === 0) return { text: `No session of this program was due ${when}.` };
+  return {
+    text: sentences(
+      `You have done ${done} of the ${formatCount(due.length, 'session')} that this program had due ${when}`,
+      done === due.length
+        ? 'Not one missed'
+        : `You skipped ${skipped}, with ${due.length - done - skipped} still waiting`,
+    ),
+  };
+}
+
+export const HISTORY: Answers = {
+  last,
+  list: (asked) =>
+    within(
+      asked,
+      periodAsked(asked, lastDays(asked.today, asked.exerciseIds ? 4 * LATELY_DAYS : LATELY_DAYS)),
+    ),
+  totals: (asked) => within(asked, periodAsked(asked, allTime(asked.today))),
+  compare,
+  adherence,
+};

@@ -1,0 +1,232 @@
+import {
+  formatClock,
+  formatCount,
+  formatNumber,
+  fromKm,
+  KM_PER,
+  paceRange,
+  raceEstimates,
+  recentBest5kSec,
+  totalsOf,
+  formatPace,
+  type PaceRange,
+  type RunTarget,
+  type StepEffort,
+} from '@plimsoll/training';
+
+import { says } from '../understanding/details';
+import { lastDays } from '../understanding/periods';
+import type { Answer, Answers, Asked } from './answer';
+import { latestSession, openFinished, recap, sessionsDuring } from './finished';
+import { isOfKind } from './sessionKinds';
+import { nextOfKind, openSession, outline } from './upcoming';
+import { during, onDay, paceText, paragraphs, sentences } from './wording';
+
+const LATELY_DAYS = 28;
+const NO_PACES =
+  'Log a steady run, or add a recent 5 km time in Profile, and I can give you numbers.';
+const TALK_TEST =
+  'Effort beats the watch: on an easy or long run you should be able to talk in sentences.';
+
+function best5k({ trainee, today }: Asked): number | null {
+  return recentBest5kSec(trainee, today);
+}
+
+/** `6:06–6:54 /km`, with the speed too for someone on a treadmill. */
+function rangeText(asked: Asked, { fastest, slowest }: PaceRange): string {
+  const unit = asked.trainee.settings.distanceUnit;
+  const range = `${formatPace(fastest, unit)}–${paceText(asked, slowest)}`;
+  const speed = (secondsPerKm: number) => formatNumber(fromKm(3600 / secondsPerKm, unit), 1);
+  return says(asked.words, 'treadmill, mph, kph, km h')
+    ? `${range} (${speed(slowest)}–${speed(fastest)} ${unit === 'km' ? 'km/h' : 'mph'})`
+    : range;
+}
+
+export function paceAdvice(
+  asked: Asked,
+  { kind, runWalk }: Pick<RunTarget, 'kind' | 'runWalk'>,
+): string {
+  const range = runWalk ? null : paceRange(kind === 'interval' ? 'fast' : 'easy', best5k(asked));
+  if (kind === 'interval')
+    return `Run the repeats ${range ? `at ${rangeText(asked, range)}` : 'hard, but short of a sprint'}`;
+  return range ? `Aim for ${rangeText(asked, range)}` : 'Go slowly enough to talk in sentences';
+}
+
+function target(asked: Asked): Answer {
+  const { sessionKind = 'run', words, today } = asked;
+  const best = best5k(asked);
+  const [, tenKm, half] = best ? raceEstimates(best) : [];
+  if (tenKm && half && says(words, 'tempo, threshold')) {
+    const range = {
+      fastest: tenKm.seconds / tenKm.distanceKm,
+      slowest: half.seconds / half.distanceKm,
+    };
+    return {
+      text: `Your tempo pace is about ${rangeText(asked, range)}, between your 10 km and half marathon estimates. It should feel comfortably hard.`,
+    };
+  }
+
+  const session = nextOfKind(asked, sessionKind);
+  const run = session?.prescription.type === 'run' ? session.prescription : undefined;
+  const row = (label: string, effort: StepEffort) => {
+    const range = paceRange(effort, best);
+    return range ? { label, value: rangeText(asked, range) } : [];
+  };
+  return {
+    text: paragraphs(
+      sentences(
+        session && run && `${run.title} ${onDay(session.day, today)} is ${outline(asked, session)}`,
+        paceAdvice(
+          asked,
+          run?.target ?? { kind: sessionKind === 'interval' ? 'interval' : 'easy' },
+        ),
+      ),
+      best
+        ? sentences(`These come from your 5 km fitness of ${formatClock(best)}`, TALK_TEST)
+        : NO_PACES,
+    ),
+    facts: [
+      row('Easy and long', 'easy'),
+      row('Repeats', 'fast'),
+      row('Warm-up, recovery', 'gentle'),
+    ].flat(),
+    actions: session && run && [openSession(asked, session)],
+  };
+}
+
+/** A pace such as `6:30 per km` or `10 minute mile`, in seconds a kilometre. */
+function paceNamed({ words, trainee }: Asked): number | undefined {
+  const match = /\b(\d{1,2}) ([0-5]\d)s?\b/.exec(words) ?? /\b(\d{1,2}) ?min/.exec(words);
+  if (!match) return undefined;
+  const stated = says(words, 'km, k, kilomet*') ? 'km' : trainee.settings.distanceUnit;
+  return (
+    (Number(match[1]) * 60 + Number(match[2] ?? 0)) /
+    KM_PER[says(words, 'miles?, mi') ? 'mi' : stated]
+  );
+}
+
+function check(asked: Asked): Answer {
+  const effort = asked.sessionKind === 'interval' ? 'fast' : 'easy';
+  const range = paceRange(effort, best5k(asked));
+  if (!range) return { text: sentences(TALK_TEST, NO_PACES) };
+
+  const verdict = (pace: number) =>
+    pace < range.fastest
+      ? 'faster than that'
+      : pace > range.slowest
+        ? 'slower than that, which does no harm'
+        : 'within that range';
+  const named = paceNamed(asked);
+  const { from } = lastDays(asked.today, LATELY_DAYS);
+  const steady = totalsOf(
+    asked.trainee.sessions.filter(
+      (session) => session.type === 'run' && session.run.kind !== 'interval' && session.day >= from,
+    ),
+  );
+  const usual = steady.durationSec / steady.distanceKm;
+  return {
+    text: paragraphs(
+      sentences(
+        `Your ${effort === 'fast' ? 'pace for repeats' : 'easy pace'} is ${rangeText(asked, range)}`,
+        named !== undefined && `${paceText(asked, named)} is ${verdict(named)}`,
+        effort === 'easy' &&
+          steady.distanceKm > 0 &&
+          `Your easy and long runs averaged ${paceText(asked, usual)} over the last four weeks, ${verdict(usual)}`,
+      ),
+      effort === 'fast'
+        ? 'Pick a pace at which the last repeat matches the first, even if that is slower.'
+        : `${TALK_TEST} If you can’t, slow down.`,
+    ),
+  };
+}
+
+async function recent(asked: Asked): Promise<Answer> {
+  const { today, sessionKind, periods: [period = lastDays(today, LATELY_DAYS)] = [] } = asked;
+  const runs = (await sessionsDuring(asked, period)).filter(
+    (session) => session.type === 'run' && isOfKind(session, sessionKind),
+  );
+  const last = runs.at(-1) ?? (await latestSession(asked, ({ type }) => type === 'run'));
+  if (!last) return { text: 'You haven’t logged a run yet.' };
+
+  const { durationSec, distanceKm } = totalsOf(runs);
+  return {
+    text: sentences(
+      runs.length === 0 && `I find no such run ${during(period, today)}`,
+      runs.length > 1 &&
+        `You averaged ${paceText(asked, durationSec / distanceKm)} over ${formatCount(runs.length, 'run')} ${during(period, today)}`,
+      `${last.title} ${onDay(last.day, today)} was ${recap(asked, last)}`,
+    ),
+    actions: [openFinished(last.id)],
+  };
+}
+
+/** Nobody races faster than the one or slower than the other, which tells hours from minutes. */
+const RACE_PACES = { fastest: 150, slowest: 720 };
+
+/** A finishing time such as `sub 25`, `1:45` or `an hour`, in seconds. */
+function goalNamed(words: string, distanceKm: number): number | undefined {
+  const times = words.replace(/\b\d+ ?km?\b/g, '').replace(/\ban hour\b/, '1');
+  const match = /\b(\d{1,2})(?: ([0-5]\d))?\b/.exec(times);
+  const asMinutes = Number(match?.[1]) * 60 + Number(match?.[2] ?? 0);
+  return [asMinutes, asMinutes * 60].find(
+    (seconds) =>
+      seconds / distanceKm >= RACE_PACES.fastest && seconds / distanceKm <= RACE_PACES.slowest,
+  );
+}
+
+function race(asked: Asked): Answer {
+  const { raceKm, words } = asked;
+  const best = best5k(asked);
+  const goal = raceKm && goalNamed(words, raceKm);
+  const goalText =
+    raceKm && goal
+      ? `Finishing in ${formatClock(goal)} takes ${paceText(asked, goal / raceKm)}`
+      : undefined;
+  if (!best) return { text: sentences(goalText, 'I can’t estimate your race times yet', NO_PACES) };
+
+  const estimates = raceEstimates(best);
+  const estimate = estimates.find(({ distanceKm }) => distanceKm === raceKm);
+  return {
+    text: paragraphs(
+      estimate
+        ? sentences(
+            `I estimate your ${estimate.name.toLowerCase()} at ${formatClock(estimate.seconds)}, which is ${paceText(asked, estimate.seconds / estimate.distanceKm)}`,
+            goal
+              ? `${goalText}, ${goal >= estimate.seconds ? 'so it is within reach' : `so you have ${formatClock(estimate.seconds - goal)} to find`}`
+              : undefined,
+          )
+        : 'These are your race estimates:',
+      `This rests on your 5 km fitness of ${formatClock(best)}, and assumes that you have trained for the distance.`,
+    ),
+    facts: estimate
+      ? []
+      : estimates.map(({ name, seconds, distanceKm }) => ({
+          label: name,
+          value: `${formatClock(seconds)} · ${paceText(asked, seconds / distanceKm)}`,
+        })),
+  };
+}
+
+function withOwnPace(advice: string) {
+  return (asked: Asked): Answer => ({
+    text: paragraphs(
+      advice,
+      asked.raceKm
+        ? race(asked).text
+        : `${paceAdvice(asked, { kind: 'easy' })} on easy and long runs.`,
+    ),
+  });
+}
+
+export const PACE: Answers = {
+  target,
+  check,
+  recent,
+  race,
+  strategy: withOwnPace(
+    'Start a little slower than feels right, settle into an even effort, and speed up only in the last third. On hills and in heat, hold the effort and let the pace drop.',
+  ),
+  faster: withOwnPace(
+    'Speed comes from steady weeks: keep about four-fifths of your running easy, let the distance grow slowly, and run fast once a week. Lifting helps too.',
+  ),
+};

@@ -1,0 +1,87 @@
+import {
+  capitalised,
+  formatList,
+  liftName,
+  RUNNING_STRESSES,
+  STRESS_LABELS,
+  type BodyArea,
+  type CoachAction,
+  type Exercise,
+} from '@plimsoll/training';
+
+import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { optionsFor, swapActions } from './swap';
+import { liftsOf, nextOfKind, nextUp, offerEasier, type Upcoming } from './upcoming';
+import { dayName, paragraphs, sentences } from './wording';
+
+const DONT_PUSH = 'Don’t push through it: stop any movement that makes it worse';
+const SEE_SOMEONE =
+  'If it is sharp, swollen, getting worse or still there in a week, see a doctor or physiotherapist.';
+const LOG_PAIN: CoachAction = { type: 'openCheckIn', label: 'Add it to my check-in' };
+
+function effectOn(asked: Asked, session: Upcoming, area: BodyArea, loading: Exercise[]): string {
+  const name = `${dayName(session.day, asked.today)}’s ${session.prescription.title}`;
+  const areaName = STRESS_LABELS[area].toLowerCase();
+  if (session.planned.type === 'run' && RUNNING_STRESSES.includes(area)) {
+    return `Keep ${name} easy, and walk or rest if the pain changes your stride`;
+  }
+  return loading.length > 0
+    ? `In ${name}, the ${areaName} area is loaded by ${formatList(loading.map(liftName))}`
+    : `${capitalised(name)} asks little of the ${areaName} area`;
+}
+
+function ache(asked: Asked): Answer {
+  const { area } = asked;
+  if (!area) {
+    return {
+      text: paragraphs(
+        sentences(
+          DONT_PUSH,
+          'Where does it hurt? Tell me, or add it to your check-in, and I’ll swap out whatever loads that area',
+        ),
+        SEE_SOMEONE,
+      ),
+      actions: [LOG_PAIN, ...offerEasier(asked)],
+      suggestions: ['My knee', 'My lower back', 'My shoulder'],
+    };
+  }
+
+  const session = nextOfKind(asked) ?? nextUp(asked);
+  const named = liftAsked(asked);
+  const inSession = (session ? liftsOf(session) : []).map(({ exerciseId }) =>
+    exerciseOf(asked, exerciseId),
+  );
+  const loading = named
+    ? [named]
+    : inSession.filter(({ areasStressed }) => areasStressed.includes(area));
+  const standIn = named && optionsFor(asked, named)[0];
+
+  return {
+    text: paragraphs(
+      sentences(
+        DONT_PUSH,
+        named
+          ? `Leave ${liftName(named)} out while it hurts${standIn ? `, and try ${liftName(standIn)} instead` : ''}`
+          : session && effectOn(asked, session, area, loading),
+      ),
+      sentences(
+        `Mark ${STRESS_LABELS[area]} in your check-in and I’ll work around it`,
+        SEE_SOMEONE,
+      ),
+    ),
+    facts: named
+      ? []
+      : loading.map((lift) => ({
+          label: lift.name,
+          value: `→ ${optionsFor(asked, lift)[0]?.name ?? 'leave out'}`,
+        })),
+    actions: [
+      LOG_PAIN,
+      ...(named && standIn
+        ? swapActions(asked, named, standIn).filter(({ type }) => type === 'swap')
+        : offerEasier(asked)),
+    ],
+  };
+}
+
+export const PAIN: Answers = { ache };

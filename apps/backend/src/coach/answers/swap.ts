@@ -1,0 +1,184 @@
+import {
+  alternativesFor,
+  EQUIPMENT_LABELS,
+  formatList,
+  liftName,
+  type CoachAction,
+  type Equipment,
+  type Exercise,
+} from '@plimsoll/training';
+
+import { says } from '../understanding/details';
+import { exerciseOf, type Answer, type Answers, type Asked } from './answer';
+import {
+  liftFacts,
+  liftsOf,
+  nextOfKind,
+  nextOuting,
+  outline,
+  supposing,
+  withNumbers,
+} from './upcoming';
+import { dayName, onDay, paragraphs, sentences } from './wording';
+
+const OPTIONS_SHOWN = 3;
+
+/** What the message says that the trainee has to hand, if it says. */
+function equipmentToHand({ words, equipment = [], trainee }: Asked): Equipment[] | undefined {
+  if (
+    says(
+      words,
+      'bodyweight(?! squat), body weight, (?:no|without|any) (?:equipment|gym|weights|kit), with nothing',
+    )
+  )
+    return [];
+  if (equipment.length === 0) return undefined;
+  const lacks = says(
+    words,
+    'no, not, dont, doesnt, without, taken, busy, occupied, broken, forgot, hogging, queue, used, in use, full, out of order',
+  );
+  return lacks && !says(words, 'only, just')
+    ? trainee.profile.equipment.filter((item) => !equipment.includes(item))
+    : equipment;
+}
+
+function equipmentText(equipment: readonly Equipment[]): string {
+  return (
+    formatList(equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase())) || 'no equipment'
+  );
+}
+
+export function swapActions(asked: Asked, from: Exercise, to: Exercise): CoachAction[] {
+  const outing = nextOuting(asked, from);
+  if (!outing) return [];
+  const { exerciseId, swappedFrom = exerciseId } = outing.lift;
+  const today: CoachAction = {
+    type: 'swap',
+    from: exerciseId,
+    to: to.id,
+    label: `Do ${liftName(to)} today`,
+  };
+  const forGood: CoachAction = {
+    type: 'swapForGood',
+    from: swappedFrom,
+    to: to.id,
+    label: `Swap to ${liftName(to)} for good`,
+  };
+  return outing.session.day === asked.today ? [today, forGood] : [forGood];
+}
+
+/** What could stand in for a lift, sparing the area that the message names. */
+export function optionsFor(asked: Asked, lift: Exercise): Exercise[] {
+  const outing = nextOuting(asked, lift);
+  const inSession = outing ? liftsOf(outing.session).map(({ exerciseId }) => exerciseId) : [];
+  return alternativesFor(asked.trainee, lift.id, {
+    day: asked.today,
+    avoid: asked.area && [asked.area],
+    inSession,
+  });
+}
+
+function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
+  const equipment = wanted ? undefined : equipmentToHand(asked);
+  const within = equipment && optionsFor(supposing(asked, { equipment }), from);
+  const options = within?.length ? within : optionsFor(asked, from);
+  const choice = options.find(({ id }) => id === wanted?.id) ?? options[0];
+  if (!choice) {
+    return {
+      text: `I have no stand-in for ${liftName(from)} that suits your equipment and spares what hurts. You can skip it in the workout.`,
+    };
+  }
+
+  const isWanted = choice.id === wanted?.id;
+  const actions = swapActions(asked, from, choice);
+  return {
+    text: paragraphs(
+      isWanted
+        ? `Yes, ${liftName(choice)} is a good stand-in for ${liftName(from)}.`
+        : sentences(
+            wanted && `${wanted.name} isn’t one that I’d swap in there`,
+            `The closest stand-in for ${liftName(from)} that suits you is ${liftName(choice)}`,
+          ),
+      actions.length > 0
+        ? 'It gets its own load, from your history or your first set.'
+        : `${from.name} isn’t in your coming sessions, so there is nothing to change.`,
+    ),
+    facts: isWanted
+      ? []
+      : options
+          .slice(0, OPTIONS_SHOWN)
+          .map(({ name, equipment }) => ({ label: name, value: equipmentText(equipment) })),
+    actions,
+  };
+}
+
+function swapSession(asked: Asked): Answer {
+  const workout = nextOfKind(asked, 'strength');
+  if (!workout)
+    return {
+      text: 'There is no lifting left in this program. Name an exercise and I’ll suggest stand-ins.',
+    };
+
+  const name = `${dayName(workout.day, asked.today)}’s ${workout.prescription.title}`;
+  const equipment = equipmentToHand(asked);
+  if (!equipment) {
+    return {
+      text: `Which exercise would you like to swap? This is ${name}:`,
+      facts: liftFacts(asked, workout),
+      suggestions: liftsOf(workout).map(
+        ({ exerciseId }) => `Swap ${liftName(exerciseOf(asked, exerciseId))}`,
+      ),
+    };
+  }
+
+  const rebuilt = withNumbers(supposing(asked, { equipment }), { ...workout, status: 'next' });
+  const kept = liftsOf(rebuilt).map(({ exerciseId }) => exerciseId);
+  const lost = liftsOf(workout).filter(({ exerciseId }) => !kept.includes(exerciseId));
+  if (lost.length === 0)
+    return { text: `No problem: ${name} works as it is.`, facts: liftFacts(asked, workout) };
+
+  const isToday = workout.day === asked.today;
+  return {
+    text: paragraphs(
+      `That rules out ${formatList(lost.map(({ exerciseId }) => liftName(exerciseOf(asked, exerciseId))))}, so ${name} would become:`,
+      !isToday && 'Ask me again on the day, and I’ll make the change.',
+    ),
+    facts: liftFacts(asked, rebuilt),
+    actions: isToday ? [{ type: 'useEquipment', equipment, label: 'Use this version today' }] : [],
+  };
+}
+
+function swap(asked: Asked): Answer {
+  const [first, second] = (asked.exerciseIds ?? []).map((id) => exerciseOf(asked, id));
+  if (!first) return swapSession(asked);
+  const wantedComesFirst = says(
+    asked.words,
+    '(?<!^)instead of, rather than, in place of, (?:swap|sub|substitute|replacement) for, alternative to',
+  );
+  return second && wantedComesFirst
+    ? swapLift(asked, second, first)
+    : swapLift(asked, first, second);
+}
+
+function run(asked: Asked): Answer {
+  const next = nextOfKind(asked, asked.sessionKind ?? 'run');
+  return {
+    text: sentences(
+      says(asked.words, 'treadmill, indoors?, inside')
+        ? 'Yes, a treadmill run counts in full. Pick Treadmill when you start, and type the distance at the end'
+        : 'Cycling, swimming, rowing or a brisk walk for the same time and effort keeps your fitness with less impact. I can’t log those, so skip or move the run if you do one. A treadmill run counts in full',
+      next?.planned.type === 'run' &&
+        `${next.prescription.title} ${onDay(next.day, asked.today)} is ${outline(asked, next)}`,
+    ),
+  };
+}
+
+export const SWAP: Answers = {
+  exercise: swap,
+  equipment: swap,
+  forGood: (asked) => {
+    const answer = swap(asked);
+    return { ...answer, actions: answer.actions?.filter(({ type }) => type !== 'swap') };
+  },
+  run,
+};

@@ -1,0 +1,169 @@
+import {
+  capitalised,
+  DECISION_LABELS,
+  formatLiftTarget,
+  GOOD_READINESS,
+  lastOuting,
+  readinessOn,
+  type CoachFact,
+  type LiftLog,
+  type Session,
+} from '@plimsoll/training';
+
+import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { openFinished, outingText } from './finished';
+import { isOfKind } from './sessionKinds';
+import {
+  answerForNearest,
+  liftsOf,
+  nextOfKind,
+  nextOuting,
+  nextUp,
+  offerCheckIn,
+  openSession,
+  outline,
+  PROGRAM_FINISHED,
+} from './upcoming';
+import { dayName, onDay, paragraphs, sentences } from './wording';
+
+type Explained = Pick<LiftLog, 'exerciseId' | 'reason' | 'swappedFrom'>;
+
+function reasonFacts(asked: Asked, lifts: readonly Explained[]): CoachFact[] {
+  return lifts.flatMap(({ exerciseId, reason }) =>
+    reason ? { label: exerciseOf(asked, exerciseId).name, value: reason } : [],
+  );
+}
+
+/** The finished session that the question points at, by its day and whatever else it names. */
+function finishedAsked({
+  trainee,
+  periods: [period] = [],
+  exerciseIds: [id] = [],
+  sessionKind,
+}: Asked) {
+  if (!period || period.name) return undefined;
+  const hasLift = (session: Session) =>
+    session.type === 'strength' &&
+    session.lifts.some((lift) => [lift.exerciseId, lift.swappedFrom].includes(id));
+  return trainee.sessions.findLast(
+    (session) =>
+      session.day === period.from && isOfKind(session, sessionKind) && (!id || hasLift(session)),
+  );
+}
+
+function whyLift(asked: Asked): Answer | Promise<Answer> {
+  const { trainee, today } = asked;
+  const wanted = liftAsked(asked);
+  if (!wanted) return whySession(asked);
+  const outing = nextOuting(asked, wanted);
+  if (!outing)
+    return answerForNearest(asked, wanted, `${wanted.name} isn’t in your coming sessions`, whyLift);
+
+  const { session, lift } = outing;
+  const { decision } = session.prescription;
+  const exercise = exerciseOf(asked, lift.exerciseId);
+  const last = lastOuting(trainee.sessions, lift.exerciseId);
+  return {
+    text: paragraphs(
+      sentences(
+        `${exercise.name} is ${formatLiftTarget(exercise, lift.target, trainee.settings.weightUnit)} ${onDay(session.day, today)}`,
+        last &&
+          `It builds on ${dayName(last.session.day, today)}, when you did ${outingText(asked, last.lift)}`,
+        lift.reason,
+      ),
+      sentences(
+        session.status === 'next' && `The session as a whole is ${DECISION_LABELS[decision.kind]}`,
+        decision.reason,
+      ),
+    ),
+    actions: [openSession(asked, session), ...(session.day === today ? offerCheckIn(asked) : [])],
+    suggestions: ['When do I add weight?'],
+  };
+}
+
+function whySession(asked: Asked): Answer {
+  const session = nextOfKind(asked) ?? nextUp(asked);
+  if (!session) return PROGRAM_FINISHED;
+
+  const { decision, title, type } = session.prescription;
+  const name = `${capitalised(dayName(session.day, asked.today))}’s ${title}`;
+  const checkIn = session.day === asked.today ? offerCheckIn(asked) : [];
+  return {
+    text: paragraphs(
+      sentences(
+        `${name} is ${session.status === 'next' ? DECISION_LABELS[decision.kind] : outline(asked, session)}`,
+        decision.reason,
+        decision.changes.length > 0 && `What changed: ${decision.changes.join(', ')}`,
+      ),
+      checkIn.length > 0 &&
+        'Nothing goes up until I know how you feel, so check in before you start.',
+      type === 'run' &&
+        'A run grows by up to 10% on a Progress day, within your time and a weekly limit. A Conservative day makes it easy and 20% shorter.',
+    ),
+    facts: reasonFacts(asked, liftsOf(session)),
+    actions: [...checkIn, openSession(asked, session)],
+    suggestions: ['When do I add weight?'],
+  };
+}
+
+function why(asked: Asked): Answer | Promise<Answer> {
+  const finished = finishedAsked(asked);
+  if (!finished?.decision) return whyLift(asked);
+
+  const { kind, reason, changes } = finished.decision;
+  return {
+    text: sentences(
+      `${capitalised(dayName(finished.day, asked.today))}’s ${finished.title} was ${DECISION_LABELS[kind]}`,
+      `The reason on the day: ${reason}`,
+      changes.length > 0 && `What changed: ${changes.join(', ')}`,
+    ),
+    facts: reasonFacts(asked, finished.type === 'strength' ? finished.lifts : []),
+    actions: [openFinished(finished.id)],
+  };
+}
+
+function swapped(asked: Asked): Answer | Promise<Answer> {
+  const [id] = asked.exerciseIds ?? [];
+  const isSwap = ({ exerciseId, swappedFrom }: Explained) =>
+    swappedFrom && (!id || [exerciseId, swappedFrom].includes(id));
+  const next = nextUp(asked);
+  if (next && liftsOf(next).some(isSwap)) return whyLift(asked);
+
+  const workouts = asked.trainee.sessions.filter((session) => session.type === 'strength');
+  const last = workouts.findLast(({ lifts }) => lifts.some(isSwap));
+  return {
+    text: sentences(
+      `${liftAsked(asked)?.name.concat(' isn’t') ?? 'Nothing is'} swapped in your next session`,
+      'A lift is swapped when it loads an area that hurts or is restricted, when you lack its equipment, or when you ask',
+      last && `The last time was ${onDay(last.day, asked.today)}:`,
+    ),
+    facts: reasonFacts(asked, last?.lifts.filter(isSwap) ?? []),
+  };
+}
+
+function earnProgress(asked: Asked): Answer {
+  const { trainee, today } = asked;
+  const next = nextUp(asked);
+  const [id = next && liftsOf(next)[0]?.exerciseId] = asked.exerciseIds ?? [];
+  const last = id && lastOuting(trainee.sessions, id);
+  const readiness = readinessOn(trainee, today);
+  return {
+    text: paragraphs(
+      `You move up when your readiness is ${GOOD_READINESS} or more and you hit every target last time at an average RPE of 8 or less. I add the step for you, except in a light week or just after time off.`,
+      sentences(
+        readiness ? `Your readiness today is ${readiness.score}` : 'You haven’t checked in today',
+        last &&
+          `${exerciseOf(asked, id).name} last went ${outingText(asked, last.lift)}, ${onDay(last.session.day, today)}`,
+      ),
+    ),
+    actions: offerCheckIn(asked),
+  };
+}
+
+export const WHY: Answers = {
+  decision: why,
+  load: why,
+  run: (asked) => why({ ...asked, sessionKind: asked.sessionKind ?? 'run' }),
+  swapped,
+  earnProgress,
+};
