@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { requireUser } from './auth/requireUser';
+import { coachRoutes } from './coach/coachRoutes';
 import { jsonBody } from './http/body';
 import { noSuchRoute, sendError } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
@@ -47,6 +48,7 @@ export function createApp(services: Services, { proxyHops = 0 }: AppOptions = {}
     authRoutes(services),
     accountRoutes(services),
     membershipRoutes(services),
+    coachRoutes(services),
     inviteRoutes(services),
     partnerRoutes(services),
     pageRoutes(services),

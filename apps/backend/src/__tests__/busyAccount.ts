@@ -10,6 +10,7 @@ export async function aBusyAccount(backend) {
   await backend.api.post('/auth/email').send({ email: phone.user.email }).expect(200);
   await phone.put('/partners/name').send({ name: 'private name' }).expect(204);
   await phone.post('/partners/invite').expect(200);
+  await phone.post('/coach/messages').send({ text: 'private question' }).expect(200);
   await phone.save(
     {
       kind: 'session',

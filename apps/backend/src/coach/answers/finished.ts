@@ -1,4 +1,5 @@
 import {
+  capitalised,
   formatCount,
   formatClock,
   formatDistance,
@@ -7,6 +8,7 @@ import {
   formatNumber,
   formatVolume,
   groupBy,
+  lastOuting,
   sessionsBetween,
   sum,
   totalsOf,
@@ -19,7 +21,7 @@ import {
 
 import type { Period } from '../understanding/periods';
 import { exerciseOf, type Asked } from './answer';
-import { paceText } from './wording';
+import { onDay, paceText } from './wording';
 
 /** Oldest first. The whole history is read only if the period begins before the recent months. */
 export async function sessionsDuring(asked: Asked, { from, to }: Period): Promise<Session[]> {
@@ -64,6 +66,15 @@ export function outingText(asked: Asked, lift: LiftLog): string {
   return efforts.length > 0
     ? `${sets} at RPE ${formatNumber(sum(efforts) / efforts.length, 1)}`
     : sets;
+}
+
+/** A lift's last outing. One that was meant to be easy says so, or it would look like a slump. */
+export function lastTime(asked: Asked, exerciseId: string): string | undefined {
+  const outing = lastOuting(asked.trainee.sessions, exerciseId);
+  if (!outing) return undefined;
+  const { day, planned, decision } = outing.session;
+  const wasEasy = planned?.light || decision?.kind === 'conservative';
+  return `${capitalised(onDay(day, asked.today))}${wasEasy ? ', a lighter day,' : ''} you did ${outingText(asked, outing.lift)}`;
 }
 
 /** `12 sets and 3,780 kg in 42 min` or `5.4 km in 30:14, at 5:36 /km` */

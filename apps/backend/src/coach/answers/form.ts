@@ -1,7 +1,7 @@
 import { formatList, liftName, type Exercise } from '@plimsoll/training';
 
-import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
-import { liftsOf, nextOfKind } from './upcoming';
+import { liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { exercisesIn, nextOfKind } from './upcoming';
 import { paragraphs, sentences } from './wording';
 
 function howTo({ name, setup, cues }: Exercise): string {
@@ -25,9 +25,7 @@ function whichLift(asked: Asked): Answer {
   const workout = nextOfKind(asked, 'strength');
   return {
     text: 'Which exercise do you mean? I have the set-up and cues for everything in the catalog. On any lift, brace first, move under control and end the set when your form slips.',
-    suggestions: (workout ? liftsOf(workout) : []).map(
-      ({ exerciseId }) => `How do I do ${liftName(exerciseOf(asked, exerciseId))}?`,
-    ),
+    suggestions: exercisesIn(asked, workout).map((lift) => `How do I do ${liftName(lift)}?`),
   };
 }
 

@@ -87,19 +87,19 @@ function rowOf(asked: Asked, session: Session): CoachFact {
   };
 }
 
-function oneSession(asked: Asked, session: Session): Answer {
+function oneSession(asked: Asked, session: Session, whose: 'Your' | 'Your last'): Answer {
   const exercise = liftAsked(asked);
   const [lift] = liftsDone(session, exercise?.id);
-  const when = capitalised(onDay(session.day, asked.today));
+  const when = onDay(session.day, asked.today);
   const actions = [openFinished(session.id)];
   return exercise && lift
     ? {
-        text: `${when} you did ${liftName(exercise)}: ${outingText(asked, lift)}.`,
+        text: `${whose} ${liftName(exercise)} was ${when}: ${outingText(asked, lift)}.`,
         actions,
         suggestions: [`What’s my best ${liftName(exercise)}?`],
       }
     : {
-        text: `${when} you did ${session.title}: ${recap(asked, session)}.`,
+        text: `${whose} ${session.type === 'run' ? nounOf(asked) : `${nounOf(asked)}, ${session.title},`} was ${when}: ${recap(asked, session)}.`,
         facts: setFacts(asked, session),
         actions,
       };
@@ -108,7 +108,7 @@ function oneSession(asked: Asked, session: Session): Answer {
 async function within(asked: Asked, period: Period): Promise<Answer> {
   const sessions = (await sessionsDuring(asked, period)).filter(isAsked(asked));
   const [first] = sessions;
-  if (first && sessions.length === 1 && !period.name) return oneSession(asked, first);
+  if (first && sessions.length === 1 && !period.name) return oneSession(asked, first, 'Your');
   if (!first) {
     const latest = await last({ ...asked, periods: undefined });
     return { ...latest, text: sentences(summary(asked, period, sessions), latest.text) };
@@ -127,7 +127,7 @@ async function last(asked: Asked): Promise<Answer> {
   if (period) return within(asked, period);
 
   const session = await latestSession(asked, isAsked(asked));
-  if (session) return oneSession(asked, session);
+  if (session) return oneSession(asked, session, 'Your last');
   const lift = liftAsked(asked);
   return lift
     ? answerForNearest(asked, lift, `You haven’t logged ${liftName(lift)} yet`, last)

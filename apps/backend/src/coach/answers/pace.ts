@@ -75,6 +75,7 @@ function target(asked: Asked): Answer {
   return {
     text: paragraphs(
       sentences(
+        asked.periods?.[0]?.from === today && session?.day !== today && 'There is no run due today',
         session && run && `${run.title} ${onDay(session.day, today)} is ${outline(asked, session)}`,
         paceAdvice(
           asked,

@@ -7,12 +7,20 @@ import {
   type BodyArea,
   type CoachAction,
   type Exercise,
+  type Muscle,
 } from '@plimsoll/training';
 
-import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { liftAsked, type Answer, type Answers, type Asked } from './answer';
 import { optionsFor, swapActions } from './swap';
-import { liftsOf, nextOfKind, nextUp, offerEasier, type Upcoming } from './upcoming';
-import { dayName, paragraphs, sentences } from './wording';
+import {
+  exercisesIn,
+  nextOfKind,
+  nextUp,
+  offerEasier,
+  sessionName,
+  type Upcoming,
+} from './upcoming';
+import { paragraphs, sentences } from './wording';
 
 const DONT_PUSH = 'Don’t push through it: stop any movement that makes it worse';
 const SEE_SOMEONE =
@@ -20,7 +28,7 @@ const SEE_SOMEONE =
 const LOG_PAIN: CoachAction = { type: 'openCheckIn', label: 'Add it to my check-in' };
 
 function effectOn(asked: Asked, session: Upcoming, area: BodyArea, loading: Exercise[]): string {
-  const name = `${dayName(session.day, asked.today)}’s ${session.prescription.title}`;
+  const name = sessionName(asked, session);
   const areaName = STRESS_LABELS[area].toLowerCase();
   if (session.planned.type === 'run' && RUNNING_STRESSES.includes(area)) {
     return `Keep ${name} easy, and walk or rest if the pain changes your stride`;
@@ -30,8 +38,31 @@ function effectOn(asked: Asked, session: Upcoming, area: BodyArea, loading: Exer
     : `${capitalised(name)} asks little of the ${areaName} area`;
 }
 
+const RUNNING_MUSCLES: Muscle[] = ['hamstrings', 'quads', 'calves', 'glutes'];
+
+/** A lift's stand-ins work the same muscles, so a hurt muscle gets rest and no swap. */
+function muscleAche(asked: Asked, muscle: Muscle): Answer {
+  const workout = nextOfKind(asked, 'strength');
+  const working = exercisesIn(asked, workout).filter(({ muscles }) => muscles.includes(muscle));
+  return {
+    text: paragraphs(
+      sentences(
+        DONT_PUSH,
+        workout &&
+          working.length > 0 &&
+          `In ${sessionName(asked, workout)}, go light on ${formatList(working.map(liftName))}, or leave out whatever you feel it in`,
+        RUNNING_MUSCLES.includes(muscle) &&
+          'Run only if walking is pain-free, and keep it slow and flat',
+      ),
+      SEE_SOMEONE,
+    ),
+    actions: offerEasier(asked),
+  };
+}
+
 function ache(asked: Asked): Answer {
-  const { area } = asked;
+  const { area, muscle } = asked;
+  if (muscle && !area) return muscleAche(asked, muscle);
   if (!area) {
     return {
       text: paragraphs(
@@ -48,13 +79,15 @@ function ache(asked: Asked): Answer {
 
   const session = nextOfKind(asked) ?? nextUp(asked);
   const named = liftAsked(asked);
-  const inSession = (session ? liftsOf(session) : []).map(({ exerciseId }) =>
-    exerciseOf(asked, exerciseId),
+  const loading = exercisesIn(asked, session).filter(({ areasStressed }) =>
+    areasStressed.includes(area),
   );
-  const loading = named
-    ? [named]
-    : inSession.filter(({ areasStressed }) => areasStressed.includes(area));
   const standIn = named && optionsFor(asked, named)[0];
+  const swapToday =
+    named && standIn
+      ? swapActions(asked, named, standIn).filter(({ type }) => type === 'swap')
+      : [];
+  const easier = session?.day === asked.today ? offerEasier(asked) : [];
 
   return {
     text: paragraphs(
@@ -75,12 +108,7 @@ function ache(asked: Asked): Answer {
           label: lift.name,
           value: `→ ${optionsFor(asked, lift)[0]?.name ?? 'leave out'}`,
         })),
-    actions: [
-      LOG_PAIN,
-      ...(named && standIn
-        ? swapActions(asked, named, standIn).filter(({ type }) => type === 'swap')
-        : offerEasier(asked)),
-    ],
+    actions: [LOG_PAIN, ...[...swapToday, ...easier].slice(0, 1)],
   };
 }
 

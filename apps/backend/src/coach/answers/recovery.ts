@@ -175,7 +175,7 @@ export const RECOVERY: Answers = {
     ['sleepHours'],
   ),
   soreness: advice(
-    'Sore muscles are normal after new or hard work: it peaks in a day or two and fades within about five. Easy movement, sleep and protein help. Train if it eases as you warm up, and go easier if it changes how you move. Severe pain with swelling needs a doctor.',
+    'Soreness is normal after new or hard work: it peaks in a day or two and fades within about five. Easy movement, sleep and protein help. Train if it eases as you warm up, and go easier if it changes how you move. Severe pain with swelling needs a doctor.',
   ),
   wearables: advice(
     'One reading says little. Several days of lower HRV or a higher resting heart rate than your usual are a reason to go easier. A ring connected in Profile has its score averaged with your check-in.',

@@ -11,15 +11,17 @@ import {
 import { says } from '../understanding/details';
 import { exerciseOf, type Answer, type Answers, type Asked } from './answer';
 import {
+  exercisesIn,
   liftFacts,
   liftsOf,
   nextOfKind,
   nextOuting,
   outline,
+  sessionName,
   supposing,
   withNumbers,
 } from './upcoming';
-import { dayName, onDay, paragraphs, sentences } from './wording';
+import { onDay, paragraphs, sentences } from './wording';
 
 const OPTIONS_SHOWN = 3;
 
@@ -119,28 +121,26 @@ function swapSession(asked: Asked): Answer {
       text: 'There is no lifting left in this program. Name an exercise and I’ll suggest stand-ins.',
     };
 
-  const name = `${dayName(workout.day, asked.today)}’s ${workout.prescription.title}`;
+  const name = sessionName(asked, workout);
   const equipment = equipmentToHand(asked);
   if (!equipment) {
     return {
       text: `Which exercise would you like to swap? This is ${name}:`,
       facts: liftFacts(asked, workout),
-      suggestions: liftsOf(workout).map(
-        ({ exerciseId }) => `Swap ${liftName(exerciseOf(asked, exerciseId))}`,
-      ),
+      suggestions: exercisesIn(asked, workout).map((lift) => `Swap ${liftName(lift)}`),
     };
   }
 
   const rebuilt = withNumbers(supposing(asked, { equipment }), { ...workout, status: 'next' });
   const kept = liftsOf(rebuilt).map(({ exerciseId }) => exerciseId);
-  const lost = liftsOf(workout).filter(({ exerciseId }) => !kept.includes(exerciseId));
+  const lost = exercisesIn(asked, workout).filter(({ id }) => !kept.includes(id));
   if (lost.length === 0)
     return { text: `No problem: ${name} works as it is.`, facts: liftFacts(asked, workout) };
 
   const isToday = workout.day === asked.today;
   return {
     text: paragraphs(
-      `That rules out ${formatList(lost.map(({ exerciseId }) => liftName(exerciseOf(asked, exerciseId))))}, so ${name} would become:`,
+      `That rules out ${formatList(lost.map(liftName))}, so ${name} would become:`,
       !isToday && 'Ask me again on the day, and I’ll make the change.',
     ),
     facts: liftFacts(asked, rebuilt),
@@ -149,7 +149,13 @@ function swapSession(asked: Asked): Answer {
 }
 
 function swap(asked: Asked): Answer {
-  const [first, second] = (asked.exerciseIds ?? []).map((id) => exerciseOf(asked, id));
+  const { muscle, exerciseIds = [] } = asked;
+  const forMuscle =
+    muscle &&
+    exercisesIn(asked, nextOfKind(asked, 'strength')).find(({ muscles }) =>
+      muscles.includes(muscle),
+    );
+  const [first = forMuscle, second] = exerciseIds.map((id) => exerciseOf(asked, id));
   if (!first) return swapSession(asked);
   const wantedComesFirst = says(
     asked.words,

@@ -6,12 +6,11 @@ import {
   formatList,
   formatMinutes,
   isLoaded,
-  lastOuting,
   pauseOn,
 } from '@plimsoll/training';
 
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
-import { outingText, recap } from './finished';
+import { lastTime, recap } from './finished';
 import { paceAdvice } from './pace';
 import { isOfKind, SESSION_NOUNS } from './sessionKinds';
 import {
@@ -26,9 +25,10 @@ import {
   outline,
   PROGRAM_FINISHED,
   secondsFor,
+  sessionName,
   type Upcoming,
 } from './upcoming';
-import { dayName, decisionText, onDay, paragraphs, sentences } from './wording';
+import { decisionText, onDay, paragraphs, sentences } from './wording';
 
 /** Why nothing is due today, if nothing is. */
 export function nothingDue(asked: Asked, next: Upcoming): string | undefined {
@@ -86,7 +86,7 @@ export function liftTarget(asked: Asked): Answer | Promise<Answer> {
 
   const { target, reason, exerciseId } = outing.lift;
   const exercise = exerciseOf(asked, exerciseId);
-  const last = lastOuting(trainee.sessions, exerciseId);
+
   const when =
     outing.session.day === today ? 'today' : `is next ${onDay(outing.session.day, today)}`;
   return {
@@ -94,8 +94,7 @@ export function liftTarget(asked: Asked): Answer | Promise<Answer> {
       `${exercise.name} ${when}: ${formatLiftTarget(exercise, target, trainee.settings.weightUnit)}, with ${formatClock(target.restSec)} of rest between sets`,
       reason ??
         (target.loadKg === undefined && isLoaded(exercise) && 'Your first set finds the load'),
-      last &&
-        `Last time, ${onDay(last.session.day, today)}, you did ${outingText(asked, last.lift)}`,
+      lastTime(asked, exerciseId),
     ),
     actions: [openSession(asked, outing.session)],
     suggestions: ['Why that weight?', 'How do I do it?'],
@@ -107,7 +106,7 @@ function target(asked: Asked): Answer | Promise<Answer> {
   if (run?.prescription.type !== 'run' || run.day === asked.today) return liftTarget(asked);
   return {
     text: sentences(
-      'That isn’t on today',
+      'There is no run due today',
       `${run.prescription.title} is ${onDay(run.day, asked.today)}: ${outline(asked, run)}`,
       paceAdvice(asked, run.prescription.target),
     ),
@@ -120,9 +119,9 @@ function aboutNext(tell: (asked: Asked, next: Upcoming) => string) {
   return (asked: Asked): Answer => {
     const next = nextOfKind(asked) ?? nextUp(asked);
     if (!next) return PROGRAM_FINISHED;
-    const name = `${capitalised(dayName(next.day, asked.today))}’s ${next.prescription.title}`;
+
     return {
-      text: `${name} ${tell(asked, next)}.`,
+      text: `${capitalised(sessionName(asked, next))} ${tell(asked, next)}.`,
       facts: liftFacts(asked, next),
       actions: [openSession(asked, next)],
     };

@@ -52,6 +52,15 @@ export function liftsOf({ prescription }: Upcoming) {
   return prescription.type === 'strength' ? prescription.lifts : [];
 }
 
+export function exercisesIn(asked: Asked, session?: Upcoming): Exercise[] {
+  return (session ? liftsOf(session) : []).map(({ exerciseId }) => exerciseOf(asked, exerciseId));
+}
+
+/** `Saturday’s Long run` */
+export function sessionName({ today }: Asked, { day, prescription }: Upcoming): string {
+  return `${dayName(day, today)}’s ${prescription.title}`;
+}
+
 /** The next session with this lift, or with whatever has been swapped in for it. */
 export function nextOuting(asked: Asked, { id }: Exercise) {
   for (const entry of waiting(asked).filter(({ planned }) => planned.type === 'strength')) {

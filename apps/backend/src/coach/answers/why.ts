@@ -3,6 +3,7 @@ import {
   DECISION_LABELS,
   formatLiftTarget,
   GOOD_READINESS,
+  groupBy,
   lastOuting,
   readinessOn,
   type CoachFact,
@@ -10,8 +11,9 @@ import {
   type Session,
 } from '@plimsoll/training';
 
+import { says } from '../understanding/details';
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
-import { openFinished, outingText } from './finished';
+import { lastTime, openFinished, outingText } from './finished';
 import { isOfKind } from './sessionKinds';
 import {
   answerForNearest,
@@ -23,15 +25,18 @@ import {
   openSession,
   outline,
   PROGRAM_FINISHED,
+  sessionName,
 } from './upcoming';
 import { dayName, onDay, paragraphs, sentences } from './wording';
 
 type Explained = Pick<LiftLog, 'exerciseId' | 'reason' | 'swappedFrom'>;
 
+/** Lifts with the same reason share a row. */
 function reasonFacts(asked: Asked, lifts: readonly Explained[]): CoachFact[] {
-  return lifts.flatMap(({ exerciseId, reason }) =>
-    reason ? { label: exerciseOf(asked, exerciseId).name, value: reason } : [],
-  );
+  return [...groupBy(lifts, ({ reason }) => reason)].flatMap(([value, alike]) => {
+    const label = alike.map(({ exerciseId }) => exerciseOf(asked, exerciseId).name).join(', ');
+    return value ? { label, value } : [];
+  });
 }
 
 /** The finished session that the question points at, by its day and whatever else it names. */
@@ -62,14 +67,13 @@ function whyLift(asked: Asked): Answer | Promise<Answer> {
   const { session, lift } = outing;
   const { decision } = session.prescription;
   const exercise = exerciseOf(asked, lift.exerciseId);
-  const last = lastOuting(trainee.sessions, lift.exerciseId);
+
   return {
     text: paragraphs(
       sentences(
         `${exercise.name} is ${formatLiftTarget(exercise, lift.target, trainee.settings.weightUnit)} ${onDay(session.day, today)}`,
-        last &&
-          `It builds on ${dayName(last.session.day, today)}, when you did ${outingText(asked, last.lift)}`,
-        lift.reason,
+        lift.reason && `The reason: ${lift.reason}`,
+        lastTime(asked, lift.exerciseId),
       ),
       sentences(
         session.status === 'next' && `The session as a whole is ${DECISION_LABELS[decision.kind]}`,
@@ -85,13 +89,15 @@ function whySession(asked: Asked): Answer {
   const session = nextOfKind(asked) ?? nextUp(asked);
   if (!session) return PROGRAM_FINISHED;
 
-  const { decision, title, type } = session.prescription;
-  const name = `${capitalised(dayName(session.day, asked.today))}’s ${title}`;
+  const { decision, type } = session.prescription;
+  const name = capitalised(sessionName(asked, session));
+  const mistaken = decision.kind !== 'conservative' && says(asked.words, 'conservative');
+  const call = `${DECISION_LABELS[decision.kind]}${mistaken ? ', not Conservative' : ''}`;
   const checkIn = session.day === asked.today ? offerCheckIn(asked) : [];
   return {
     text: paragraphs(
       sentences(
-        `${name} is ${session.status === 'next' ? DECISION_LABELS[decision.kind] : outline(asked, session)}`,
+        `${name} is ${session.status === 'next' ? call : outline(asked, session)}`,
         decision.reason,
         decision.changes.length > 0 && `What changed: ${decision.changes.join(', ')}`,
       ),

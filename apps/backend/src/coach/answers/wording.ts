@@ -3,6 +3,7 @@ import {
   DECISION_LABELS,
   formatDay,
   formatPace,
+  mondayOf,
   type Day,
   type Decision,
 } from '@plimsoll/training';
@@ -24,17 +25,18 @@ export function paragraphs(...parts: Part[]): string {
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'];
 
-/** `tomorrow`, `Saturday`, `Sat 16 Jan` or `16 Jan 2024` */
+/** `tomorrow`, `Saturday`, `last Sunday`, `Sat 16 Jan` or `16 Jan 2024` */
 export function dayName(day: Day, today: Day): string {
   const away = daysBetween(today, day);
   if (Math.abs(away) > 180) return formatDay(day, 'd MMM yyyy');
-  return NEAR_DAYS[away + 1] ?? formatDay(day, Math.abs(away) < 7 ? 'EEEE' : undefined);
+  if (Math.abs(away) >= 7) return formatDay(day);
+  return NEAR_DAYS[away + 1] ?? `${day < mondayOf(today) ? 'last ' : ''}${formatDay(day, 'EEEE')}`;
 }
 
 /** `tomorrow` or `on Saturday` */
 export function onDay(day: Day, today: Day): string {
   const name = dayName(day, today);
-  return NEAR_DAYS.includes(name) ? name : `on ${name}`;
+  return NEAR_DAYS.includes(name) || name.startsWith('last') ? name : `on ${name}`;
 }
 
 export function during(period: Period, today: Day): string {

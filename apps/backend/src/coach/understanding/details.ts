@@ -4,12 +4,14 @@ import {
   type BodyArea,
   type Day,
   type Equipment,
+  type Muscle,
   type RunKind,
   type Trainee,
 } from '@plimsoll/training';
 
 import { CATALOG_NAMES, mentionsIn, namesFor, stemsOf, type Mention } from './exerciseNames';
 import { periodsIn, type Period, type Tense } from './periods';
+import { mend } from './vocabulary';
 
 export type SessionKind = RunKind | 'run' | 'legs' | 'upper' | 'strength';
 
@@ -18,6 +20,7 @@ export interface Details {
   exerciseIds?: string[];
   periods?: Period[];
   area?: BodyArea;
+  muscle?: Muscle;
   sessionKind?: SessionKind;
   equipment?: Equipment[];
   minutes?: number;
@@ -27,16 +30,28 @@ export interface Details {
 
 /** A part that the check-in has no chip for counts with the area that training loads it through. */
 const AREA_WORDS: Record<BodyArea, string> = {
-  knee: 'knees?, knee ?caps?, patella*, it band, itb, quads?',
-  shoulder: 'shoulders?(?! press), rotator cuff, delts?, pecs?',
-  elbow: 'elbows?, forearms?, biceps?(?! curl), triceps?(?! push| ext)',
+  knee: 'knees?, knee ?caps?, patella*, it band, itb',
+  shoulder: 'shoulders?(?! press), rotator cuff, delts?',
+  elbow: 'elbows?, forearms?',
   wrist: 'wrists?, hands?, thumbs?',
-  hip: 'hips?(?! thrust| hinge), groin, glutes?(?! bridge), hamstrings?, hamm(?:y|ies)',
-  ankle: 'ankles?, achilles, shins?, (?:calf|calves)(?! raise), foot, feet, heels?, toes?',
+  hip: 'hips?(?! thrust| hinge), groin',
+  ankle: 'ankles?, achilles, shins?, foot, feet, heels?, toes?',
   neck: 'neck, traps?, upper back',
   lowerBack:
     '(?<!(?:is|are|go|get|come|came) )back(?! squat| ext| off| to), lumbar, spine, tailbone',
 };
+
+const MUSCLE_WORDS = {
+  hamstrings: 'hamstrings?(?! curl| walk), hamm(?:y|ies)',
+  quads: 'quads?, thighs?',
+  calves: '(?:calf|calves)(?! raise)',
+  glutes: 'glutes?(?! bridge)',
+  chest: 'pecs?, chest(?! press| day| supported)',
+  biceps: 'biceps?(?! curl), arms?(?! day| dumbbell| pull)',
+  triceps: 'triceps?(?! push| ext)',
+  lats: 'lats',
+  abs: 'abs, core',
+} satisfies Partial<Record<Muscle, string>>;
 
 const SESSION_WORDS: Record<SessionKind, string> = {
   long: 'long runs?, long one',
@@ -71,7 +86,7 @@ const RACE_WORDS = {
 
 /** Matches any word that names a detail. */
 export const DETAIL_WORDS = anyOf(
-  ...[AREA_WORDS, SESSION_WORDS, EQUIPMENT_WORDS, RACE_WORDS].flatMap(Object.values),
+  ...[AREA_WORDS, MUSCLE_WORDS, SESSION_WORDS, EQUIPMENT_WORDS, RACE_WORDS].flatMap(Object.values),
 );
 
 export function says(words: string, phrases: string): boolean {
@@ -93,7 +108,9 @@ function minutesIn(words: string): number | undefined {
 }
 
 export function exerciseMentions(stems: string[], { ownExercises }: Trainee): Mention[] {
-  const own = namesFor(ownExercises.map(({ id }) => exerciseById(id, ownExercises)));
+  const own = namesFor(
+    ownExercises.map(({ id, name }) => ({ ...exerciseById(id, ownExercises), name: mend(name) })),
+  );
   return mentionsIn(stems, new Map([...own, ...CATALOG_NAMES]));
 }
 
@@ -118,6 +135,7 @@ export function detailsIn(words: string, trainee: Trainee, today: Day, tense: Te
     exerciseIds: exerciseIdsIn(words, trainee),
     periods: periodsIn(words, today, tense),
     area: named(words, AREA_WORDS)[0],
+    muscle: named(words, MUSCLE_WORDS)[0],
     sessionKind: named(words, SESSION_WORDS)[0],
     equipment: named(words, EQUIPMENT_WORDS),
     minutes: minutesIn(words),

@@ -1,16 +1,9 @@
-import {
-  CATALOG,
-  emergencyIn,
-  groupBy,
-  withoutHarmlessPhrases,
-  type CoachTopic,
-} from '@plimsoll/training';
+import { emergencyIn, groupBy, withoutHarmlessPhrases, type CoachTopic } from '@plimsoll/training';
 
 import { trainClassifier, type Features } from './classifier';
 import { EXAMPLES } from './examples';
 import { featuresOf } from './features';
-import { spellerFor } from './spelling';
-import { SYNONYMS } from './synonyms';
+import { mend } from './vocabulary';
 
 /** A missed emergency costs far more than a false alarm, so it need not be the likeliest topic. */
 const EMERGENCY_CHANCE = 0.3;
@@ -28,12 +21,6 @@ export interface Reading extends Meaning {
   sure: boolean;
   guesses: Meaning[];
 }
-
-const mend = spellerFor([
-  ...EXAMPLES.map(({ text }) => text),
-  ...Object.values(SYNONYMS),
-  ...CATALOG.map(({ name }) => name),
-]);
 
 const studied = EXAMPLES.map((example) => ({
   ...example,
