@@ -1,5 +1,6 @@
 import { AppRoot } from './AppRoot';
 import { createApp } from './context/createApp';
+import { startRecorder } from './features/run/recorder';
 import type { Services } from './services';
 
 /**
@@ -8,6 +9,7 @@ import type { Services } from './services';
  */
 export function startApp(services: Services) {
   const app = createApp(services);
+  startRecorder(app);
   void app.auth.launch();
   return { app, Root: () => <AppRoot app={app} /> };
 }

@@ -1,5 +1,7 @@
 import type { RunServices } from '../services';
+import { createLocation } from './location';
+import { speech } from './speech';
 
 export function nativeRunServices(): RunServices {
-  return {};
+  return { location: createLocation(), speech };
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../context/AppContext';
 import { useRecords } from '../context/useRecords';
 import { useEntitlementRefresh, useMembership } from '../features/membership/useMembership';
+import { useRunTicker } from '../features/run/useRunTicker';
 import { FirstSyncScreen } from '../screens/FirstSyncScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -26,6 +27,7 @@ export function RootNavigator() {
   const onboarded = useRecords(({ trainee }) => trainee !== null);
   const hasJoined = useMembership() !== 'none';
   useEntitlementRefresh();
+  useRunTicker();
 
   // Older months wait until the first screen is up.
   useEffect(() => void records.loadHistory(), [records]);

@@ -17,6 +17,8 @@ export const runLogSchema = z.strictObject({
   rpe: rpeSchema.optional(),
   target: runTargetSchema.optional(),
   hasRoute: z.boolean(),
+  /** How long GPS was silent, which leaves the distance short. */
+  gapSec: z.int().positive().optional(),
   /** Taken from the full GPS track. Absent where the distance was typed or corrected. */
   measured: z
     .strictObject({

@@ -21,9 +21,14 @@ export const EFFORT_WORDS: Record<StepEffort, string> = {
   fast: 'Hard, but short of a sprint',
 };
 
+export function stepName({ role }: RunStep): string {
+  return ROLE_LABELS[role];
+}
+
 /** `Run fast, 2 of 6` */
-export function stepTitle({ role, repeat }: RunStep): string {
-  return repeat ? `${ROLE_LABELS[role]}, ${repeat.number} of ${repeat.of}` : ROLE_LABELS[role];
+export function stepTitle(step: RunStep): string {
+  const { repeat } = step;
+  return repeat ? `${stepName(step)}, ${repeat.number} of ${repeat.of}` : stepName(step);
 }
 
 /** Runners count repeats in metres, also where they count runs in miles. */

@@ -4,11 +4,10 @@ import { roundTo } from '../units/numbers';
 import { bestEffortsOf } from './bestEfforts';
 import type { Fix } from './fix';
 import { METRES_PER_KM } from './geo';
-import { pauseTrack, resumeTrack } from './pauses';
-import { movingSeconds } from './readouts';
 import { simplifyRoute } from './simplifyRoute';
 import { splitsOf } from './splits';
-import { addFixes, closingPoints, startTrack, type Track, type TrackPoint } from './track';
+import { clockAt, stretchAfter, stretchesOf, type Stretch } from './stretch';
+import { addFixes, closingPoints, NEW_TRACK, type TrackedRun, type TrackPoint } from './track';
 
 /** Files such as GPX state no accuracy: the device that wrote them has dropped its poor fixes. */
 const UNSTATED_ACCURACY_M = 5;
@@ -28,9 +27,7 @@ function fromFirstMovement(stretch: TrackPoint[]): TrackPoint[] {
   return moved === -1 ? [] : stretch.slice(moved - 1);
 }
 
-/** `accepted` is every point that this track has given out, in order. */
-export function summariseTrack(track: Track, accepted: readonly TrackPoint[]): TrackSummary {
-  const points = [...accepted, ...closingPoints(track)];
+function summarise(points: readonly TrackPoint[]): TrackSummary {
   const stretches = [...groupBy(points, (point) => point.stretch).values()]
     .map(fromFirstMovement)
     .filter(({ length }) => length > 0);
@@ -44,23 +41,33 @@ export function summariseTrack(track: Track, accepted: readonly TrackPoint[]): T
   };
 }
 
+/** `recorded` is every point that `recordFixes` has given out for this run, in order. */
+export function summariseRun(run: TrackedRun, recorded: readonly TrackPoint[]): TrackSummary {
+  return summarise([...recorded, ...closingPoints(run.track, stretchesOf(run))]);
+}
+
 /** Measures a finished recording as the recorder would have. Between two lists is a pause. */
 export function measureStretches(
-  stretches: readonly (readonly RecordedFix[])[],
+  lists: readonly (readonly RecordedFix[])[],
 ): TrackSummary & { durationSec: number } {
-  let track = pauseTrack(startTrack(0), 0);
+  let track = NEW_TRACK;
+  let seconds = 0;
+  const stretches: Stretch[] = [];
   const points: TrackPoint[][] = [];
-  for (const stretch of stretches) {
-    const [first] = stretch;
+  for (const list of lists) {
+    const [first] = list;
     if (!first) continue;
-    const fixes = stretch.map(({ lat, lng, t, accuracy = UNSTATED_ACCURACY_M }) => {
+    const fixes = list.map(({ lat, lng, t, accuracy = UNSTATED_ACCURACY_M }) => {
       return { lat, lng, t, accuracy };
     });
     const end = fixes.reduce((latest, { t }) => Math.max(latest, t), first.t);
-    const update = addFixes(resumeTrack(track, first.t), fixes);
-    track = pauseTrack(update.track, end);
+    const stretch = stretchAfter(stretches.at(-1), first.t, end);
+    stretches.push(stretch);
+    const update = addFixes(track, stretches, fixes);
+    track = update.track;
+    seconds = clockAt(stretch, end);
     points.push(update.points);
   }
-  const durationSec = Math.round(movingSeconds(track, Infinity));
-  return { ...summariseTrack(track, points.flat()), durationSec };
+  points.push(closingPoints(track, stretches));
+  return { ...summarise(points.flat()), durationSec: Math.round(seconds) };
 }

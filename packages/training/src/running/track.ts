@@ -1,5 +1,6 @@
 import type { RoutePoint } from '../model/runLog';
 import { roundTo } from '../units/numbers';
+import type { SessionClock } from '../units/sessionClock';
 import { isUsable, type Fix, type UsableFix } from './fix';
 import { finalReading, odometerAt, readFix, type Odometer, type Reading } from './odometer';
 import { clockAt, covers, nearestInstantIn, type Stretch } from './stretch';
@@ -7,15 +8,17 @@ import { clockAt, covers, nearestInstantIn, type Stretch } from './stretch';
 /** About 10 cm. */
 const COORDINATE_DECIMALS = 6;
 
-/** A run being recorded. It is plain JSON, and its size does not grow with the run. */
+/** What GPS has measured of a run. It is plain JSON, and its size does not grow with the run. */
 export interface Track {
-  /** The stretch that the clock is in, or was paused in. */
-  stretch: Stretch;
-  /** Earlier stretches that late fixes may yet arrive for. The odometer is in the first. */
-  awaited: Stretch[];
+  /** The stretch that the odometer is in. Late fixes can keep it behind the clock. */
+  stretchIndex: number;
   odometer: Odometer;
   lastFix: UsableFix | null;
   lastMovedAt: number | null;
+}
+
+export interface TrackedRun extends SessionClock {
+  track: Track;
 }
 
 /** A point of the route, with the run's distance and clock as they stood there. */
@@ -25,25 +28,17 @@ export interface TrackPoint extends RoutePoint {
   stretch: number;
 }
 
-export interface TrackUpdate {
+interface TrackUpdate {
   track: Track;
-  /** Only the new points. The caller keeps them, in order, for `summariseTrack`. */
   points: TrackPoint[];
 }
 
-export function startTrack(at: number): Track {
-  return {
-    stretch: { index: 0, from: at, to: null, secondsBefore: 0 },
-    awaited: [],
-    odometer: odometerAt(0),
-    lastFix: null,
-    lastMovedAt: null,
-  };
-}
-
-function measuredStretch(track: Track): Stretch {
-  return track.awaited[0] ?? track.stretch;
-}
+export const NEW_TRACK: Track = {
+  stretchIndex: 0,
+  odometer: odometerAt(0),
+  lastFix: null,
+  lastMovedAt: null,
+};
 
 function pointsOf({ marks }: Reading, stretch: Stretch): TrackPoint[] {
   return marks.map(({ fix, metres }) => ({
@@ -57,22 +52,26 @@ function pointsOf({ marks }: Reading, stretch: Stretch): TrackPoint[] {
 }
 
 /** The points that the route would end on if no more fixes came. */
-export function closingPoints(track: Track): TrackPoint[] {
-  return pointsOf(finalReading(track.odometer), measuredStretch(track));
+export function closingPoints(track: Track, stretches: readonly Stretch[]): TrackPoint[] {
+  const stretch = stretches[track.stretchIndex];
+  return stretch ? pointsOf(finalReading(track.odometer), stretch) : [];
 }
 
-function enterStretch(track: Track, { index }: Stretch): TrackUpdate {
-  if (index === measuredStretch(track).index) return { track, points: [] };
-  const awaited = track.awaited.filter((stretch) => stretch.index >= index);
+function enterStretch(
+  track: Track,
+  stretches: readonly Stretch[],
+  stretchIndex: number,
+): TrackUpdate {
+  if (stretchIndex === track.stretchIndex) return { track, points: [] };
   const odometer = odometerAt(finalReading(track.odometer).odometer.metres);
-  return { track: { ...track, awaited, odometer }, points: closingPoints(track) };
+  return { track: { ...track, stretchIndex, odometer }, points: closingPoints(track, stretches) };
 }
 
-function addFix(before: Track, fix: UsableFix): TrackUpdate {
-  const stretch = [before.stretch, ...before.awaited].find((each) => covers(each, fix.t));
-  if (!stretch) return { track: before, points: [] };
+function addFix(before: Track, stretches: readonly Stretch[], fix: UsableFix): TrackUpdate {
+  const stretch = stretches.findLast((each) => covers(each, fix.t));
+  if (!stretch || stretch.index < before.stretchIndex) return { track: before, points: [] };
 
-  const { track, points } = enterStretch(before, stretch);
+  const { track, points } = enterStretch(before, stretches, stretch.index);
   const reading = readFix(track.odometer, fix);
   const moved = reading.odometer.metres > track.odometer.metres;
   const movedAt = moved ? reading.marks.at(-1)?.fix.t : track.lastMovedAt;
@@ -83,12 +82,16 @@ function addFix(before: Track, fix: UsableFix): TrackUpdate {
 }
 
 /** Takes a batch in any order and however late: each fix is judged by its own time. */
-export function addFixes(before: Track, fixes: readonly Fix[]): TrackUpdate {
+export function addFixes(
+  before: Track,
+  stretches: readonly Stretch[],
+  fixes: readonly Fix[],
+): TrackUpdate {
   const usable = fixes.filter(isUsable).sort((a, b) => a.t - b.t);
   const points: TrackPoint[] = [];
   let track = before;
   for (const fix of usable) {
-    const update = addFix(track, fix);
+    const update = addFix(track, stretches, fix);
     track = update.track;
     points.push(...update.points);
   }

@@ -3,4 +3,5 @@ export * from './format';
 export * from './lists';
 export * from './measures';
 export * from './numbers';
+export * from './sessionClock';
 export * from './typed';

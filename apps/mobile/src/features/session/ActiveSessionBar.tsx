@@ -1,4 +1,4 @@
-import { formatClock } from '@plimsoll/training';
+import { formatClock, isPaused } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Icon, surfaces, Text, Touchable } from '../../ui';
 import { restSecondsLeft } from '../workout/currentSet';
 import { TimeUpAlert } from '../workout/TimeUpAlert';
 import { elapsedSeconds, type ActiveSession } from './activeSession';
-import { isPaused } from './sessionClock';
 import { useActiveSession } from './useActiveSession';
 
 /** Sits on the tab bar while a session is under way, and leads back to it. */

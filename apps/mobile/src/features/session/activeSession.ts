@@ -1,7 +1,8 @@
+import { activeSeconds } from '@plimsoll/training';
+
 import type { ActiveRun } from '../run/activeRun';
 import type { ActiveWorkout } from '../workout/activeWorkout';
 import { withoutIdleTime } from '../workout/idleTime';
-import { activeSeconds } from './sessionClock';
 
 export type ActiveSession = ActiveWorkout | ActiveRun;
 

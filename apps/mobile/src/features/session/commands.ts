@@ -1,9 +1,10 @@
+import { paused, resumed } from '@plimsoll/training';
+
 import type { Account } from '../../context/account';
 import { finishRun } from '../run/finishRun';
 import { finishWorkout } from '../workout/finishWorkout';
 import { applyWorkoutAction, type WorkoutAction } from '../workout/workoutActions';
 import type { ActiveSession } from './activeSession';
-import { paused, resumed } from './sessionClock';
 
 /** A run takes `pause`, `resume`, `finish` and `discard`. */
 export type SessionAction =

@@ -1,7 +1,13 @@
-import { dayOf, type Day, type Decision, type PlannedRef } from '@plimsoll/training';
+import {
+  activeSeconds,
+  dayOf,
+  type Day,
+  type Decision,
+  type PlannedRef,
+  type SessionClock,
+} from '@plimsoll/training';
 
 import type { Services } from '../../services';
-import { activeSeconds, type SessionClock } from './sessionClock';
 
 export interface SessionOrigin {
   title: string;

@@ -1,6 +1,6 @@
+import { isPaused } from '@plimsoll/training';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { isPaused } from '../session/sessionClock';
 import type { ActiveWorkout } from './activeWorkout';
 
 /** Nobody rests this long between two sets. */

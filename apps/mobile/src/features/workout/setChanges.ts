@@ -1,6 +1,5 @@
-import type { SetLog } from '@plimsoll/training';
+import { resumed, type SetLog } from '@plimsoll/training';
 
-import { resumed } from '../session/sessionClock';
 import type { ActiveWorkout, SetAim } from './activeWorkout';
 import { currentSet, restSecondsLeft, type CurrentSet, type Lifter } from './currentSet';
 import { changeLift, moveOn } from './liftChanges';

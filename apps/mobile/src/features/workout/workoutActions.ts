@@ -1,6 +1,12 @@
-import type { PrescribedLift, SetLog, Trainee } from '@plimsoll/training';
+import {
+  isPaused,
+  paused,
+  resumed,
+  type PrescribedLift,
+  type SetLog,
+  type Trainee,
+} from '@plimsoll/training';
 
-import { isPaused, paused, resumed } from '../session/sessionClock';
 import type { ActiveWorkout } from './activeWorkout';
 import { restSecondsLeft } from './currentSet';
 import { withoutIdleTime } from './idleTime';

@@ -1,10 +1,10 @@
 import { fixesOf } from '../../../../../dev/routes';
 import {
   advanceSplits,
+  NEW_TRACK,
   NO_SPLITS,
   recordFixes,
   splitCue,
-  startTrack,
   stepCue,
   type RunStep,
 } from '..';
@@ -19,7 +19,8 @@ const repeat: RunStep = {
 const jog: RunStep = { role: 'jog', effort: 'easy', measure: 'seconds', amount: 90 };
 
 function splitAfter(metres: number, unit) {
-  const { points } = recordFixes(startTrack(0), fixesOf({ metres, secPerKm: 310 }), Infinity);
+  const run = { startedAt: 0, pauses: [], track: NEW_TRACK };
+  const { points } = recordFixes(run, fixesOf({ metres, secPerKm: 310 }), Infinity);
   return splitCue(advanceSplits(NO_SPLITS, points, unit), unit);
 }
 

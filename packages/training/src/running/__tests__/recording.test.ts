@@ -1,38 +1,35 @@
 import fc from 'fast-check';
 
 import { fixesOf, parkLoop, withDrift } from '../../../../../dev/routes';
+import { activeSeconds, isPaused, paused, resumed } from '../../units';
 import {
   currentPace,
   gpsQuality,
-  isTrackPaused,
-  movingSeconds,
+  NEW_TRACK,
   pauseIfIdle,
-  pauseTrack,
   recordFixes,
-  resumeTrack,
-  startTrack,
-  summariseTrack,
+  summariseRun,
   trackMetres,
   type Fix,
-  type Track,
+  type TrackedRun,
 } from '..';
 
 const MINUTE = 60_000;
+const STARTED: TrackedRun = { startedAt: 0, pauses: [], track: NEW_TRACK };
 const kilometre = fixesOf({ metres: 1000 });
 
-function record(batches: Fix[][], from: Track = startTrack(0), now = Infinity) {
+function record(batches: Fix[][], from = STARTED, now = Infinity) {
   const points = [];
-  let track = from;
+  let run = from;
   for (const batch of batches) {
-    const update = recordFixes(track, batch, now);
-    track = JSON.parse(JSON.stringify(update.track));
+    const update = recordFixes(run, batch, now);
+    run = JSON.parse(JSON.stringify(update.run));
     points.push(...update.points);
   }
-  return { track, ...summariseTrack(track, points) };
+  return { run, ...summariseRun(run, points) };
 }
 
-const pausedForThreeMinutes = (track: Track) =>
-  resumeTrack(pauseTrack(track, 5 * MINUTE), 8 * MINUTE);
+const pausedForThreeMinutes = (run: TrackedRun) => resumed(paused(run, 5 * MINUTE), 8 * MINUTE);
 
 describe('batches', () => {
   test('a run saved and restored between batches of any size is the same run', () => {
@@ -69,12 +66,12 @@ describe('batches', () => {
   test('a fix dated an hour ahead does not block the ones after it', () => {
     const ahead = { ...kilometre[100], t: 60 * MINUTE };
     const batches = [kilometre.slice(0, 100), [ahead], kilometre.slice(101)];
-    expect(record(batches, startTrack(0), 5 * MINUTE).distanceKm).toBe(1);
+    expect(record(batches, STARTED, 5 * MINUTE).distanceKm).toBe(1);
   });
 
   test('the saved state is under 1,000 characters after an hour', () => {
-    const { track } = record([withDrift(fixesOf({ metres: 12_000 }), 1)]);
-    expect(JSON.stringify(track).length).toBeLessThan(1000);
+    const { run } = record([withDrift(fixesOf({ metres: 12_000 }), 1)]);
+    expect(JSON.stringify(run).length).toBeLessThan(1000);
   });
 });
 
@@ -83,36 +80,36 @@ describe('pauses', () => {
   const second = fixesOf({ metres: 1000, fromM: 1300, startAt: 8 * MINUTE });
 
   test('ground covered in a pause is neither counted nor drawn', () => {
-    const run = record([kilometre, walk, second], pausedForThreeMinutes(startTrack(0)));
+    const run = record([kilometre, walk, second], pausedForThreeMinutes(STARTED));
     expect([run.distanceKm, run.stretches.length]).toEqual([2, 2]);
   });
 
   test('fixes from before a pause still count when they arrive after the resume', () => {
-    const { track } = record([kilometre.slice(0, 100)]);
+    const { run } = record([kilometre.slice(0, 100)]);
     const late = [...kilometre.slice(100), ...walk, ...second];
-    expect(trackMetres(record([late], pausedForThreeMinutes(track)).track)).toBeCloseTo(2000);
+    expect(trackMetres(record([late], pausedForThreeMinutes(run)).run.track)).toBeCloseTo(2000);
   });
 
   test('five minutes, a pause and five more show ten on the clock', () => {
-    expect(movingSeconds(pausedForThreeMinutes(startTrack(0)), 13 * MINUTE)).toBe(600);
+    expect(activeSeconds(pausedForThreeMinutes(STARTED), 13 * MINUTE)).toBe(600);
   });
 
   test('pausing twice keeps the first pause', () => {
-    const track = pauseTrack(pauseTrack(startTrack(0), MINUTE), 2 * MINUTE);
-    expect(movingSeconds(track, 3 * MINUTE)).toBe(60);
+    const run = paused(paused(STARTED, MINUTE), 2 * MINUTE);
+    expect(activeSeconds(run, 3 * MINUTE)).toBe(60);
   });
 });
 
 describe('auto-pause', () => {
   const thenStanding = (minutes: number) =>
-    record([fixesOf({ metres: 1000, stop: { atM: 1000, seconds: minutes * 60 } })]).track;
+    record([fixesOf({ metres: 1000, stop: { atM: 1000, seconds: minutes * 60 } })]).run;
 
   test('29 minutes without movement do not pause the run', () => {
-    expect(isTrackPaused(thenStanding(29))).toBe(false);
+    expect(isPaused(thenStanding(29))).toBe(false);
   });
 
   test('30 minutes without movement stop the clock at the last movement', () => {
-    expect(Math.round(movingSeconds(thenStanding(30), 99 * MINUTE) / 60)).toBe(5);
+    expect(Math.round(activeSeconds(thenStanding(30), 99 * MINUTE) / 60)).toBe(5);
   });
 
   test('a run left open overnight is not joined to where the phone wakes up', () => {
@@ -121,23 +118,23 @@ describe('auto-pause', () => {
   });
 
   test('resuming gives another 30 minutes', () => {
-    const resumed = resumeTrack(thenStanding(30), 40 * MINUTE);
-    expect(isTrackPaused(pauseIfIdle(resumed, 69 * MINUTE))).toBe(false);
+    const run = resumed(thenStanding(30), 40 * MINUTE);
+    expect(isPaused(pauseIfIdle(run, 69 * MINUTE))).toBe(false);
   });
 
   test('a treadmill run never pauses itself', () => {
-    expect(isTrackPaused(pauseIfIdle(startTrack(0), 120 * MINUTE))).toBe(false);
+    expect(isPaused(pauseIfIdle(STARTED, 120 * MINUTE))).toBe(false);
   });
 });
 
 describe('readouts', () => {
   test('current pace follows a change of pace within a minute', () => {
     const faster = fixesOf({ metres: 250, fromM: 1000, secPerKm: 240, startAt: 5 * MINUTE });
-    expect(currentPace(record([kilometre, faster]).track, 6 * MINUTE)).toBeCloseTo(240, 0);
+    expect(currentPace(record([kilometre, faster]).run, 6 * MINUTE)).toBeCloseTo(240, 0);
   });
 
   test('there is no current pace after a minute of standing', () => {
-    expect(currentPace(record([kilometre]).track, 6 * MINUTE)).toBeNull();
+    expect(currentPace(record([kilometre]).run, 6 * MINUTE)).toBeNull();
   });
 
   test.each([
@@ -146,7 +143,7 @@ describe('readouts', () => {
     ['weak', 25, 5],
     ['lost', 5, 6],
   ])('GPS is %s with %i m fixes until minute 5, seen in minute %i', (quality, accuracy, minute) => {
-    const { track } = record([fixesOf({ metres: 1000, accuracy })]);
-    expect(gpsQuality(track, minute * MINUTE)).toBe(quality);
+    const { run } = record([fixesOf({ metres: 1000, accuracy })]);
+    expect(gpsQuality(run.track.lastFix, minute * MINUTE)).toBe(quality);
   });
 });

@@ -1,8 +1,7 @@
-import { liftName } from '@plimsoll/training';
+import { isPaused, liftName } from '@plimsoll/training';
 
 import { useTrainee } from '../../../context/useRecords';
 import { Button, Row, Text } from '../../../ui';
-import { isPaused } from '../../session/sessionClock';
 import { currentSet, totalSetsDone } from '../currentSet';
 import { RpeBar } from '../RpeBar';
 import { usePlayer } from './PlayerContext';

@@ -1,4 +1,4 @@
-import { formatClock, formatCount } from '@plimsoll/training';
+import { formatClock, formatCount, isPaused } from '@plimsoll/training';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,6 @@ import { useClock } from '../../../context/useClock';
 import { spacing } from '../../../theme/tokens';
 import { Button, IconButton, ProgressSegments, Row, Stack, Text } from '../../../ui';
 import { elapsedSeconds } from '../../session/activeSession';
-import { isPaused } from '../../session/sessionClock';
 import type { ActiveWorkout } from '../activeWorkout';
 import { totalSetsDone, totalSetsLeft } from '../currentSet';
 import { usePlayer } from './PlayerContext';

@@ -1,4 +1,4 @@
-import { sum } from '@plimsoll/training';
+import { sum } from './numbers';
 
 /** A session's time is kept as instants, so it stays right while the app is asleep. */
 export interface SessionClock {
@@ -7,8 +7,13 @@ export interface SessionClock {
   pauses: readonly { from: number; until?: number }[];
 }
 
-export function isPaused({ pauses }: SessionClock): boolean {
-  return pauses.some(({ until }) => until === undefined);
+/** Undefined while the clock runs. */
+export function pausedSince({ pauses }: SessionClock): number | undefined {
+  return pauses.find(({ until }) => until === undefined)?.from;
+}
+
+export function isPaused(clock: SessionClock): boolean {
+  return pausedSince(clock) !== undefined;
 }
 
 /** Whole seconds from the start to `now`, leaving out the pauses. */
