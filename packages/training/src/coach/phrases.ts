@@ -3,7 +3,7 @@ export function plainWords(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/['’‘`´\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’‘`´]/g, '')
     .replace(/\bcan ?not\b|\bunable to\b|\bcould ?no?t\b/g, 'cant')
     .replace(/[!?\n;]+|\.+(?!\d)/g, ' . ')
     .replace(/[^a-z0-9.]+/g, ' ')
