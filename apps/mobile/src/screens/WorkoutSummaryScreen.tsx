@@ -29,12 +29,16 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
   return (
     <Screen
       header={<ScreenHeader title={`${session.title} done`} trailing={formatDay(session.day)} />}
-      footer={<Button label="Save workout" onPress={toToday} />}
+      footer={
+        <>
+          <NotesField session={session} />
+          <Button label="Save workout" onPress={toToday} />
+        </>
+      }
     >
       <WorkoutStats session={session} />
       <NewRecords session={session} />
       <MissingRatings session={session} />
-      <NotesField session={session} />
       <LiftsDone session={session} />
     </Screen>
   );

@@ -12,13 +12,15 @@ type ChipGroupProps<T> = {
   options: readonly Option<T>[];
   tone?: Tone;
   error?: string;
+  /** Three to a row, where short answers would leave one alone on the last. */
+  inThirds?: boolean;
 } & (
   | { multiple?: false; value: T | null | undefined; onChange: (value: T) => void }
   | { multiple: true; value: readonly T[]; onChange: (value: T[]) => void }
 );
 
 export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
-  const { label, hideLabel, options, tone, error } = props;
+  const { label, hideLabel, options, tone, error, inThirds } = props;
 
   const isChosen = (value: T) =>
     props.multiple ? props.value.includes(value) : props.value === value;
@@ -40,7 +42,7 @@ export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
             tone={tone}
             selected={isChosen(option.value)}
             onPress={() => choose(option.value)}
-            style={styles.chip}
+            style={[styles.chip, inThirds && styles.third]}
           />
         ))}
       </Row>
@@ -50,4 +52,5 @@ export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1 },
+  third: { minWidth: '26%' },
 });

@@ -1,9 +1,10 @@
 import { exerciseById, type PrescribedLift } from '@plimsoll/training';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { ChoiceCard } from '../../ui';
+import { ChoiceCard, Touchable } from '../../ui';
 import { ExerciseDemo } from './ExerciseDemo';
 import { describeTarget } from './exerciseWords';
 
@@ -16,17 +17,25 @@ interface AlternativeCardProps {
   onPress: () => void;
 }
 
-/** An exercise on offer in place of another. The chosen one shows how it moves. */
+/** An exercise on offer. Its demo opens its page, so its sheet must hide while out of focus. */
 export function AlternativeCard({ lift, closest, selected, onPress }: AlternativeCardProps) {
   const { ownExercises, settings } = useTrainee();
   const exercise = exerciseById(lift.exerciseId, ownExercises);
+  const navigation = useNavigation();
+  const showPage = () => navigation.navigate('Exercise', { exerciseId: exercise.id });
   return (
     <ChoiceCard
+      aria-label={exercise.name}
+      // A screen reader takes the card as one, and cannot reach the picture.
+      accessibilityActions={[{ name: 'about', label: 'About this exercise' }]}
+      onAccessibilityAction={showPage}
       title={exercise.name}
       subtitle={describeTarget(exercise, lift.target, settings.weightUnit)}
       tag={closest ? 'Closest' : undefined}
       leading={
-        <ExerciseDemo exerciseId={exercise.id} size={ALTERNATIVE_DEMO_SIZE} animated={selected} />
+        <Touchable aria-label={`About ${exercise.name}`} onPress={showPage}>
+          <ExerciseDemo exerciseId={exercise.id} size={ALTERNATIVE_DEMO_SIZE} animated={selected} />
+        </Touchable>
       }
       selected={selected}
       onPress={onPress}

@@ -1,20 +1,19 @@
 import {
   canEquip,
-  CATALOG,
-  exerciseById,
   PATTERN_LABELS,
   PATTERNS,
   searchExercises,
   type Exercise,
   type Pattern,
 } from '@plimsoll/training';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
 import { Chip, Divider, EmptyState, Input, Stack } from '../../ui';
 import { ExerciseRow } from './ExerciseRow';
+import { useAllExercises } from './useAllExercises';
 
 interface ExerciseSearchProps {
   query: string;
@@ -26,15 +25,11 @@ interface ExerciseSearchProps {
 
 /** The catalog and the trainee's own exercises. It brings its own list, and fills its parent. */
 export function ExerciseSearch({ query, onQuery, except = [], onPick }: ExerciseSearchProps) {
-  const { ownExercises, profile } = useTrainee();
+  const { profile } = useTrainee();
   const [pattern, setPattern] = useState<Pattern | null>(null);
   const [ownedOnly, setOwnedOnly] = useState(false);
 
-  const all = useMemo(() => {
-    const own = ownExercises.map(({ id }) => exerciseById(id, ownExercises));
-    return [...own, ...CATALOG].sort((a, b) => a.name.localeCompare(b.name));
-  }, [ownExercises]);
-  const found = searchExercises(query, all)
+  const found = searchExercises(query, useAllExercises())
     .filter((exercise) => !except.includes(exercise.id))
     .filter((exercise) => pattern === null || exercise.pattern === pattern)
     .filter((exercise) => !ownedOnly || canEquip(exercise, profile.equipment));

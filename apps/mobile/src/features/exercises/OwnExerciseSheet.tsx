@@ -6,11 +6,14 @@ import {
   RESISTANCES,
   type OwnExercise,
 } from '@plimsoll/training';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useAccount, useServices } from '../../context/AppContext';
-import { BottomSheet, Button, ChipGroup, FormInput, SegmentedControl, ToggleRow } from '../../ui';
+import { ChipGroup, FormInput, SegmentedControl, ToggleRow } from '../../ui';
 import { RESISTANCE_LABELS } from './exerciseWords';
+import { FormSheet } from './FormSheet';
+import { useAllExercises } from './useAllExercises';
 import { useSheetAction } from './useSheetAction';
 
 const USUAL = { pattern: 'push', resistance: 'dumbbell', measure: 'reps', perSide: false } as const;
@@ -32,9 +35,18 @@ export function OwnExerciseSheet({ initial, onSaved, onClose }: OwnExerciseSheet
   const { records } = useAccount();
   const { newId } = useServices();
   const isNew = !('id' in initial);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(ownExerciseSchema),
-    defaultValues: { id: newId(), ...USUAL, ...initial },
+  const exercises = useAllExercises();
+  const schema = ownExerciseSchema.refine(
+    ({ id, name }) =>
+      !exercises.some(
+        (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+      ),
+    { path: ['name'], error: 'Another exercise has that name' },
+  );
+  const [defaultValues] = useState<OwnExercise>(() => ({ id: newId(), ...USUAL, ...initial }));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
   });
   const pattern = useController({ control, name: 'pattern' }).field;
   const resistance = useController({ control, name: 'resistance' }).field;
@@ -47,27 +59,26 @@ export function OwnExerciseSheet({ initial, onSaved, onClose }: OwnExerciseSheet
   }, onClose);
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={isNew ? 'Your own exercise' : 'Edit exercise'}
+      saveLabel="Save exercise"
+      isDirty={formState.isDirty}
+      onSave={handleSubmit(save.run)}
+      saving={save}
       onClose={onClose}
-      footer={
-        <>
-          {save.failure}
-          <Button label="Save exercise" loading={save.isPending} onPress={handleSubmit(save.run)} />
-        </>
-      }
     >
       <FormInput control={control} name="name" label="Name" placeholder="Landmine press" />
       <ChipGroup
         label="Movement"
         options={MOVEMENTS}
+        inThirds
         value={pattern.value}
         onChange={pattern.onChange}
       />
       <ChipGroup
         label="Load"
         options={LOADS}
+        inThirds
         value={resistance.value}
         onChange={resistance.onChange}
       />
@@ -81,6 +92,6 @@ export function OwnExerciseSheet({ initial, onSaved, onClose }: OwnExerciseSheet
         />
       )}
       <ToggleRow title="One side at a time" value={perSide.value} onChange={perSide.onChange} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

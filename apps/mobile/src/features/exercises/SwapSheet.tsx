@@ -7,6 +7,7 @@ import {
   type PrescribedLift,
   type Stress,
 } from '@plimsoll/training';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAccount } from '../../context/AppContext';
@@ -38,6 +39,7 @@ interface SwapSheetProps {
 /** Mount it to show it. */
 export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: SwapSheetProps) {
   const trainee = useTrainee();
+  const isFocused = useIsFocused();
   const { records } = useAccount();
   const closest = alternativesFor(trainee, lift.exerciseId, { day, avoid, inSession })
     .slice(0, MOST_OFFERED)
@@ -64,7 +66,7 @@ export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: Swap
   return (
     <>
       <BottomSheet
-        visible
+        visible={isFocused}
         title="Swap exercise"
         subtitle={`In place of ${liftName(exerciseById(lift.exerciseId, trainee.ownExercises))}`}
         onClose={onClose}

@@ -6,7 +6,6 @@ import {
   formatNumber,
   fromKg,
   groupBy,
-  isLoaded,
   type Exercise,
   type LiftTarget,
   type Muscle,
@@ -19,7 +18,7 @@ export const RESISTANCE_LABELS: Record<Resistance, string> = {
   barbell: 'Barbell',
   dumbbell: 'Dumbbell',
   kettlebell: 'Kettlebell',
-  stack: 'Machine or cable',
+  stack: 'Machine',
   band: 'Band',
   bodyweight: 'Body weight',
 };
@@ -38,7 +37,7 @@ export function describeExercise({ resistance, muscles }: Exercise): string {
 /** `3 × 8 · 60 kg` or `3 × 8 · body weight` */
 export function describeTarget(exercise: Exercise, target: LiftTarget, unit: WeightUnit): string {
   const text = formatLiftTarget(exercise, target, unit);
-  if (isLoaded(exercise) || target.loadKg) return text;
+  if (target.loadKg) return text;
   return `${text} · ${RESISTANCE_LABELS[exercise.resistance].toLowerCase()}`;
 }
 

@@ -1,7 +1,9 @@
 import { MAX_NOTES, type Session } from '@plimsoll/training';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../context/AppContext';
+import { sizes } from '../../theme/tokens';
 import { Input } from '../../ui';
 import { useSessionEdit } from './savedSession';
 
@@ -27,7 +29,9 @@ export function NotesField({ session }: { session: Session }) {
   return (
     <Input
       label="Notes"
-      placeholder="How did it go?"
+      hideLabel
+      icon="create-outline"
+      placeholder="Add a note"
       multiline
       maxLength={MAX_NOTES}
       value={typed ?? session.notes ?? ''}
@@ -36,6 +40,11 @@ export function NotesField({ session }: { session: Session }) {
         setTyped(text);
       }}
       onBlur={save}
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.target, maxHeight: 3 * sizes.target },
+});

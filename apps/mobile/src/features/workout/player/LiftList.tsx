@@ -22,8 +22,14 @@ function statusOf(lift: ActiveLift, exercise: Exercise, unit: WeightUnit): strin
   return describeTarget(exercise, { ...lift.target, sets: lift.setCount }, unit);
 }
 
+interface LiftListProps {
+  onAdd: () => void;
+  /** A tap on the lift that is already on show. */
+  onShownAgain: () => void;
+}
+
 /** The whole workout, to be done in any order. */
-export function LiftList({ onAdd }: { onAdd: () => void }) {
+export function LiftList({ onAdd, onShownAgain }: LiftListProps) {
   const { workout, send } = usePlayer();
   const { ownExercises, settings } = useTrainee();
   return (
@@ -31,6 +37,7 @@ export function LiftList({ onAdd }: { onAdd: () => void }) {
       {workout.lifts.map((lift, liftIndex) => {
         const exercise = exerciseById(lift.exerciseId, ownExercises);
         const isDone = lift.sets.length > 0 && setsLeft(lift) === 0;
+        const isShown = liftIndex === workout.liftIndex;
         const status = statusOf(lift, exercise, settings.weightUnit);
         return (
           <ListRow
@@ -39,10 +46,10 @@ export function LiftList({ onAdd }: { onAdd: () => void }) {
             accessibilityHint={status}
             title={exercise.name}
             subtitle={status}
-            badge={liftIndex === workout.liftIndex && <Badge label="Now" tone="accent" small />}
+            badge={isShown && <Badge label="Now" tone="accent" small />}
             leading={<ExerciseDemo exerciseId={exercise.id} />}
             trailing={isDone ? <Icon name="checkmark-circle" tone="progress" /> : undefined}
-            onPress={() => send({ type: 'showLift', liftIndex })}
+            onPress={isShown ? onShownAgain : () => send({ type: 'showLift', liftIndex })}
           />
         );
       })}

@@ -44,7 +44,10 @@ export function LiftTarget({
         {exercise.resistance === 'barbell' && nextKg ? <Plates loadKg={nextKg} /> : null}
       </Row>
       {lift.reason ? (
-        <Text variant="caption" tone={workout.decision?.kind ?? 'hold'}>
+        <Text
+          variant="caption"
+          tone={workout.decision?.kind === 'conservative' ? 'conservative' : 'muted'}
+        >
           {lift.reason}
         </Text>
       ) : null}

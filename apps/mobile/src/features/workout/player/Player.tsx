@@ -50,7 +50,7 @@ export function Player() {
               onFinish={finish}
             />
           </View>
-          <LiftList onAdd={add} />
+          <LiftList onAdd={add} onShownAgain={inView.toTop} />
           <Button
             label="Abandon workout"
             variant="ghost"

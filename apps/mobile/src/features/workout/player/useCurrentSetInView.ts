@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
@@ -26,11 +26,11 @@ export function useCurrentSetInView(liftIndex: number) {
     if (shrank) reveal();
   }
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
-  }, [liftIndex]);
+  const toTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0 }), []);
+  useEffect(() => void toTop(), [liftIndex, toTop]);
 
   return {
+    toTop,
     screen: { scrollRef, onScrollHeight },
     content: { ref: contentRef, collapsable: false },
     row: { ref: rowRef, onLayout: reveal },

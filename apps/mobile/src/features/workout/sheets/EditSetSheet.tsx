@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSettings } from '../../../context/useRecords';
-import { BottomSheet, Button, Field, NumberGrid } from '../../../ui';
+import { Field, NumberGrid } from '../../../ui';
+import { FormSheet } from '../../exercises/FormSheet';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import { setFieldsOf, setFieldsSchema } from '../setFields';
 import { SetFormFields } from './SetFormFields';
@@ -20,28 +21,25 @@ interface EditSetSheetProps {
 export function EditSetSheet({ title, exercise, set, onSave, onClose }: EditSetSheetProps) {
   const { weightUnit } = useSettings();
   const [rpe, setRpe] = useState(set.rpe);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(setFieldsSchema(exercise, weightUnit, set.loadKg)),
     defaultValues: setFieldsOf(set, weightUnit),
   });
   const save = useSheetAction((typed: SetLog) => onSave({ ...set, ...typed, rpe }), onClose);
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={title}
       subtitle={exercise.name}
+      saveLabel="Save set"
+      isDirty={formState.isDirty || rpe !== set.rpe}
+      onSave={handleSubmit(save.run)}
+      saving={save}
       onClose={onClose}
-      footer={
-        <>
-          {save.failure}
-          <Button label="Save set" loading={save.isPending} onPress={handleSubmit(save.run)} />
-        </>
-      }
     >
       <SetFormFields control={control} exercise={exercise} />
       <Field label="How hard was it? (RPE)">
         <NumberGrid label="RPE" value={rpe} onChange={setRpe} />
       </Field>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { BODY_AREAS, formatCount, STRESS_LABELS, type BodyArea } from '@plimsoll/training';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
@@ -19,6 +20,7 @@ interface HurtsSheetProps extends ShownLift {
 export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
   const { liftIndex, lift, exercise } = shown;
   const trainee = useTrainee();
+  const isFocused = useIsFocused();
   const { workout, attempt } = usePlayer();
   const [area, setArea] = useState<BodyArea>();
   const [choice, setChoice] = useState(0);
@@ -39,7 +41,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
 
   return (
     <BottomSheet
-      visible
+      visible={isFocused}
       title="Where does it hurt?"
       subtitle={`${exercise.name} · ${formatCount(setsLeft(lift), 'set')} left`}
       onClose={onClose}

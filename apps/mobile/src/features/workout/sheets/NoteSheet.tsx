@@ -2,41 +2,32 @@ import { lastOuting, MAX_LIFT_NOTE } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
-import { BottomSheet, Button, Input } from '../../../ui';
+import { Input } from '../../../ui';
+import { FormSheet } from '../../exercises/FormSheet';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import type { ShownLift } from '../currentSet';
 import { usePlayer } from '../player/PlayerContext';
 
-/** Closing it in any way keeps what was typed. */
 export function NoteSheet({
   liftIndex,
   lift,
   exercise,
   onClose,
 }: ShownLift & { onClose: () => void }) {
-  const { send, attempt } = usePlayer();
+  const { attempt } = usePlayer();
   const earlier = lastOuting(useTrainee().sessions, exercise.id)?.lift.note;
   const [note, setNote] = useState(lift.note ?? '');
-  const action = { type: 'noteLift', liftIndex, note } as const;
   const save = useSheetAction(attempt, onClose);
 
-  function dismiss() {
-    if (note !== (lift.note ?? '')) send(action);
-    onClose();
-  }
-
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title="Note"
       subtitle={exercise.name}
-      onClose={dismiss}
-      footer={
-        <>
-          {save.failure}
-          <Button label="Save note" loading={save.isPending} onPress={() => save.run(action)} />
-        </>
-      }
+      saveLabel="Save note"
+      isDirty={note !== (lift.note ?? '')}
+      onSave={() => save.run({ type: 'noteLift', liftIndex, note })}
+      saving={save}
+      onClose={onClose}
     >
       <Input
         label="Exercise note"
@@ -48,6 +39,6 @@ export function NoteSheet({
         value={note}
         onChangeText={setNote}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

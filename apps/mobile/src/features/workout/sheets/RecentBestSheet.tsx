@@ -10,8 +10,9 @@ import { useForm } from 'react-hook-form';
 
 import { useAccount, useServices } from '../../../context/AppContext';
 import { useTrainee } from '../../../context/useRecords';
-import { BottomSheet, Button, Text } from '../../../ui';
+import { Text } from '../../../ui';
 import { changedPreference } from '../../exercises/liftPreferences';
+import { FormSheet } from '../../exercises/FormSheet';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import { setFieldsSchema } from '../setFields';
 import { SetFormFields } from './SetFormFields';
@@ -39,7 +40,7 @@ export function RecentBestSheet({ exercise, onSaved, onClose }: RecentBestSheetP
       path: ['amount'],
       error: `Enter ${bestReps.minValue} to ${bestReps.maxValue} reps`,
     });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { load: '', amount: '' },
   });
@@ -51,22 +52,19 @@ export function RecentBestSheet({ exercise, onSaved, onClose }: RecentBestSheetP
   }, onClose);
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title="A recent best"
       subtitle={exercise.name}
+      saveLabel="Set my load"
+      isDirty={formState.isDirty}
+      onSave={handleSubmit(save.run)}
+      saving={save}
       onClose={onClose}
-      footer={
-        <>
-          {save.failure}
-          <Button label="Set my load" loading={save.isPending} onPress={handleSubmit(save.run)} />
-        </>
-      }
     >
       <SetFormFields control={control} exercise={exercise} />
       <Text variant="caption" tone="muted">
         Enter a hard set from the last few weeks. You start a little below it, and build from there.
       </Text>
-    </BottomSheet>
+    </FormSheet>
   );
 }
