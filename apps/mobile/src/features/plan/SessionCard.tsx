@@ -1,11 +1,12 @@
 import type { PrescribedLift, Prescription } from '@plimsoll/training';
 
 import { useTrainee } from '../../context/useRecords';
-import { Badge, Card, Divider, Row, Stack, Text } from '../../ui';
+import { Badge, Card, Divider, Notice, Row, Stack, Text } from '../../ui';
 import { DecisionBadge } from '../today/DecisionBadge';
 import { DecisionReason } from '../today/DecisionReason';
 import { LiftRow } from './LiftRow';
 import { describeSize } from './planWords';
+import { callsForRest } from './preview';
 import { RunOutline } from './RunOutline';
 
 interface SessionCardProps {
@@ -18,6 +19,7 @@ interface SessionCardProps {
 export function SessionCard({ prescription, projected, onSwapLift }: SessionCardProps) {
   const trainee = useTrainee();
   const { type, title, decision } = prescription;
+  const isEmptied = type === 'strength' && callsForRest(prescription);
 
   return (
     <Card tone={type}>
@@ -27,21 +29,28 @@ export function SessionCard({ prescription, projected, onSwapLift }: SessionCard
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {describeSize(prescription, trainee)}
+            {isEmptied ? 'Nothing to lift today' : describeSize(prescription, trainee)}
           </Text>
         </Stack>
         {projected ? <Badge label="Preview" icon="eye" /> : <DecisionBadge kind={decision.kind} />}
       </Row>
       <DecisionReason decision={decision} />
-      <Divider tone={type} />
-      {prescription.type === 'run' ? (
-        <RunOutline target={prescription.target} />
-      ) : (
-        <Stack gap="xxs">
-          {prescription.lifts.map((lift) => (
-            <LiftRow key={lift.exerciseId} lift={lift} onSwap={onSwapLift} />
-          ))}
-        </Stack>
+      {callsForRest(prescription) && (
+        <Notice kind="warning" message="If pain is sharp, or does not settle, seek medical care." />
+      )}
+      {!isEmptied && (
+        <>
+          <Divider tone={type} />
+          {prescription.type === 'run' ? (
+            <RunOutline target={prescription.target} />
+          ) : (
+            <Stack gap="xxs">
+              {prescription.lifts.map((lift) => (
+                <LiftRow key={lift.exerciseId} lift={lift} onSwap={onSwapLift} />
+              ))}
+            </Stack>
+          )}
+        </>
       )}
     </Card>
   );

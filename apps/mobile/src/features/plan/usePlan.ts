@@ -1,13 +1,21 @@
-import { planCalendar } from '@plimsoll/training';
+import { planCalendar, type CalendarEntry, type Day, type Trainee } from '@plimsoll/training';
 import { useMemo } from 'react';
 
 import { useToday } from '../../context/useClock';
 import { useTrainee } from '../../context/useRecords';
 
+export interface Plan {
+  trainee: Trainee;
+  today: Day;
+  calendar: readonly CalendarEntry[];
+}
+
 /** The program as it stands today. It follows every save, and the turn of the day. */
-export function usePlan() {
+export function usePlan(): Plan {
   const trainee = useTrainee();
   const today = useToday();
-  const calendar = useMemo(() => planCalendar(trainee, today), [trainee, today]);
-  return { trainee, today, calendar };
+  return useMemo(
+    () => ({ trainee, today, calendar: planCalendar(trainee, today) }),
+    [trainee, today],
+  );
 }

@@ -8,6 +8,8 @@ import {
   type Trainee,
 } from '@plimsoll/training';
 
+import type { Plan } from './usePlan';
+
 export interface WeekDay {
   day: Day;
   /** Whatever was finished that day, planned or not. */
@@ -17,15 +19,15 @@ export interface WeekDay {
   paused: boolean;
 }
 
-/** Monday to Sunday around `today`. Nothing is due while the plan is paused. */
-export function weekOf(trainee: Trainee, calendar: readonly CalendarEntry[], today: Day) {
-  return Array.from({ length: 7 }, (_, offset): WeekDay => {
+/** Monday to Sunday. Nothing is due while the plan is paused. */
+export function thisWeek({ trainee, calendar, today }: Plan): WeekDay[] {
+  return Array.from({ length: 7 }, (_, offset) => {
     const day = shiftDay(mondayOf(today), offset);
     const entries = calendar.filter((entry) => entry.day === day);
     const paused = pauseOn(trainee.schedule, day) !== undefined;
     return {
       day,
-      done: trainee.sessions.filter((each) => each.day === day && each.state === 'finished'),
+      done: finishedOn(trainee, day),
       due: paused ? undefined : entries.find(isWaiting),
       skipped: entries.find(({ status }) => status === 'skipped'),
       paused,
@@ -35,4 +37,8 @@ export function weekOf(trainee: Trainee, calendar: readonly CalendarEntry[], tod
 
 export function isWaiting({ status }: CalendarEntry): boolean {
   return status === 'next' || status === 'upcoming';
+}
+
+export function finishedOn({ sessions }: Trainee, day: Day): Session[] {
+  return sessions.filter((session) => session.day === day && session.state === 'finished');
 }

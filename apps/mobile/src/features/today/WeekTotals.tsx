@@ -2,15 +2,16 @@ import { formatNumber, fromKg, fromKm, mondayOf, totalsOf } from '@plimsoll/trai
 
 import { Row, SectionHeader, Stack, StatCard } from '../../ui';
 import { usePlan } from '../plan/usePlan';
-import { weekOf } from '../plan/week';
+import { thisWeek } from '../plan/week';
 
 /** What has been done since Monday, under its own heading. */
 export function WeekTotals() {
-  const { trainee, today, calendar } = usePlan();
+  const plan = usePlan();
+  const { trainee, today } = plan;
   const { weightUnit, distanceUnit } = trainee.settings;
   const monday = mondayOf(today);
   const totals = totalsOf(trainee.sessions.filter(({ day }) => day >= monday));
-  const stillDue = weekOf(trainee, calendar, today).filter(({ due }) => due).length;
+  const stillDue = thisWeek(plan).filter(({ due }) => due).length;
   const runs = totals.distanceKm > 0 || trainee.profile.goal !== 'strength';
 
   return (

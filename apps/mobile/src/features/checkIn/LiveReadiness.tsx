@@ -1,0 +1,33 @@
+import { readinessFrom, readinessOn, type CheckInAnswers } from '@plimsoll/training';
+
+import { Mark, Row, Stack, Text } from '../../ui';
+import { usePlan } from '../plan/usePlan';
+import { DecisionBadge } from '../today/DecisionBadge';
+import { todayState } from '../today/todayState';
+import { asIfCheckedIn } from './checkInOf';
+
+/** The score and the badge that these answers would give, before they are saved. */
+export function LiveReadiness({ answers }: { answers: CheckInAnswers }) {
+  const { trainee, today, calendar } = usePlan();
+  const ringScore = readinessOn(trainee, today)?.ringScore;
+  const { score, level } = readinessFrom(answers, ringScore);
+  const state = todayState({ trainee: asIfCheckedIn(trainee, answers, today), today, calendar });
+
+  return (
+    <Row wrap justify="space-between">
+      <Row accessible aria-label={`Readiness ${score}, ${level}`}>
+        <Mark size={52} level={score / 100} />
+        <Text variant="big" tabular>
+          {score}
+        </Text>
+        <Stack gap="none">
+          <Text variant="label" tone="muted">
+            {ringScore === undefined ? 'Readiness' : 'With ring'}
+          </Text>
+          <Text weight="semibold">{level}</Text>
+        </Stack>
+      </Row>
+      {'prescription' in state && <DecisionBadge kind={state.prescription.decision.kind} />}
+    </Row>
+  );
+}

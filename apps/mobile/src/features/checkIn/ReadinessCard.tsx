@@ -1,0 +1,90 @@
+import { NORMAL_CHECK_IN, readinessOn, type Readiness } from '@plimsoll/training';
+import { useNavigation } from '@react-navigation/native';
+
+import { useToday } from '../../context/useClock';
+import { useTrainee } from '../../context/useRecords';
+import { Button, Card, Mark, Row, Stack, Text } from '../../ui';
+import { ReadinessGauge } from './ReadinessGauge';
+import { RecoveryContext } from './RecoveryContext';
+import { useSaveCheckIn } from './useSaveCheckIn';
+
+/** Today's readiness, and the prompt to check in until that is done. */
+export function ReadinessCard() {
+  const trainee = useTrainee();
+  const today = useToday();
+  const navigation = useNavigation();
+  const save = useSaveCheckIn();
+  const readiness = readinessOn(trainee, today);
+  const checkedIn = readiness?.checkInScore !== undefined;
+  const openCheckIn = () => navigation.navigate('CheckIn');
+
+  return (
+    <Card padding="md">
+      <Row gap="md">
+        {readiness ? <Score readiness={readiness} /> : <Prompt />}
+        {checkedIn && <Button label="Check in" variant="secondary" compact onPress={openCheckIn} />}
+      </Row>
+      {readiness?.ringScore !== undefined && (
+        <Text variant="caption" tone="muted" align="center">
+          {checkedIn
+            ? `The average of your check-in (${readiness.checkInScore}) and your ring (${readiness.ringScore})`
+            : 'From your ring alone. Check in to add how you feel.'}
+        </Text>
+      )}
+      <RecoveryContext samples={trainee.recovery.filter(({ date }) => date === today)} />
+      {!checkedIn && (
+        <Row align="stretch">
+          <Button
+            label="I feel normal"
+            variant="secondary"
+            compact
+            grow
+            loading={save.isPending}
+            onPress={() => save.mutate(NORMAL_CHECK_IN)}
+          />
+          <Button
+            label="Check in"
+            variant="secondary"
+            tone="accent"
+            compact
+            grow
+            onPress={openCheckIn}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Score({ readiness: { score, level } }: { readiness: Readiness }) {
+  return (
+    <Row accessible aria-label={`Readiness ${score}, ${level}`} grow>
+      <ReadinessGauge score={score} />
+      <Stack gap="none" grow>
+        <Text variant="label" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+          Readiness
+        </Text>
+        <Text variant="big" numberOfLines={1} adjustsFontSizeToFit>
+          {score}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {level}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function Prompt() {
+  return (
+    <>
+      <Mark size={56} level={0} />
+      <Stack gap="none" grow>
+        <Text variant="h3">How do you feel today?</Text>
+        <Text variant="caption" tone="muted">
+          Your training adapts to the answer.
+        </Text>
+      </Stack>
+    </>
+  );
+}

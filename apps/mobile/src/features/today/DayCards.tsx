@@ -1,0 +1,77 @@
+import { formatDay, type CalendarEntry } from '@plimsoll/training';
+
+import { ListGroup } from '../../ui';
+import { DoneCard } from '../plan/DoneCard';
+import { PAUSE_CAUSES } from '../plan/pauseCauses';
+import { PlanRow } from '../plan/PlanRow';
+import { dayName } from '../plan/planWords';
+import type { Plan } from '../plan/usePlan';
+import { NewRecords } from '../session/NewRecords';
+import { OfferCard } from './OfferCard';
+import { OutlookCard } from './OutlookCard';
+import { ProgramFinishedCard } from './ProgramFinishedCard';
+import { StatusCard } from './StatusCard';
+import type { TodayState } from './todayState';
+
+/** The heart of Today: what the plan holds for this kind of day. */
+export function DayCards({ plan, state }: { plan: Plan; state: TodayState }) {
+  const upNext = (entry: CalendarEntry) => (
+    <ListGroup title="Up next">
+      <PlanRow plan={plan} entry={entry} />
+    </ListGroup>
+  );
+
+  switch (state.kind) {
+    case 'trainingDay':
+    case 'restAdvised':
+      return <OfferCard plan={plan} offer={state} />;
+    case 'restDay':
+      return (
+        <>
+          <StatusCard
+            icon="moon"
+            title="Rest day"
+            message={`Your next session is due ${dayName(state.next.day, plan.today)}. You can start it early.`}
+          />
+          <OfferCard plan={plan} offer={state} />
+        </>
+      );
+    case 'recovering':
+      return (
+        <>
+          <StatusCard
+            icon="moon"
+            tone="hold"
+            title="Rest day"
+            message="Going by your check-in, rest is the better choice today."
+          />
+          {upNext(state.next)}
+        </>
+      );
+    case 'done':
+      return (
+        <>
+          <DoneCard session={state.session} />
+          <NewRecords session={state.session} />
+          <OutlookCard plan={plan} session={state.session} />
+          {upNext(state.next)}
+        </>
+      );
+    case 'paused': {
+      const { cause, from } = state.pause;
+      return (
+        <>
+          <StatusCard
+            icon={PAUSE_CAUSES[cause].icon}
+            tone="hold"
+            title={`Paused for ${cause}`}
+            message={`Since ${formatDay(from)}. ${PAUSE_CAUSES[cause].comingBack}`}
+          />
+          {upNext(state.next)}
+        </>
+      );
+    }
+    case 'programFinished':
+      return <ProgramFinishedCard />;
+  }
+}

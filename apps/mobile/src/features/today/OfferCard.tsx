@@ -1,0 +1,36 @@
+import type { PrescribedLift } from '@plimsoll/training';
+import { useState } from 'react';
+
+import { Stack } from '../../ui';
+import { SwapSheet } from '../exercises/SwapSheet';
+import { useApplyChange } from '../plan/planChange';
+import { PlanHeading } from '../plan/PlanHeading';
+import { SessionCard } from '../plan/SessionCard';
+import type { Plan } from '../plan/usePlan';
+import { swapLift } from './dayChanges';
+import type { Offer } from './todayState';
+
+/** The session on offer. Its lifts can be swapped before it starts. */
+export function OfferCard({ plan, offer }: { plan: Plan; offer: Offer }) {
+  const { next, prescription } = offer;
+  const apply = useApplyChange();
+  const [swapping, setSwapping] = useState<PrescribedLift | null>(null);
+
+  return (
+    <>
+      <Stack gap="sm">
+        <PlanHeading entry={next} />
+        <SessionCard prescription={prescription} onSwapLift={setSwapping} />
+      </Stack>
+      {swapping && prescription.type === 'strength' && (
+        <SwapSheet
+          lift={swapping}
+          day={plan.today}
+          inSession={prescription.lifts.map(({ exerciseId }) => exerciseId)}
+          onSwap={(to) => apply(swapLift(plan, swapping, to))}
+          onClose={() => setSwapping(null)}
+        />
+      )}
+    </>
+  );
+}

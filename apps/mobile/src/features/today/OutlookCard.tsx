@@ -1,0 +1,32 @@
+import { capitalised, type Session } from '@plimsoll/training';
+
+import { Card, Row, SectionHeader, Stack, Text } from '../../ui';
+import { dayName } from '../plan/planWords';
+import type { Plan } from '../plan/usePlan';
+import { DecisionBadge } from './DecisionBadge';
+import { DecisionReason } from './DecisionReason';
+import { outlookAfter } from './outlook';
+
+export function OutlookCard({ plan, session }: { plan: Plan; session: Session }) {
+  const outlook = outlookAfter(plan, session);
+  if (!outlook) return null;
+
+  const { entry, decision } = outlook;
+  return (
+    <Stack gap="sm">
+      <SectionHeader title="How the plan adapts" />
+      <Card>
+        <Row align="flex-start">
+          <Stack gap="none" grow>
+            <Text variant="h3">{entry.planned.title}</Text>
+            <Text variant="caption" tone="muted">
+              {`${capitalised(dayName(entry.day, plan.today))}, if you feel normal`}
+            </Text>
+          </Stack>
+          <DecisionBadge kind={decision.kind} />
+        </Row>
+        <DecisionReason decision={decision} />
+      </Card>
+    </Stack>
+  );
+}
