@@ -16,6 +16,13 @@ test('an export holds the trainee’s own training, and not their partner’s', 
   });
 });
 
+test('an export holds both sides of the chat with the coach', async () => {
+  expect((await phone.get('/export')).body.coachMessages).toMatchObject([
+    { role: 'user', text: 'private question', userId: phone.user.id },
+    { role: 'coach' },
+  ]);
+});
+
 test('an export holds partnerships, and cheers both sent and received', async () => {
   const [me, them] = [phone.user.id, partner.user.id];
 
@@ -38,5 +45,11 @@ test('an export does not give a partner’s address away', async () => {
 
 test('a phone, member or not, can ask for only what it does not hold', async () => {
   const { body } = await partner.get('/export?only=server');
-  expect(Object.keys(body)).toEqual(['user', 'partnerName', 'partnerships', 'cheers']);
+  expect(Object.keys(body)).toEqual([
+    'user',
+    'coachMessages',
+    'partnerName',
+    'partnerships',
+    'cheers',
+  ]);
 });

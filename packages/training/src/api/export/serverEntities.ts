@@ -1,3 +1,4 @@
+import type { CoachMessage } from '../../coach';
 import type { User } from '../account';
 
 export interface Partnership {
@@ -20,6 +21,7 @@ export interface Cheer {
 /** What a phone does not hold: the answer to GET /export?only=server. */
 export interface ServerEntities {
   user: User;
+  coachMessages: (CoachMessage & { userId: string })[];
   partnerName: string | null;
   partnerships: Partnership[];
   cheers: Cheer[];
