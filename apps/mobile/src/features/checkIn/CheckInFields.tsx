@@ -37,7 +37,7 @@ export function CheckInFields({ control }: Pick<CheckInForm, 'control'>) {
 
   return (
     <>
-      <Card gap="lg">
+      <Card>
         {SCALES.map(({ name, ...words }) => (
           <Controller
             key={name}

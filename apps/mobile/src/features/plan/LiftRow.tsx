@@ -3,6 +3,7 @@ import {
   formatNumber,
   formatScheme,
   fromKg,
+  liftName,
   type PrescribedLift,
 } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
@@ -10,48 +11,43 @@ import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { Icon, Quantity, Row, Text, Touchable } from '../../ui';
+import { Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
+import { ExerciseDemo } from '../exercises/ExerciseDemo';
 import { describeTarget } from '../exercises/exerciseWords';
+
+export const LIFT_PICTURE_SIZE = 40;
 
 interface LiftRowProps {
   lift: PrescribedLift;
   onSwap?: (lift: PrescribedLift) => void;
 }
 
-/** A lift's target and the reason for it. A tap shows how the lift is done. */
+/** A lift and its target. A tap shows how the lift is done. */
 export function LiftRow({ lift, onSwap }: LiftRowProps) {
   const { ownExercises, settings } = useTrainee();
   const navigation = useNavigation();
-  const { exerciseId, target, reason } = lift;
+  const { exerciseId, swappedFrom, target } = lift;
   const exercise = exerciseById(exerciseId, ownExercises);
   const unit = settings.weightUnit;
+  const scheme = formatScheme(exercise, target);
 
   return (
     <Row gap="none">
       <Touchable
         aria-label={`${exercise.name}, ${describeTarget(exercise, target, unit)}`}
-        accessibilityHint={reason}
         onPress={() => navigation.navigate('Exercise', { exerciseId })}
         style={styles.lift}
       >
-        <Row gap="md" align="baseline">
-          <Text weight="semibold" grow>
-            {exercise.name}
+        <ExerciseDemo exerciseId={exerciseId} size={LIFT_PICTURE_SIZE} />
+        <Stack gap="none" grow>
+          <Text weight="semibold">{exercise.name}</Text>
+          <Text variant="caption" tone="muted">
+            {swappedFrom ? `${scheme} · for ${liftName(exerciseById(swappedFrom))}` : scheme}
           </Text>
-          <Text variant="caption" tone={target.loadKg ? 'muted' : 'text'} tabular>
-            {formatScheme(exercise, target)}
-          </Text>
-          {target.loadKg ? (
-            <Quantity
-              size="body"
-              value={formatNumber(fromKg(target.loadKg, unit), 2)}
-              unit={unit}
-            />
-          ) : null}
-        </Row>
-        <Text variant="caption" weight="regular" tone="muted">
-          {reason}
-        </Text>
+        </Stack>
+        {target.loadKg ? (
+          <Quantity size="h3" value={formatNumber(fromKg(target.loadKg, unit), 2)} unit={unit} />
+        ) : null}
       </Touchable>
       {onSwap && (
         <Touchable
@@ -67,6 +63,6 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
 }
 
 const styles = StyleSheet.create({
-  lift: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+  lift: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   swap: { alignItems: 'center', justifyContent: 'center', marginRight: -spacing.md },
 });

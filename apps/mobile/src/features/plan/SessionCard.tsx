@@ -4,7 +4,7 @@ import { useTrainee } from '../../context/useRecords';
 import { Badge, Card, Divider, Notice, Row, Stack, Text } from '../../ui';
 import { DecisionBadge } from '../today/DecisionBadge';
 import { DecisionReason } from '../today/DecisionReason';
-import { LiftRow } from './LiftRow';
+import { LiftList } from './LiftList';
 import { describeSize } from './planWords';
 import { callsForRest } from './preview';
 import { RunOutline } from './RunOutline';
@@ -44,11 +44,7 @@ export function SessionCard({ prescription, projected, onSwapLift }: SessionCard
           {prescription.type === 'run' ? (
             <RunOutline target={prescription.target} />
           ) : (
-            <Stack gap="xxs">
-              {prescription.lifts.map((lift) => (
-                <LiftRow key={lift.exerciseId} lift={lift} onSwap={onSwapLift} />
-              ))}
-            </Stack>
+            <LiftList lifts={prescription.lifts} onSwap={onSwapLift} />
           )}
         </>
       )}

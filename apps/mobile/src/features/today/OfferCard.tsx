@@ -1,10 +1,12 @@
 import type { PrescribedLift } from '@plimsoll/training';
 import { useState } from 'react';
 
-import { Stack } from '../../ui';
+import { Row, Stack } from '../../ui';
 import { SwapSheet } from '../exercises/SwapSheet';
+import { ChangeButton } from '../plan/ChangeButton';
 import { useApplyChange } from '../plan/planChange';
 import { PlanHeading } from '../plan/PlanHeading';
+import { skip } from '../plan/scheduleChanges';
 import { SessionCard } from '../plan/SessionCard';
 import type { Plan } from '../plan/usePlan';
 import { swapLift } from './dayChanges';
@@ -13,13 +15,21 @@ import type { Offer } from './todayState';
 /** The session on offer. Its lifts can be swapped before it starts. */
 export function OfferCard({ plan, offer }: { plan: Plan; offer: Offer }) {
   const { next, prescription } = offer;
+  const wasMissed = next.plannedDay < plan.today;
   const apply = useApplyChange();
   const [swapping, setSwapping] = useState<PrescribedLift | null>(null);
 
   return (
     <>
       <Stack gap="sm">
-        <PlanHeading entry={next} />
+        <Row>
+          <Stack grow>
+            <PlanHeading entry={next} />
+          </Stack>
+          {wasMissed && (
+            <ChangeButton label="Skip" variant="outline" compact change={() => skip(plan, next)} />
+          )}
+        </Row>
         <SessionCard prescription={prescription} onSwapLift={setSwapping} />
       </Stack>
       {swapping && prescription.type === 'strength' && (

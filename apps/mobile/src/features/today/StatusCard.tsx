@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../theme/tokens';
-import { Card, IconTile, Row, Stack, Text, type IconName } from '../../ui';
+import { radii, spacing, type Tone } from '../../theme/tokens';
+import { Card, Icon, Row, Stack, surfaces, Text, type IconName } from '../../ui';
 
 interface StatusCardProps {
   icon: IconName;
@@ -17,7 +18,9 @@ export function StatusCard({ icon, title, message, tone, children }: StatusCardP
   return (
     <Card tone={tone} padding={tone ? 'lg' : 'md'}>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone ?? 'hold'} size={48} />
+        <View style={[styles.disc, surfaces.sunken]}>
+          <Icon name={icon} size={24} tone={tone ?? 'hold'} />
+        </View>
         <Stack gap="xxs" grow>
           <Text role="heading" variant={tone ? 'h2' : 'h3'}>
             {title}
@@ -31,3 +34,5 @@ export function StatusCard({ icon, title, message, tone, children }: StatusCardP
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ disc: { padding: spacing.md, borderRadius: radii.pill } });
