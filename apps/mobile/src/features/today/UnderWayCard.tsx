@@ -1,10 +1,9 @@
-import { formatCount } from '@plimsoll/training';
+import { formatCount, isPaused } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../ui';
 import { SESSION_ICONS } from '../plan/planWords';
 import type { ActiveSession } from '../session/activeSession';
-import { isPaused } from '../session/sessionClock';
 import { useActiveSession } from '../session/useActiveSession';
 import { totalSetsDone } from '../workout/currentSet';
 import { StatusCard } from './StatusCard';
