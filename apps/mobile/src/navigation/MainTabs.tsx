@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useMembership } from '../features/membership/useMembership';
+import { MissingDistanceBar } from '../features/run/MissingDistanceBar';
 import { ActiveSessionBar } from '../features/session/ActiveSessionBar';
 import { CoachScreen } from '../screens/CoachScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -36,6 +37,7 @@ export function MainTabs() {
       tabBar={(props) => (
         <>
           <ActiveSessionBar />
+          <MissingDistanceBar />
           <BottomTabBar {...props} />
         </>
       )}

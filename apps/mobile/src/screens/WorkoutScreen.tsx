@@ -1,7 +1,7 @@
 import { useActiveSession } from '../features/session/useActiveSession';
+import { useLeaveWhenEnded } from '../features/session/useLeaveWhenEnded';
 import { Player } from '../features/workout/player/Player';
 import { PlayerProvider } from '../features/workout/player/PlayerContext';
-import { useLeaveWhenEnded } from '../features/workout/player/useLeaveWhenEnded';
 import type { ScreenProps } from '../navigation/types';
 
 export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>) {

@@ -14,6 +14,8 @@ export const runLogSchema = z.strictObject({
   mode: z.enum(['outdoor', 'treadmill']),
   kind: z.enum(RUN_KINDS),
   distanceKm: z.number().min(0).max(MAX_RUN_KM),
+  /** Nothing measured the run, and the trainee has yet to be asked how far it was. */
+  awaitsDistance: z.literal(true).optional(),
   rpe: rpeSchema.optional(),
   target: runTargetSchema.optional(),
   hasRoute: z.boolean(),

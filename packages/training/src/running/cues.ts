@@ -17,7 +17,7 @@ export interface RunCue {
   speech: string;
 }
 
-const STEPS_DONE: RunCue = {
+export const STEPS_DONE: RunCue = {
   title: 'Target reached',
   body: 'Finish when you are ready.',
   speech: 'Target reached. Finish when you are ready.',

@@ -25,3 +25,21 @@ export function paceRange(effort: StepEffort, best5kSec: number | null): PaceRan
   const { fastest, slowest } = PACE_RATIOS[effort];
   return { fastest: Math.round(pace * fastest), slowest: Math.round(pace * slowest) };
 }
+
+/** A pace from GPS wobbles by about this many seconds a kilometre. */
+const PACE_SLACK_SEC = 8;
+
+export type PaceVerdict = 'onPace' | 'tooFast' | 'tooSlow';
+
+/** Only a fast step can be too slow. Null where there is nothing to say. */
+export function paceVerdict(
+  pace: number,
+  effort: StepEffort,
+  best5kSec: number | null,
+): PaceVerdict | null {
+  const range = paceRange(effort, best5kSec);
+  if (!range) return null;
+  if (pace < range.fastest - PACE_SLACK_SEC) return 'tooFast';
+  if (pace <= range.slowest + PACE_SLACK_SEC) return 'onPace';
+  return effort === 'fast' ? 'tooSlow' : null;
+}

@@ -23,6 +23,13 @@ function secondsFor(metres: number, secPerKm: number): number {
   return Math.round(((metres / METRES_PER_KM) * secPerKm) / TIMED_STEP_SEC) * TIMED_STEP_SEC;
 }
 
+/** The step by the clock, for about as long as its distance would take. */
+export function timedStep(step: RunStep, easySecPerKm: number): RunStep {
+  if (step.measure === 'seconds') return step;
+  const pace = step.effort === 'fast' ? easySecPerKm * FAST_PACE_RATIO : easySecPerKm;
+  return byTime({ ...step, amount: secondsFor(step.amount, pace) });
+}
+
 /** Walking on either side makes a short run up to the least length of a session. */
 function madeUpWithWalking(run: RunStep[], runMinutes: number): RunStep[] {
   const amount = ((MIN_RUN_MINUTES - runMinutes) * 60) / 2;

@@ -30,6 +30,7 @@ export interface RunGuide {
   steps: readonly RunStep[];
   unit: DistanceUnit;
   best5kSec: number | null;
+  easySecPerKm: number;
 }
 
 export interface ActiveRun extends OpenSession, TrackedRun, RunGuide {
@@ -65,11 +66,16 @@ export function guideFor(
 ): RunGuide {
   const unit = trainee.settings.distanceUnit;
   const best5kSec = recentBest5kSec(trainee, day);
-  if (!target) return { steps: [], unit, best5kSec };
+  const easySecPerKm = easyPaceSecPerKm({
+    ...trainee.profile,
+    recent5kSec: best5kSec ?? undefined,
+  });
+  if (!target) return { steps: [], unit, best5kSec, easySecPerKm };
 
-  const pace = easyPaceSecPerKm({ ...trainee.profile, recent5kSec: best5kSec ?? undefined });
-  const steps = usesGps ? runSteps(target, pace, unit) : timedRunSteps(target, pace);
-  return { steps, unit, best5kSec };
+  const steps = usesGps
+    ? runSteps(target, easySecPerKm, unit)
+    : timedRunSteps(target, easySecPerKm);
+  return { steps, unit, best5kSec, easySecPerKm };
 }
 
 export function openRun(

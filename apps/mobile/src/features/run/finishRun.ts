@@ -13,14 +13,13 @@ import { closeSession } from '../session/openSession';
 import type { ActiveRun } from './activeRun';
 import { gapUntil, withTimePassed } from './advanceRun';
 
-/** A distance of 0 means that the trainee has yet to type it. */
 function logOf(run: ActiveRun, summary: TrackSummary, endedAt: number): RunLog {
   const { mode, target } = run;
   const { distanceKm, measured, stretches } = summary;
   const hasRoute = stretches.length > 0;
-  const log = { mode, target, kind: target?.kind ?? 'easy', hasRoute, distanceKm: 0 };
+  const log = { mode, target, kind: target?.kind ?? 'easy', hasRoute };
   // A run left going on a long drive must still save.
-  if (!run.usesGps || !hasRoute || distanceKm > MAX_RUN_KM) return log;
+  if (!hasRoute || distanceKm > MAX_RUN_KM) return { ...log, distanceKm: 0, awaitsDistance: true };
   const gapSec = run.gapSec + gapUntil(run, endedAt);
   return { ...log, distanceKm, measured, ...(gapSec > 0 && { gapSec }) };
 }

@@ -5,9 +5,11 @@ import {
   gpsQuality,
   isPaused,
   METRES_PER_KM,
+  paceVerdict,
   stepStatus,
   trackMetres,
   type GpsQuality,
+  type PaceVerdict,
   type StepProgress,
   type StepStatus,
 } from '@plimsoll/training';
@@ -16,14 +18,19 @@ import type { ActiveRun } from './activeRun';
 
 /** Over less than this, an average pace is mostly the wait for a signal. */
 const LEAST_KM_FOR_A_PACE = 0.05;
+/** The current pace takes this long to forget the step before. */
+const SETTLING_SEC = 25;
+
+const UNMEASURED = { distanceKm: null, pace: null, averagePace: null, verdict: null, gps: null };
 
 /** What a run shows at one instant. Paces are in seconds a kilometre. */
 export interface RunView {
   seconds: number;
-  /** Null without GPS, as are the paces and `gps`. */
+  /** Null without GPS, as are the paces, the verdict and `gps`. */
   distanceKm: number | null;
   pace: number | null;
   averagePace: number | null;
+  verdict: PaceVerdict | null;
   gps: GpsQuality | null;
   /** It equals the number of steps once they are all done. */
   stepIndex: number;
@@ -39,15 +46,19 @@ export function stepProgressAt(run: ActiveRun, now: number): StepProgress {
 export function runView(run: ActiveRun, now: number): RunView {
   const progress = stepProgressAt(run, now);
   const { seconds, metres } = progress.latest;
-  const timed = { seconds, stepIndex: progress.index, current: stepStatus(progress, run.steps) };
-  if (!run.usesGps) return { ...timed, distanceKm: null, pace: null, averagePace: null, gps: null };
+  const current = stepStatus(progress, run.steps);
+  const timed = { seconds, stepIndex: progress.index, current };
+  if (!run.usesGps) return { ...timed, ...UNMEASURED };
 
   const distanceKm = metres / METRES_PER_KM;
+  const pace = currentPace(run, now);
+  const canJudge = current && pace && seconds - progress.stepStart.seconds >= SETTLING_SEC;
   return {
     ...timed,
     distanceKm,
-    pace: currentPace(run, now),
+    pace,
     averagePace: distanceKm >= LEAST_KM_FOR_A_PACE ? seconds / distanceKm : null,
+    verdict: canJudge ? paceVerdict(pace, current.step.effort, run.best5kSec) : null,
     gps: gpsQuality(run.track.lastFix, now),
   };
 }

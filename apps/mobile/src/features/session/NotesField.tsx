@@ -1,30 +1,27 @@
 import { MAX_NOTES, type Session } from '@plimsoll/training';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../context/AppContext';
 import { sizes } from '../../theme/tokens';
 import { Input } from '../../ui';
 import { useSessionEdit } from './savedSession';
+import { useOnLeaving } from './useOnLeaving';
 
 /** A saved session's notes. They save themselves on leaving the field, the screen or the app. */
 export function NotesField({ session }: { session: Session }) {
-  const { device } = useServices();
   const { mutate: edit } = useSessionEdit(session.id);
   const [typed, setTyped] = useState<string>();
   // Read as the screen closes, when no render is left to carry the state.
   const lastTyped = useRef(typed);
 
-  const save = useCallback(() => {
+  function save() {
     if (lastTyped.current === undefined) return;
     edit((saved) => {
       const notes = lastTyped.current?.trim() || undefined;
       return notes === saved.notes ? saved : { ...saved, notes };
     });
-  }, [edit]);
-
-  useEffect(() => device.watchForeground(save), [device, save]);
-  useEffect(() => save, [save]);
+  }
+  useOnLeaving(save);
 
   return (
     <Input

@@ -1,16 +1,15 @@
-import { BODY_AREAS, formatCount, STRESS_LABELS, type BodyArea } from '@plimsoll/training';
+import { formatCount, type BodyArea } from '@plimsoll/training';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
-import { BottomSheet, Button, ChipGroup, Icon, Row, Text } from '../../../ui';
+import { BottomSheet, Button, Row } from '../../../ui';
 import { useSheetAction } from '../../exercises/useSheetAction';
+import { PainAdvice, PainAreaChips } from '../../session/painParts';
 import { setsLeft, type ShownLift } from '../currentSet';
 import { easierOn } from '../pain';
 import { usePlayer } from '../player/PlayerContext';
 import { PainChoices } from './PainChoices';
-
-const AREAS = BODY_AREAS.map((value) => ({ value, label: STRESS_LABELS[value] }));
 
 interface HurtsSheetProps extends ShownLift {
   onFinish: () => void;
@@ -48,13 +47,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
       footer={
         <>
           {stop.failure}
-          <Row align="flex-start">
-            <Icon name="warning-outline" size={18} tone="danger" />
-            <Text variant="caption" tone="muted" grow>
-              If the pain is sharp or getting worse, stop and seek medical care. This is not a
-              diagnosis.
-            </Text>
-          </Row>
+          <PainAdvice />
           <Row>
             <Button label="End workout" variant="secondary" onPress={endWorkout} />
             <Button
@@ -68,13 +61,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
         </>
       }
     >
-      <ChipGroup
-        label="Where it hurts"
-        hideLabel
-        options={AREAS}
-        value={area}
-        onChange={pickArea}
-      />
+      <PainAreaChips value={area} onChange={pickArea} />
       {area && (
         <PainChoices {...shown} area={area} offers={offers} choice={choice} onChoose={setChoice} />
       )}

@@ -1,0 +1,35 @@
+import { useServices } from '../../../context/AppContext';
+import { Button, Row, useSnackbar } from '../../../ui';
+import { useCommand } from '../../session/useActiveSession';
+import { HoldButton } from './HoldButton';
+import { commandFor, type RunOutline } from './useRun';
+
+export function RunFooter({ run }: { run: RunOutline }) {
+  const { device } = useServices();
+  const command = useCommand();
+  const snackbar = useSnackbar();
+
+  function send(type: 'pause' | 'resume' | 'finish') {
+    device.vibrate('tap');
+    command.mutate(commandFor(run, type));
+  }
+
+  return (
+    <Row align="stretch">
+      <HoldButton
+        label="Hold to finish"
+        name="Finish run"
+        icon="flag"
+        onHeld={() => send('finish')}
+        onTap={() => snackbar.show({ message: 'Keep holding to finish the run.' })}
+      />
+      <Button
+        label={run.paused ? 'Resume' : 'Pause'}
+        icon={run.paused ? 'play' : 'pause'}
+        tone={run.paused ? 'progress' : 'run'}
+        grow
+        onPress={() => send(run.paused ? 'resume' : 'pause')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { AUTO_PAUSE_MINUTES } from '@plimsoll/training';
+
+import { useAccount, useServices } from '../../../context/AppContext';
+import { Button, Notice } from '../../../ui';
+import { isObstacle, LocationNotice } from '../LocationNotice';
+import { saveRun } from '../runStore';
+import { withoutGps } from '../stepChanges';
+import { useLocationAccess } from '../useLocationAccess';
+import { useRunChange, useRunReading, type RunOutline } from './useRun';
+
+/** A receiver that has found nothing by then is worth a word. */
+const USUAL_SEARCH_SEC = 30;
+
+export function RunNotices({ run }: { run: RunOutline }) {
+  const { active } = useAccount();
+  const { clock } = useServices();
+  const hasNoSignal = useRunReading(
+    ({ gps, seconds }) => gps === 'lost' || (gps === 'searching' && seconds > USUAL_SEARCH_SEC),
+  );
+  return (
+    <>
+      {run.saveError && (
+        <Notice
+          kind="error"
+          title="Still recording, so keep Plimsoll open"
+          message={run.saveError}
+          action={{ label: 'Save now', onPress: () => void saveRun(active, run.id, clock.now()) }}
+        />
+      )}
+      {run.autoPaused && (
+        <Notice
+          icon="pause-circle"
+          message={`Paused after ${AUTO_PAUSE_MINUTES} minutes without movement. The clock stopped when you did.`}
+        />
+      )}
+      {hasNoSignal && !run.paused && <NoSignal run={run} />}
+    </>
+  );
+}
+
+function NoSignal({ run }: { run: RunOutline }) {
+  const { access } = useLocationAccess();
+  const dropGps = useRunChange(run, withoutGps);
+  const goOn = { label: 'Go on without GPS', onPress: () => dropGps.mutate() };
+  if (isObstacle(access)) {
+    return (
+      <>
+        <LocationNotice obstacle={access} />
+        <Button {...goOn} variant="outline" compact />
+      </>
+    );
+  }
+  return (
+    <Notice
+      kind="warning"
+      title="No GPS signal"
+      message="The clock runs on, and you can correct the distance when you finish."
+      action={goOn}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { stepAim, stepLength, stepName, type RunStep } from '@plimsoll/training';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../../theme/tokens';
+import { Card, Divider, Icon, Quantity, Row, Stack, Text } from '../../../ui';
+import { beltSpeed } from '../runWords';
+import { StepProfile } from '../StepProfile';
+import { NoStepCard } from './NoStepCard';
+import { PaceAdvice } from './PaceAdvice';
+import { useRunReading, type RunOutline } from './useRun';
+
+/** The current step, what is left of it, and the next. */
+export function StepCard({ run }: { run: RunOutline }) {
+  const { steps, unit, best5kSec } = run;
+  const index = useRunReading((view) => view.stepIndex) ?? 0;
+  const [step, next] = steps.slice(index);
+  if (!step) return <NoStepCard run={run} />;
+
+  const speed = run.mode === 'treadmill' ? beltSpeed(step, run) : null;
+  return (
+    <Card tone="run">
+      <Stack gap="xs">
+        <Row accessible>
+          <Icon name={step.effort === 'walk' ? 'walk' : 'runner'} size={22} tone="run" />
+          <Text variant="h2" grow>{`${stepName(step)} ${stepLength(step, unit)}`}</Text>
+          {step.repeat && (
+            <Text variant="h3" tone="run">{`${step.repeat.number} of ${step.repeat.of}`}</Text>
+          )}
+        </Row>
+        <Row accessible gap="md">
+          <LeftOfStep step={step} run={run} />
+          <Stack gap="none" align="flex-end" grow>
+            {speed ? (
+              <Text weight="semibold" align="right">
+                {speed}
+              </Text>
+            ) : (
+              <PaceAdvice />
+            )}
+            <Text variant="caption" tone="muted" align="right">
+              {stepAim(step, unit, best5kSec)}
+            </Text>
+          </Stack>
+        </Row>
+      </Stack>
+      <StepProfile guide={run} currentIndex={index}>
+        <StepFill />
+      </StepProfile>
+      <Divider tone="run" />
+      <Row accessible align="baseline">
+        <Text variant="label" tone="muted">
+          Next
+        </Text>
+        <Text variant="h3" grow>
+          {next ? stepName(next) : 'Finish'}
+        </Text>
+        {next && <Text variant="h3">{stepLength(next, unit)}</Text>}
+      </Row>
+    </Card>
+  );
+}
+
+function LeftOfStep({ step, run }: { step: RunStep; run: RunOutline }) {
+  const left = useRunReading(({ current }) =>
+    stepLength(current?.step ?? step, run.unit, current?.left ?? 0),
+  );
+  const [amount = '', unit] = left?.split(' ') ?? [];
+  return <Quantity size="big" value={amount} unit={unit ? `${unit} to go` : 'to go'} />;
+}
+
+function StepFill() {
+  const percent = useRunReading(({ current }) => Math.round(100 * (current?.done ?? 1))) ?? 0;
+  const width = { width: `${percent}%` } as const;
+  return <View style={[styles.fill, width]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, backgroundColor: colors.text },
+});

@@ -1,0 +1,78 @@
+import { formatMinutes, formatPace, type RunSession } from '@plimsoll/training';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSettings } from '../../../context/useRecords';
+import { spacing } from '../../../theme/tokens';
+import { Button, Card, Divider, Notice, Stack, Text } from '../../../ui';
+import { RouteCanvas } from '../RouteCanvas';
+import { RunSizeInputs } from '../RunSizeInputs';
+import { RunStats } from '../RunStats';
+import type { RunSizeForm } from './useRunSize';
+
+interface RunResultProps {
+  session: RunSession;
+  size: RunSizeForm;
+}
+
+/** What GPS measured, with a way to correct it. Where the signal had gaps, that starts open. */
+export function MeasuredResult({ session, size }: RunResultProps) {
+  const { gapSec } = session.run;
+  const [correcting, setCorrecting] = useState(gapSec !== undefined || !session.run.measured);
+  return (
+    <Card>
+      <RouteCanvas session={session} />
+      <RunStats session={session} />
+      <Divider />
+      {gapSec !== undefined && (
+        <Notice
+          kind="warning"
+          message={`GPS was missing for ${formatMinutes(gapSec)}, so the distance may be short.`}
+        />
+      )}
+      {correcting ? (
+        <Stack gap="sm">
+          <RunSizeInputs control={size.control} onEndEditing={size.saveIfSound} />
+          <Text variant="caption" tone="muted">
+            A corrected run keeps its route, but not its splits.
+          </Text>
+        </Stack>
+      ) : (
+        <Button
+          label="Correct the distance"
+          icon="create-outline"
+          variant="ghost"
+          tone="run"
+          compact
+          onPress={() => setCorrecting(true)}
+          style={styles.flush}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Asks for the distance of a run that nothing measured. */
+export function TypedResult({ session: { run, durationSec }, size }: RunResultProps) {
+  const unit = useSettings().distanceUnit;
+  const source =
+    run.mode === 'treadmill'
+      ? 'Copy it from the treadmill.'
+      : 'GPS did not measure this run. A good guess will do.';
+  const pace = `That is ${formatPace(durationSec / run.distanceKm, unit)} /${unit}.`;
+  return (
+    <Card tone="run">
+      <Stack gap="xxs">
+        <Text role="heading" variant="h2">
+          How far did you go?
+        </Text>
+        <Text tone="muted">{run.distanceKm > 0 ? pace : source}</Text>
+      </Stack>
+      <RunSizeInputs control={size.control} onEndEditing={size.saveIfSound} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  flush: { marginTop: -spacing.md, marginBottom: -spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  correctRun,
+  isBelievable,
+  type RunSession,
+  type RunSize,
+  type Session,
+} from '@plimsoll/training';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useSettings } from '../../../context/useRecords';
+import { useSessionEdit } from '../../session/savedSession';
+import { useOnLeaving } from '../../session/useOnLeaving';
+import { runSizeFieldsOf, runSizeSchema } from '../runSizeFields';
+
+export type RunSizeForm = ReturnType<typeof useRunSize>;
+
+/** A saved run's typed distance and time. They save themselves, unless they look like a slip. */
+export function useRunSize(session: RunSession, onDone: () => void) {
+  const unit = useSettings().distanceUnit;
+  // Corrections start from the run as recorded, so typing the old distance brings its splits back.
+  const [recorded] = useState(session);
+  const [doubted, setDoubted] = useState<RunSize | null>(null);
+  const edit = useSessionEdit(session.id);
+  const schema = runSizeSchema(recorded, unit);
+  const form = useForm({
+    defaultValues: runSizeFieldsOf(recorded, unit),
+    resolver: zodResolver(schema),
+    mode: 'onBlur',
+  });
+
+  const isDoubtful = (size: RunSize) =>
+    size.distanceKm === 0 || (correctRun(recorded, size) !== recorded && !isBelievable(size));
+
+  function resize(saved: Session, size: RunSize): Session {
+    if (saved.type !== 'run' || correctRun(saved, size) === saved) return saved;
+    const { run, durationSec, endedAt } = correctRun(recorded, size);
+    return { ...saved, durationSec, endedAt, run: { ...run, rpe: saved.run.rpe } };
+  }
+
+  function saveAndLeave(size: RunSize) {
+    setDoubted(null);
+    edit.mutate((saved) => resize(saved, size), { onSuccess: onDone });
+  }
+
+  function saveIfSound() {
+    const size = schema.safeParse(form.getValues()).data;
+    if (size && !isDoubtful(size)) edit.mutate((saved) => resize(saved, size));
+  }
+  useOnLeaving(saveIfSound);
+
+  return {
+    control: form.control,
+    saveIfSound,
+    submit: () =>
+      void form.handleSubmit((size) =>
+        isDoubtful(size) ? setDoubted(size) : saveAndLeave(size),
+      )(),
+    doubted,
+    saveAndLeave,
+    retype: () => setDoubted(null),
+  };
+}
