@@ -35,6 +35,8 @@ export function createFakes({ apiUrl, fetch, now }: FakeOptions) {
     network: createFakeNetwork(apiUrl, fetch),
     device: createFakeDevice(),
     files: createFakeFiles(),
+    // Those of socialSignIns.tsx draw buttons, and this file must load without React Native.
+    socialSignIns: [],
     createBilling: appStore.createBilling,
   } satisfies Services;
   return { ...services, appStore };

@@ -2,6 +2,7 @@ import { startApp } from '@plimsoll/mobile/src/startApp';
 import { registerRootComponent } from 'expo';
 
 import { createFakes } from '../fakes';
+import { fakeSocialSignIns } from '../fakes/socialSignIns';
 import { AccountControls } from '../panel/AccountControls';
 import { withDevPanel } from '../panel/DevPanel';
 import { LockScreenControls } from '../panel/LockScreenControls';
@@ -14,7 +15,8 @@ const fakes = createFakes({
   fetch: (url, init) => fetch(url, init),
 });
 const device = { ...fakes.device, openPage: (url: string) => window.open(url) };
-const { app, Root } = startApp({ ...fakes, device, files, storage, tokenStore });
+const socialSignIns = fakeSocialSignIns('social@example.com');
+const { app, Root } = startApp({ ...fakes, device, files, socialSignIns, storage, tokenStore });
 
 // For the browser's console.
 Object.assign(window, { plimsoll: { app, fakes } });

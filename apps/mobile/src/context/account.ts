@@ -6,6 +6,7 @@ import { createSignedInApi } from '../api/signedInApi';
 import type { ActiveSession } from '../features/session/activeSession';
 import type { Services } from '../services';
 import { openActiveStore } from '../store/activeStore';
+import { createDrafts } from '../store/drafts';
 import { openRecordStore } from '../store/recordStore';
 import { createUserStorage } from '../store/userStorage';
 import { startSyncSchedule } from '../sync/syncSchedule';
@@ -28,6 +29,7 @@ export async function openAccount(
   return {
     records,
     active,
+    drafts: createDrafts(storage),
     sync,
     api: api.call,
     billing: services.createBilling(membershipServer(api.call)),

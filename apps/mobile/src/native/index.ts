@@ -10,6 +10,7 @@ import { files } from './files';
 import { nativeLockScreenServices } from './lockScreenServices';
 import { createNetwork } from './network';
 import { nativeRunServices } from './runServices';
+import { socialSignIns } from './socialSignIns';
 import { tokenStore } from './tokenStore';
 
 export function nativeServices(apiUrl: string): Services {
@@ -25,6 +26,7 @@ export function nativeServices(apiUrl: string): Services {
     network: createNetwork(apiUrl),
     device,
     files,
+    socialSignIns: socialSignIns(),
     createBilling,
   };
 }

@@ -12,6 +12,7 @@ export interface Plan {
 
 /** A call that fails rejects with an error whose message can be shown to the trainee. */
 export interface Billing {
+  /** Empty where there is no store to buy from. */
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<Entitlement | 'cancelled'>;
   restore(): Promise<Entitlement>;

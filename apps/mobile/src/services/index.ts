@@ -4,6 +4,7 @@ import type { Clock, Device, KeyValueStorage, Network, TokenStore } from './devi
 import type { Files } from './files';
 import type { LockScreenServices } from './lockScreen';
 import type { RunServices } from './run';
+import type { SocialSignIn } from './socialSignIn';
 
 export type * from './account';
 export type * from './billing';
@@ -11,6 +12,7 @@ export type * from './device';
 export type * from './files';
 export type * from './lockScreen';
 export type * from './run';
+export type * from './socialSignIn';
 
 /** All that the app needs of the world outside it. An entry point hands these in. */
 export interface Services extends AccountServices, LockScreenServices, RunServices {
@@ -21,5 +23,6 @@ export interface Services extends AccountServices, LockScreenServices, RunServic
   network: Network;
   device: Device;
   files: Files;
+  socialSignIns: readonly SocialSignIn[];
   createBilling(server: MembershipServer): Billing;
 }
