@@ -33,7 +33,7 @@ export const OTHER_NAMES: Readonly<Record<string, readonly string[]>> = {
   'farmer-carry': ['farmers walk'],
 };
 
-export const RESISTANCE_SHORTHAND: Readonly<Record<Resistance, readonly string[]>> = {
+const RESISTANCE_SHORTHAND: Readonly<Record<Resistance, readonly string[]>> = {
   barbell: ['barbell', 'bb'],
   dumbbell: ['dumbbell', 'db'],
   kettlebell: ['kettlebell', 'kb'],
