@@ -46,7 +46,10 @@ export function finishedLongAgo(trainee: Trainee): PlannedSession[] {
     .filter(({ id }) => !schedule.skipped.includes(id));
 }
 
-/** The week by the program's own clock, which a pause stops and late training sets back. */
+/**
+ * The week by the program's own clock, which a pause stops and late training sets back. It waits
+ * for a trainee who stays away, in the week after the last that they trained or skipped in.
+ */
 export function programWeekOn(trainee: Trainee, day: Day): number {
   const { program, schedule } = trainee;
   const finished = finishedSessions(trainee);
@@ -56,5 +59,9 @@ export function programWeekOn(trainee: Trainee, day: Day): number {
 
   const daysLost = Math.max(daysBetween(dueOn, doneOn), 0) + daysPaused(schedule, doneOn, day);
   const daysIn = daysBetween(program.startDate, day) - daysLost;
-  return clamp(Math.floor(daysIn / 7) + 1, 1, PROGRAM_WEEKS);
+  const reached = program.sessions.findLast(
+    ({ id }) => finished.has(id) || schedule.skipped.includes(id),
+  );
+  const latest = Math.min((reached?.week ?? 1) + 1, PROGRAM_WEEKS);
+  return clamp(Math.floor(daysIn / 7) + 1, 1, latest);
 }

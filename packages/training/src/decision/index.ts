@@ -2,6 +2,7 @@ export { formatLiftTarget, formatRunSize, formatRunTarget, formatScheme } from '
 export { alternativesFor } from './lifts/alternatives';
 export { lastOuting, type Outing } from './lifts/outings';
 export { prescribeLift } from './lifts/prescribeLift';
+export { minutesNeeded } from './minutesNeeded';
 export { prescribe, project } from './prescribe';
 export {
   checkInOn,
@@ -13,5 +14,5 @@ export {
   readinessScore,
   type Readiness,
 } from './readiness';
-export { dayChoiceOn } from './situation';
-export { capitalised, liftName } from './words';
+export { dayChoiceOn, situationOn } from './situation';
+export { capitalised, liftChange, liftName, stressNames } from './words';

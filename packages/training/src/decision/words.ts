@@ -13,6 +13,11 @@ export function liftName({ name }: Pick<Exercise, 'name'>): string {
   return name.replace(/^(?!Romanian|Bulgarian)[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }
 
+/** `Bench press +2.5 kg` */
+export function liftChange({ name }: Pick<Exercise, 'name'>, change: string): string {
+  return `${name} ${change}`;
+}
+
 /** `knee and lower back` */
 export function stressNames(stresses: readonly Stress[]): string {
   return formatList(stresses.map((stress) => STRESS_LABELS[stress].toLowerCase()));

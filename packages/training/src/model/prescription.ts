@@ -31,6 +31,8 @@ export const prescribedLiftSchema = z.strictObject({
   target: liftTargetSchema,
   /** Why this lift's numbers are what they are. */
   reason: textSchema(400).optional(),
+  /** What is different from last time: `+2.5 kg`. */
+  change: textSchema(60).optional(),
 });
 export type PrescribedLift = z.infer<typeof prescribedLiftSchema>;
 

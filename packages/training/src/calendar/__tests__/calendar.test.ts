@@ -190,6 +190,10 @@ describe("the program's week", () => {
     expect(programWeekOn({ ...fresh, schedule }, '2027-01-20')).toBe(1);
   });
 
+  test('waits for a trainee who stays away', () => {
+    expect(programWeekOn({ ...fresh, sessions: [did(2, 1, '2027-01-11')] }, '2027-03-01')).toBe(3);
+  });
+
   test('is set back by training late', () => {
     expect(programWeekOn({ ...fresh, sessions: [did(2, 1, '2027-02-01')] }, '2027-02-02')).toBe(2);
   });

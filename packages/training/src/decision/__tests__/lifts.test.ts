@@ -305,3 +305,8 @@ describe('a lift added or swapped in during a workout', () => {
     expect(prescribeLift(trainee, 'leg-press', TODAY, heavy).target.sets).toBe(4);
   });
 });
+
+test('an extra set with fewer reps does not cost Progress', () => {
+  const lift = withSets(aLift('bench-press'), [60, 5], [60, 5], [60, 5], [60, 3]);
+  expect(next('bench-press', 5, after(lift))).toBe('3 × 5 · 62.5 kg');
+});

@@ -16,6 +16,12 @@ describe('pain, restrictions and limitations', () => {
     });
   });
 
+  test('severe pain is named once, where only one of its places rules a lift out', () => {
+    expect(workout(SQUAT, pain(4, 'knee', 'elbow')).decision.reason).toBe(
+      'Knee and elbow pain 4/5, so today is easier.',
+    );
+  });
+
   test('mild pain swaps it too, and says so', () => {
     expect(workout(SQUAT, pain(1, 'knee')).decision.reason).toBe(
       'Adjusted for knee pain 1/5. Readiness 66. Progress takes 70 or more.',

@@ -12,9 +12,9 @@ export function madeAnySet(lift: LiftLog): boolean {
   return workingSets(lift).some((set) => amountOf(set) > 0);
 }
 
-/** The set that finds a new lift's load is a guess, so the sets after it speak for the lift. */
+/** The sets that speak for a lift: not extra ones, nor the guess that finds a new lift's load. */
 function judgedSets(lift: LiftLog): SetLog[] {
-  const sets = workingSets(lift);
+  const sets = workingSets(lift).slice(0, lift.target?.sets);
   const hadToFindLoad = lift.target !== undefined && lift.target.loadKg === undefined;
   return hadToFindLoad && sets.length > 1 ? sets.slice(1) : sets;
 }

@@ -2,7 +2,9 @@ import type { Decision, PrescribedLift } from '../../model/prescription';
 import type { PlannedStrength } from '../../model/program';
 import { formatList } from '../../units/format';
 import type { Situation } from '../situation';
+import { SEVERE_PAIN } from '../stance';
 import { decide, notEarned, type Verdict } from '../verdict';
+import { liftChange } from '../words';
 import { obstaclesTo } from './obstacles';
 import { liftOutcome, schemeFor, type LiftOutcome } from './prescribeLift';
 import { shortened } from './shorten';
@@ -28,7 +30,7 @@ export function prescribeWorkout(
   const changes = [
     ...(situation.light ? ['Light week'] : []),
     ...slots.flatMap(swapChange),
-    ...lifts.flatMap(({ exercise, change }) => (change ? `${exercise.name} ${change}` : [])),
+    ...lifts.flatMap(({ exercise, change }) => (change ? liftChange(exercise, change) : [])),
     ...new Set(lifts.flatMap(({ cuts }) => cuts)),
     ...(isCut ? [`Cut to ${minutes} min`] : []),
   ];
@@ -44,12 +46,13 @@ function liftFor(slot: Slot, situation: Situation): Lift {
   return { ...slot, ...liftOutcome(exercise, scheme, situation) };
 }
 
-function prescribed({ exercise, item, target, note, reason }: Lift): PrescribedLift {
+function prescribed({ exercise, item, target, note, reason, change }: Lift): PrescribedLift {
   return {
     exerciseId: exercise.id,
     ...(exercise.id !== item.exerciseId && { swappedFrom: item.exerciseId }),
     target,
     reason: note ? `${note} ${reason}` : reason,
+    ...(change && { change }),
   };
 }
 
@@ -69,16 +72,22 @@ function decisionFor(
   const verdict = verdicts.find(({ earned }) => earned) ?? verdicts[0] ?? FIRST_TIME;
   const { kind, reason } = decide(situation.stance, verdict);
 
-  const obstacles = obstaclesTo(
-    slots.flatMap(({ ruledOut }) => ruledOut ?? []),
-    situation,
-  );
+  const ruledOut = slots.flatMap((slot) => slot.ruledOut ?? []);
   if (lifts.length === 0) {
+    const obstacles = obstaclesTo(ruledOut, situation);
     return { kind, reason: `Rest today: every lift is ruled out by ${formatList(obstacles)}.` };
   }
-  const unsaid = obstacles.filter((obstacle) => !reason.toLowerCase().includes(obstacle));
+  const unsaid = obstaclesTo(ruledOut, apartFromSeverePain(situation));
   return {
     kind,
     reason: unsaid.length > 0 ? `Adjusted for ${formatList(unsaid)}. ${reason}` : reason,
   };
+}
+
+/** Severe pain is the day's own reason, and is not named a second time. */
+function apartFromSeverePain(situation: Situation): Situation {
+  const { checkIn } = situation;
+  return checkIn && checkIn.pain >= SEVERE_PAIN
+    ? { ...situation, checkIn: { ...checkIn, painAreas: [] } }
+    : situation;
 }

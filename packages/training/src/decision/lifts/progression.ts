@@ -91,5 +91,5 @@ function whyNoHeavier(
   const nextKg = loadAbove(exercise, loadKg, weights);
   return nextKg === undefined
     ? 'You own nothing heavier.'
-    : `${formatLoad(nextKg, settings.weightUnit)} is still too big a jump.`;
+    : `The jump to ${formatLoad(nextKg, settings.weightUnit)} is still too big.`;
 }
