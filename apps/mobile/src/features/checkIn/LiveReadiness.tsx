@@ -14,14 +14,14 @@ export function LiveReadiness({ answers }: { answers: CheckInAnswers }) {
   const state = todayState({ trainee: asIfCheckedIn(trainee, answers, today), today, calendar });
 
   return (
-    <Row wrap justify="space-between">
-      <Row accessible aria-label={`Readiness ${score}, ${level}`}>
-        <Mark size={52} level={score / 100} />
+    <Row gap="xs">
+      <Row accessible aria-label={`Readiness ${score}, ${level}`} grow>
+        <Mark size={48} level={score / 100} />
         <Text variant="big" tabular>
           {score}
         </Text>
-        <Stack gap="none">
-          <Text variant="label" tone="muted">
+        <Stack gap="none" grow>
+          <Text variant="label" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
             {ringScore === undefined ? 'Readiness' : 'With ring'}
           </Text>
           <Text weight="semibold">{level}</Text>

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
+import { Badge, Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
 import { ExerciseDemo } from '../exercises/ExerciseDemo';
 import { describeTarget } from '../exercises/exerciseWords';
 
@@ -26,7 +26,7 @@ interface LiftRowProps {
 export function LiftRow({ lift, onSwap }: LiftRowProps) {
   const { ownExercises, settings } = useTrainee();
   const navigation = useNavigation();
-  const { exerciseId, swappedFrom, target } = lift;
+  const { exerciseId, swappedFrom, target, change } = lift;
   const exercise = exerciseById(exerciseId, ownExercises);
   const unit = settings.weightUnit;
   const scheme = formatScheme(exercise, target);
@@ -41,9 +41,14 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
         <ExerciseDemo exerciseId={exerciseId} size={LIFT_PICTURE_SIZE} />
         <Stack gap="none" grow>
           <Text weight="semibold">{exercise.name}</Text>
-          <Text variant="caption" tone="muted">
-            {swappedFrom ? `${scheme} · for ${liftName(exerciseById(swappedFrom))}` : scheme}
-          </Text>
+          <Row wrap gap="none" style={styles.scheme}>
+            <Text variant="caption" tone="muted">
+              {swappedFrom ? `${scheme} · for ${liftName(exerciseById(swappedFrom))}` : scheme}
+            </Text>
+            {change ? (
+              <Badge small label={change} tone={change.startsWith('+') ? 'progress' : 'hold'} />
+            ) : null}
+          </Row>
         </Stack>
         {target.loadKg ? (
           <Quantity size="h3" value={formatNumber(fromKg(target.loadKg, unit), 2)} unit={unit} />
@@ -64,5 +69,6 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
 
 const styles = StyleSheet.create({
   lift: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  scheme: { columnGap: spacing.sm },
   swap: { alignItems: 'center', justifyContent: 'center', marginRight: -spacing.md },
 });

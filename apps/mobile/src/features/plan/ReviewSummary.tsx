@@ -27,7 +27,7 @@ export function ReviewSummary({
         <Stack gap="none" grow>
           <Text role="heading" variant="h2">{`${PROGRAM_WEEKS} weeks complete`}</Text>
           <Text variant="caption" tone="muted">
-            The next program starts from where you are.
+            What you have built carries over.
           </Text>
         </Stack>
       </Row>

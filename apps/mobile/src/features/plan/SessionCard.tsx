@@ -1,4 +1,10 @@
-import type { PrescribedLift, Prescription } from '@plimsoll/training';
+import {
+  exerciseById,
+  liftChange,
+  type PrescribedLift,
+  type Prescription,
+  type Trainee,
+} from '@plimsoll/training';
 
 import { useTrainee } from '../../context/useRecords';
 import { Badge, Card, Divider, Notice, Row, Stack, Text } from '../../ui';
@@ -7,13 +13,23 @@ import { DecisionReason } from '../today/DecisionReason';
 import { LiftList } from './LiftList';
 import { describeSize } from './planWords';
 import { callsForRest } from './preview';
-import { RunOutline } from './RunOutline';
+import { RunPreview } from './RunPreview';
 
 interface SessionCardProps {
   prescription: Prescription;
   /** A later day's session, which has no decision yet. */
   projected?: boolean;
   onSwapLift?: (lift: PrescribedLift) => void;
+}
+
+/** The changes that no lift shows on its own row. */
+function otherChanges(prescription: Prescription, { ownExercises }: Trainee): string[] {
+  const lifts = prescription.type === 'strength' ? prescription.lifts : [];
+  const shown = lifts.map(
+    ({ exerciseId, change }) =>
+      change && liftChange(exerciseById(exerciseId, ownExercises), change),
+  );
+  return prescription.decision.changes.filter((change) => !shown.includes(change));
 }
 
 export function SessionCard({ prescription, projected, onSwapLift }: SessionCardProps) {
@@ -34,7 +50,7 @@ export function SessionCard({ prescription, projected, onSwapLift }: SessionCard
         </Stack>
         {projected ? <Badge label="Preview" icon="eye" /> : <DecisionBadge kind={decision.kind} />}
       </Row>
-      <DecisionReason decision={decision} />
+      <DecisionReason decision={{ ...decision, changes: otherChanges(prescription, trainee) }} />
       {callsForRest(prescription) && (
         <Notice kind="warning" message="If pain is sharp, or does not settle, seek medical care." />
       )}
@@ -42,7 +58,7 @@ export function SessionCard({ prescription, projected, onSwapLift }: SessionCard
         <>
           <Divider tone={type} />
           {prescription.type === 'run' ? (
-            <RunOutline target={prescription.target} />
+            <RunPreview target={prescription.target} />
           ) : (
             <LiftList lifts={prescription.lifts} onSwap={onSwapLift} />
           )}

@@ -1,11 +1,10 @@
 import {
   daysBetween,
-  exerciseById,
   formatCount,
   formatDay,
   formatMinutes,
   formatRunSize,
-  liftingSeconds,
+  minutesNeeded,
   sum,
   type Day,
   type Prescription,
@@ -23,15 +22,6 @@ export const SESSION_ICONS: Record<Session['type'], IconName> = {
 /** `today`, `tomorrow` or `Thu 7 Jan` */
 export function dayName(day: Day, today: Day): string {
   return ['today', 'tomorrow'][daysBetween(today, day)] ?? formatDay(day);
-}
-
-export function minutesNeeded(prescription: Prescription, { ownExercises }: Trainee): number {
-  if (prescription.type === 'run') return prescription.target.minutes ?? 0;
-  const targets = prescription.lifts.map(({ exerciseId, target }) => ({
-    ...target,
-    perSide: exerciseById(exerciseId, ownExercises).perSide,
-  }));
-  return Math.round(liftingSeconds(targets) / 60);
 }
 
 /** `12 sets · about 40 min`, `5 km · about 32 min`, or `25 min` for a run by the clock. */

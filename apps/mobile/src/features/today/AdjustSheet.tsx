@@ -1,9 +1,8 @@
-import { prescribe, type CalendarEntry } from '@plimsoll/training';
+import { minutesNeeded, prescribe, type CalendarEntry } from '@plimsoll/training';
 
 import { BottomSheet, ChipGroup, ListGroup, ListRow, ToggleRow } from '../../ui';
 import { useSheetAction } from '../exercises/useSheetAction';
 import { useApplyChange } from '../plan/planChange';
-import { minutesNeeded } from '../plan/planWords';
 import { skip } from '../plan/scheduleChanges';
 import { usePlan, type Plan } from '../plan/usePlan';
 import { fitInto, goEasier, todaysChoice } from './dayChanges';

@@ -4,12 +4,11 @@ import { ListGroup } from '../../ui';
 import { DoneCard } from '../plan/DoneCard';
 import { PAUSE_CAUSES } from '../plan/pauseCauses';
 import { PlanRow } from '../plan/PlanRow';
-import { dayName } from '../plan/planWords';
 import type { Plan } from '../plan/usePlan';
-import { NewRecords } from '../session/NewRecords';
 import { OfferCard } from './OfferCard';
 import { OutlookCard } from './OutlookCard';
 import { ProgramFinishedCard } from './ProgramFinishedCard';
+import { RestDayCard } from './RestDayCard';
 import { StatusCard } from './StatusCard';
 import type { TodayState } from './todayState';
 
@@ -28,11 +27,7 @@ export function DayCards({ plan, state }: { plan: Plan; state: TodayState }) {
     case 'restDay':
       return (
         <>
-          <StatusCard
-            icon="moon"
-            title="Rest day"
-            message={`Your next session is due ${dayName(state.next.day, plan.today)}. You can start it early.`}
-          />
+          <RestDayCard plan={plan} next={state.next} />
           <OfferCard plan={plan} offer={state} />
         </>
       );
@@ -52,7 +47,6 @@ export function DayCards({ plan, state }: { plan: Plan; state: TodayState }) {
       return (
         <>
           <DoneCard session={state.session} />
-          <NewRecords session={state.session} />
           <OutlookCard plan={plan} session={state.session} />
           {upNext(state.next)}
         </>

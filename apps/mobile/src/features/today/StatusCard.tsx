@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone } from '../../theme/tokens';
+import { radii, sizes, type Tone } from '../../theme/tokens';
 import { Card, Icon, Row, Stack, surfaces, Text, type IconName } from '../../ui';
 
 interface StatusCardProps {
@@ -35,4 +35,12 @@ export function StatusCard({ icon, title, message, tone, children }: StatusCardP
   );
 }
 
-const styles = StyleSheet.create({ disc: { padding: spacing.md, borderRadius: radii.pill } });
+const styles = StyleSheet.create({
+  disc: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

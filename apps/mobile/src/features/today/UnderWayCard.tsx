@@ -5,13 +5,14 @@ import { Button } from '../../ui';
 import { SESSION_ICONS } from '../plan/planWords';
 import type { ActiveSession } from '../session/activeSession';
 import { useActiveSession } from '../session/useActiveSession';
-import { totalSetsDone } from '../workout/currentSet';
+import { totalSetsDone, totalSetsLeft } from '../workout/currentSet';
 import { StatusCard } from './StatusCard';
 
 function progressOf(session: ActiveSession): string {
   const state = isPaused(session) ? 'Paused' : 'Under way';
-  if (session.type === 'run') return state;
-  return `${state} · ${formatCount(totalSetsDone(session), 'set')} logged`;
+  if (session.type === 'run' || session.lifts.length === 0) return state;
+  const done = totalSetsDone(session);
+  return `${state} · ${done} of ${formatCount(done + totalSetsLeft(session), 'set')}`;
 }
 
 export function UnderWayCard() {

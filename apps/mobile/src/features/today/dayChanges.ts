@@ -41,7 +41,11 @@ export function trainWith(plan: Plan, equipment?: Equipment[]): PlanChange {
 }
 
 /** Undo also takes back the "for good" that the swap sheet may have saved. */
-export function swapLift(plan: Plan, from: PrescribedLift, to: PrescribedLift): PlanChange {
+export function swapLift(
+  plan: Plan,
+  from: Pick<PrescribedLift, 'exerciseId' | 'swappedFrom'>,
+  to: Pick<PrescribedLift, 'exerciseId'>,
+): PlanChange {
   const { trainee } = plan;
   const swaps = [...(todaysChoice(plan).swaps ?? []), { from: from.exerciseId, to: to.exerciseId }];
   const name = liftName(exerciseById(to.exerciseId, trainee.ownExercises));

@@ -1,0 +1,17 @@
+import type { RunTarget } from '@plimsoll/training';
+
+import { useToday } from '../../context/useClock';
+import { useTrainee } from '../../context/useRecords';
+import { guideFor } from '../run/activeRun';
+import { StepProfile } from '../run/StepProfile';
+import { StepList } from './StepList';
+
+export function RunPreview({ target }: { target: RunTarget }) {
+  const guide = guideFor(useTrainee(), useToday(), { target, usesGps: true });
+  return (
+    <>
+      <StepProfile guide={guide} />
+      <StepList guide={guide} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { groupBy, stepAim, stepLength, stepName } from '@plimsoll/training';
+
+import { Row, Stack, Text } from '../../ui';
+import type { RunGuide } from '../run/activeRun';
+
+/** A run's steps and their paces. Steps that repeat are told once, with their count. */
+export function StepList({ guide: { steps, unit, best5kSec } }: { guide: RunGuide }) {
+  const alike = [...groupBy(steps, ({ role, amount }) => `${role} ${amount}`)];
+  return alike.map(
+    ([key, [step, ...repeats]]) =>
+      step && (
+        <Row key={key} accessible align="baseline">
+          <Stack gap="none" grow>
+            <Text weight="semibold">{stepName(step)}</Text>
+            <Text variant="caption" tone="muted">
+              {stepAim(step, unit, best5kSec)}
+            </Text>
+          </Stack>
+          <Text weight="semibold">
+            {`${repeats.length > 0 ? `${repeats.length + 1} × ` : ''}${stepLength(step, unit)}`}
+          </Text>
+        </Row>
+      ),
+  );
+}
