@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 /** Keeps a record of what the app asked of the phone. */
 export function createFakeDevice() {
   const foreground = createStore(() => true);
+  const backPresses = createStore(() => 0);
   const locale: Units = { weightUnit: 'kg', distanceUnit: 'km' };
   const seen = {
     keptAwake: false,
@@ -17,6 +18,7 @@ export function createFakeDevice() {
     localeUnits: () => locale,
     inForeground: foreground.getState,
     watchForeground: (listener) => foreground.subscribe((now) => listener(now)),
+    watchBackButton: (listener) => backPresses.subscribe(listener),
     keepAwake() {
       seen.keptAwake = true;
       return () => (seen.keptAwake = false);
@@ -26,5 +28,6 @@ export function createFakeDevice() {
     openPage: (url) => seen.pages.push(url),
     shareText: (text) => seen.sharedTexts.push(text),
   };
-  return { ...device, foreground, locale, seen };
+  const pressBack = () => backPresses.setState((count) => count + 1);
+  return { ...device, foreground, locale, pressBack, seen };
 }

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Share } from 'react-native';
 
 import type { Device } from '../services';
 
@@ -28,6 +28,10 @@ export const device: Device = {
   inForeground: () => AppState.currentState === 'active',
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (now) => listener(now === 'active'));
+    return () => subscription.remove();
+  },
+  watchBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
   },
   keepAwake() {

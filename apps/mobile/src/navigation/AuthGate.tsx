@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
 import { AccountContext, useApp, UserContext } from '../context/AppContext';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { EmptyState, Screen } from '../ui';
 import { RootNavigator } from './RootNavigator';
+import { SignInNavigator } from './SignInNavigator';
 
 export function AuthGate() {
   const { auth } = useApp();
@@ -13,7 +13,7 @@ export function AuthGate() {
     case 'starting':
       return null;
     case 'signedOut':
-      return <WelcomeScreen />;
+      return <SignInNavigator />;
     case 'failed':
       return (
         <Screen>

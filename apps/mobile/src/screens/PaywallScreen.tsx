@@ -1,9 +1,35 @@
-import { Screen, ScreenHeader } from '../ui';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AccountMenu } from '../features/membership/AccountMenu';
+import { Offer } from '../features/membership/Offer';
+import { FirstPitch, LapsedPitch } from '../features/membership/Pitch';
+import { useMembership } from '../features/membership/useMembership';
+import { spacing } from '../theme/tokens';
+import { Mark, Row, Screen } from '../ui';
+
+/** With larger text, a pinned offer would leave no room for anything else. */
+const MOST_FONT_SCALE_TO_PIN = 1.3;
 
 export function PaywallScreen({ aboveTabBar }: { aboveTabBar?: boolean }) {
+  const hasLapsed = useMembership() === 'lapsed';
+  const pinsOffer = useWindowDimensions().fontScale <= MOST_FONT_SCALE_TO_PIN;
   return (
-    <Screen aboveTabBar={aboveTabBar} header={<ScreenHeader title="Paywall" />}>
-      {null}
+    <Screen
+      aboveTabBar={aboveTabBar}
+      header={
+        <Row justify="space-between" style={styles.header}>
+          <Mark size={30} />
+          <AccountMenu />
+        </Row>
+      }
+      footer={pinsOffer && <Offer />}
+    >
+      {hasLapsed ? <LapsedPitch /> : <FirstPitch />}
+      {!pinsOffer && <Offer />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

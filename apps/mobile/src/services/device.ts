@@ -31,6 +31,8 @@ export interface Device {
   localeUnits(): Units;
   inForeground(): boolean;
   watchForeground(listener: (inForeground: boolean) => void): Unsubscribe;
+  /** Android's. A listener that returns true keeps the press from the navigator. */
+  watchBackButton(listener: () => boolean): Unsubscribe;
   /** Keeps the screen on until the result is called. */
   keepAwake(): Unsubscribe;
   vibrate(kind: 'tap' | 'success' | 'alert'): void;

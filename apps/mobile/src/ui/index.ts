@@ -11,6 +11,7 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FormInput } from './FormInput';
+export { Headline } from './Headline';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

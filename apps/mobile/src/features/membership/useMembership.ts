@@ -8,6 +8,8 @@ import { membershipAt, type Membership } from './membership';
 
 const REFRESH_MS = 60 * 60_000;
 
+export const ENTITLEMENT_KEY = ['entitlement'];
+
 export function useMembership(): Membership {
   const user = useUser();
   return useClock((now) => membershipAt(entitlementOf(user), now), 60_000);
@@ -18,7 +20,7 @@ export function useEntitlementRefresh(): void {
   const { auth } = useApp();
   const account = useAccount();
   useQuery({
-    queryKey: ['entitlement'],
+    queryKey: ENTITLEMENT_KEY,
     queryFn: async ({ signal }) => {
       const entitlement = await withTimeout(() => account.billing.getEntitlement());
       if (!signal.aborted) await auth.saveEntitlement(account, entitlement);

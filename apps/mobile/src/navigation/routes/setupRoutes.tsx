@@ -1,3 +1,5 @@
+import { EditProfileScreen } from '../../screens/EditProfileScreen';
+import { MembershipScreen } from '../../screens/MembershipScreen';
 import { RootStack } from '../RootStack';
 
 export type SetupRoutes = {
@@ -5,4 +7,9 @@ export type SetupRoutes = {
   Membership: undefined;
 };
 
-export const setupRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const setupRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+    <RootStack.Screen name="Membership" component={MembershipScreen} />
+  </RootStack.Group>
+);

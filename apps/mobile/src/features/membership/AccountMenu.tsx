@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAccount, useApp, useUser } from '../../context/AppContext';
+import { useAction } from '../../context/useAction';
+import { spacing } from '../../theme/tokens';
+import { BottomSheet, Icon, ListRow, Text, Touchable } from '../../ui';
+
+/** Sign-out, export and deletion, for the screens that come before Profile can be reached. */
+export function AccountMenu() {
+  const { email } = useUser();
+  const { auth } = useApp();
+  const account = useAccount();
+  const signOut = useAction(() => auth.signOut(account));
+  const navigation = useNavigation();
+  const [isOpen, setOpen] = useState(false);
+
+  // The sheet would cover a screen that one of its rows opens.
+  useEffect(() => navigation.addListener('blur', () => setOpen(false)), [navigation]);
+
+  return (
+    <>
+      <Touchable aria-label="Account" onPress={() => setOpen(true)} style={styles.button}>
+        <Icon name="person-circle-outline" size={22} tone="muted" />
+        <Text variant="caption" weight="semibold" tone="muted" numberOfLines={1}>
+          Account
+        </Text>
+      </Touchable>
+      <BottomSheet visible={isOpen} title="Account" subtitle={email} onClose={() => setOpen(false)}>
+        <ListRow icon="log-out-outline" title="Sign out" onPress={() => signOut.mutate()} />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,59 @@
+import { describeWeek, SESSION_MINUTES } from '@plimsoll/training';
+import { useController, useWatch } from 'react-hook-form';
+
+import { ChipGroup, ChoiceTile, Field, Quantity, Row } from '../../../ui';
+import { PlanNotes } from '../PlanNotes';
+import { answersOf, isRunner, NO_EXTRA_TIME } from '../profileFields';
+import { useValidFields, type StepProps } from '../useProfileForm';
+import { WeekdayPicker } from './WeekdayPicker';
+import { WeekInNumbers } from './WeekInNumbers';
+
+const LONG_RUN_MINUTES = [60, 90, 120];
+
+function longRunOptions(sessionMinutes: number) {
+  const longer = LONG_RUN_MINUTES.filter((minutes) => minutes > sessionMinutes);
+  return [
+    { value: NO_EXTRA_TIME, label: 'Same' },
+    ...longer.map((value) => ({ value, label: `${value} min` })),
+  ];
+}
+
+export function ScheduleStep({ form }: StepProps) {
+  const { control } = form;
+  const [goal, runsNow, weekdays] = useWatch({ control, name: ['goal', 'runsNow', 'weekdays'] });
+  const { field: length, fieldState } = useController({ control, name: 'sessionMinutes' });
+  const { field: longRun } = useController({ control, name: 'longRunMinutes' });
+  const fields = useValidFields(form);
+  const week = fields && describeWeek(answersOf(fields));
+
+  return (
+    <>
+      <WeekInNumbers days={weekdays.length} sessionMinutes={length.value} week={week} />
+      <WeekdayPicker form={form} />
+      <Field label="Session length" error={fieldState.error?.message}>
+        <Row role="radiogroup" aria-label="Session length">
+          {SESSION_MINUTES.map((minutes) => (
+            <ChoiceTile
+              key={minutes}
+              label={`${minutes} minutes`}
+              selected={minutes === length.value}
+              onPress={() => length.onChange(minutes)}
+            >
+              <Quantity value={minutes} unit="min" />
+            </ChoiceTile>
+          ))}
+        </Row>
+      </Field>
+      {isRunner({ goal, runsNow }) && length.value && (
+        <ChipGroup
+          label="Time for a long run"
+          tone="run"
+          options={longRunOptions(length.value)}
+          value={longRun.value > length.value ? longRun.value : NO_EXTRA_TIME}
+          onChange={longRun.onChange}
+        />
+      )}
+      {week && <PlanNotes notes={week.notes} />}
+    </>
+  );
+}

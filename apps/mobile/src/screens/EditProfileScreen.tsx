@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { DiscardEditsDialog } from '../features/onboarding/DiscardEditsDialog';
+import { NewWeekPreview } from '../features/onboarding/NewWeekPreview';
+import { ProfileSections } from '../features/onboarding/ProfileSections';
+import { RegenerateButton } from '../features/onboarding/RegenerateButton';
+import { useProfileEdit } from '../features/onboarding/useProfileEdit';
+import type { ScreenProps } from '../navigation/types';
+import { Button, Screen, ScreenHeader } from '../ui';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { form, regenerates, hasEdits, isSaving, isSaved, save } = useProfileEdit();
+
+  // In an effect, so that the dialog has stopped guarding the way out.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Training profile" onBack={navigation.goBack} />}
+      footer={
+        regenerates ? (
+          <RegenerateButton form={form} loading={isSaving} onConfirm={save} />
+        ) : (
+          <Button label="Save changes" loading={isSaving} onPress={save} />
+        )
+      }
+    >
+      <ProfileSections form={form} />
+      {regenerates && <NewWeekPreview form={form} />}
+      <DiscardEditsDialog hasEdits={hasEdits} />
+    </Screen>
+  );
+}
