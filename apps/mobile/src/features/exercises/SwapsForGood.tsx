@@ -20,7 +20,7 @@ export function SwapsForGood({ exerciseId: shownId }: { exerciseId: string }) {
         key={exerciseId}
         icon="swap-horizontal"
         message={`Your plan has ${nameOf(replacedBy)} in place of ${nameOf(exerciseId)}.`}
-        action={{ label: `Bring back ${nameOf(exerciseId)}`, onPress }}
+        action={{ label: `Return to ${nameOf(exerciseId)}`, onPress }}
       />
     );
   });

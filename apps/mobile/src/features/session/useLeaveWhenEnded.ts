@@ -20,7 +20,7 @@ export function useLeaveWhenEnded(
 
   useEffect(() => {
     if (!mustLeave) return;
-    // Its Undo has nothing left to act on.
+    // A Try again that is still showing has nothing left to act on.
     snackbar.hide();
     if (summary) navigation.replace(summary, { sessionId });
     else navigation.popTo('Tabs');

@@ -28,6 +28,8 @@ export interface ActiveWorkout extends OpenSession {
   restEndsAt: number | null;
   /** The whole length of that rest. */
   restSec: number;
+  /** The index of the lift whose set it follows. */
+  restAfter?: number;
   /** Where it has hurt during this workout. */
   hurts: BodyArea[];
   lastActiveAt: number;

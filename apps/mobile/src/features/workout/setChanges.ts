@@ -26,7 +26,8 @@ export function logSet(
     sets: [...sets, set],
     draft: undefined,
   }));
-  return moveOn({ ...logged, liftIndex, restSec, restEndsAt: now + restSec * 1000 });
+  const rest = { restSec, restEndsAt: now + restSec * 1000, restAfter: liftIndex };
+  return moveOn({ ...logged, ...rest, liftIndex });
 }
 
 /** The set is to do again, with its numbers back in the fields. */

@@ -18,7 +18,7 @@ export function LiftTarget({
   const targetKg = lift.target.loadKg ?? plannedAim(lift, trainee).loadKg;
   const nextKg = setsLeft(lift) > 0 ? nextAim(lift, trainee).loadKg : undefined;
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row align="flex-start">
         <Stack accessible gap="xs" grow>
           <Text variant="label" tone="muted">

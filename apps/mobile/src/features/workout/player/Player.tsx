@@ -8,6 +8,7 @@ import type { SetEntryHandle } from '../sets/SetEntry';
 import { AbandonSheet } from '../sheets/AbandonSheet';
 import { AddLiftSheet } from '../sheets/AddLiftSheet';
 import { FinishDialog } from '../sheets/FinishDialog';
+import { JustDone } from './JustDone';
 import { LiftCard } from './LiftCard';
 import { LiftList } from './LiftList';
 import { usePlayer } from './PlayerContext';
@@ -43,6 +44,7 @@ export function Player() {
       {lift ? (
         <>
           <View {...inView.content}>
+            <JustDone />
             <LiftCard
               key={`${workout.liftIndex}/${lift.exerciseId}`}
               lift={lift}

@@ -18,8 +18,6 @@ interface Player {
   send: (action: SessionAction, onSent?: () => void) => void;
   /** For a sheet, which shows a failure itself. */
   attempt: (action: SessionAction) => Promise<void>;
-  /** Offers to take back what has just been sent. */
-  offerUndo: (message: string, undo: SessionAction) => void;
 }
 
 const PlayerContext = createContext<Player | null>(null);
@@ -50,10 +48,6 @@ export function PlayerProvider({
         mutate({ sessionId, turn, action }, { onSuccess: onSent });
       },
       attempt: (action) => handleCommand(account, { sessionId, turn, action }, clock.now()),
-      offerUndo(message, undo) {
-        const onPress = () => mutate({ sessionId, turn: turn + 1, action: undo });
-        snackbar.show({ message, action: { label: 'Undo', onPress } });
-      },
     };
   }, [workout, settling, account, clock, snackbar, mutate]);
 

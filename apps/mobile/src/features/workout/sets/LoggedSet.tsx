@@ -39,7 +39,7 @@ export function LoggedSet({ liftIndex, exercise, place, set }: LoggedSetProps) {
         />
       </Touchable>
       <IconButton
-        icon="checkmark"
+        icon="checkmark-sharp"
         label={`Undo set ${place.number}`}
         variant="primary"
         tone="progress"

@@ -57,7 +57,7 @@ export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
             rpe={<Cell text="–" tone="muted" />}
           />
           <IconButton
-            icon="checkmark"
+            icon="checkmark-sharp"
             label={`Log set ${number} without an RPE`}
             variant="outline"
             tone="accent"

@@ -13,10 +13,10 @@ import { setFieldsOf, setFieldsSchema } from '../setFields';
 
 /** The form behind the current set. */
 export function useSetEntry(current: CurrentSet) {
-  const { liftIndex, lift, exercise, number, aim } = current;
+  const { lift, exercise, aim } = current;
   const { active } = useAccount();
   const { device } = useServices();
-  const { workout, send, offerUndo } = usePlayer();
+  const { workout, send } = usePlayer();
   const trainee = useTrainee();
   const [doubted, setDoubted] = useState<SetLog | null>(null);
 
@@ -28,13 +28,7 @@ export function useSetEntry(current: CurrentSet) {
 
   function logAsTyped(set: SetLog) {
     setDoubted(null);
-    send({ type: 'logSet', set }, () => {
-      device.vibrate('tap');
-      // The player has moved on, and taken this set's tick out of reach.
-      if (number === lift.setCount) {
-        offerUndo(`${exercise.name} done`, { type: 'undoSet', liftIndex, setIndex: number - 1 });
-      }
-    });
+    send({ type: 'logSet', set }, () => device.vibrate('tap'));
   }
 
   function log(rpe?: number) {

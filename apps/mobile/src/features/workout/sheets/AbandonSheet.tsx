@@ -35,7 +35,7 @@ export function AbandonSheet({ onClose }: { onClose: () => void }) {
       <Stack gap="sm" role="radiogroup" aria-label="Logged sets">
         <ChoiceCard
           title={`Keep my ${logged}`}
-          subtitle="Saved in History. Your targets do not change."
+          subtitle="They go in History, but set no targets."
           selected={keep}
           onPress={() => setKeep(true)}
         />
