@@ -10,9 +10,7 @@ import { understand } from './understanding/understand';
 function withCare(text: string, refusal: string): string {
   const { topic, intent } = understand(text);
   const advice = topic === 'emergency' && ANSWERS.emergency[intent];
-  return typeof advice === 'string'
-    ? paragraphs(advice, refusal)
-    : paragraphs(refusal, URGENT_CARE_LINE);
+  return paragraphs(typeof advice === 'string' && advice, refusal, URGENT_CARE_LINE);
 }
 
 export function membershipLapsed(text: string): HttpError {

@@ -2,3 +2,4 @@ export { EMERGENCY_ADVICE, EMERGENCY_KINDS, emergencyIn, URGENT_CARE_LINE } from
 export { withoutHarmlessPhrases } from './harmlessPhrases';
 export * from './messages';
 export { anyOf, plainWords } from './phrases';
+export { suggestedQuestions } from './suggestions';

@@ -81,7 +81,7 @@ export interface CoachRequest {
   today?: Day;
   /** Minutes ahead of UTC, so that the daily limit resets at the trainee's midnight. */
   utcOffsetMinutes?: number;
-  /** See `coachContext`. */
+  /** The profile, the last 14 days and whatever is unsent. They count over the synced copies. */
   records?: SyncRecord[];
 }
 

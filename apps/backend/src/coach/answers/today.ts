@@ -55,7 +55,10 @@ function session(asked: Asked): Answer | Promise<Answer> {
       sentences(
         notDue,
         `${notDue ? `Next, ${onDay(next.day, today)},` : 'Today'} is ${prescription.title}: ${outline(asked, next)}`,
-        prescription.type === 'run' && paceAdvice(asked, prescription.target),
+        prescription.type === 'run' &&
+          (prescription.restAdvised
+            ? 'Rest is the better choice, though'
+            : paceAdvice(asked, prescription.target)),
       ),
       sentences(
         !notDue && decisionText(prescription.decision),

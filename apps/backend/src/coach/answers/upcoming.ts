@@ -1,13 +1,12 @@
 import {
   checkInOn,
   dayChoiceOn,
-  easyPaceSecPerKm,
   formatCount,
   formatLiftTarget,
   formatMinutes,
   formatRunTarget,
-  liftingSeconds,
   liftName,
+  minutesNeeded,
   prescribe,
   project,
   type CalendarEntry,
@@ -31,9 +30,9 @@ export function waiting({ calendar }: Asked): CalendarEntry[] {
   return calendar.filter(({ status }) => status === 'next' || status === 'upcoming');
 }
 
-/** The next session as Today shows it, and a later one as its preview does. */
+/** Today's session as Today shows it, and a later one as its preview does. */
 export function withNumbers({ trainee, today }: Asked, entry: CalendarEntry): Upcoming {
-  const numbersOf = entry.status === 'next' ? prescribe : project;
+  const numbersOf = entry.status === 'next' && entry.day === today ? prescribe : project;
   return { ...entry, prescription: numbersOf(trainee, entry.planned, today) };
 }
 
@@ -80,17 +79,8 @@ export function supposing(asked: Asked, choice: Partial<DayChoice>): Asked {
   return { ...asked, trainee: { ...trainee, dayChoices: [chosen, ...trainee.dayChoices] } };
 }
 
-export function secondsFor(asked: Asked, { prescription }: Upcoming): number {
-  if (prescription.type === 'strength') {
-    return liftingSeconds(
-      prescription.lifts.map(({ exerciseId, target }) => ({
-        ...target,
-        perSide: exerciseOf(asked, exerciseId).perSide,
-      })),
-    );
-  }
-  const { distanceKm, minutes = 0 } = prescription.target;
-  return distanceKm ? distanceKm * easyPaceSecPerKm(asked.trainee.profile) : minutes * 60;
+export function secondsFor({ trainee }: Asked, { prescription }: Upcoming): number {
+  return 60 * minutesNeeded(prescription, trainee);
 }
 
 /** `5 exercises in about 44 min` or `5.5 km at a talking pace` */

@@ -57,11 +57,13 @@ export function trainClassifier<Label>(lessons: readonly Lesson<Label>[]): Class
   }
 
   function chancesOf(vector: Vector): number[] {
-    const odds = labels.map((_, index) =>
-      Math.exp(
-        vector.reduce((score, { weight, votes }) => score + weight * (votes[index] ?? 0), 0),
-      ),
-    );
+    const scores = labels.map(() => 0);
+    for (const { weight, votes } of vector) {
+      for (let index = 0; index < scores.length; index++) {
+        scores[index] = (scores[index] ?? 0) + weight * (votes[index] ?? 0);
+      }
+    }
+    const odds = scores.map(Math.exp);
     const total = sum(odds);
     return odds.map((value) => value / total);
   }

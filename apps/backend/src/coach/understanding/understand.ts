@@ -1,7 +1,7 @@
-import { emergencyIn, groupBy, withoutHarmlessPhrases, type CoachTopic } from '@plimsoll/training';
+import { emergencyIn, withoutHarmlessPhrases, type CoachTopic } from '@plimsoll/training';
 
-import { trainClassifier, type Features } from './classifier';
-import { EXAMPLES } from './examples';
+import type { Features } from './classifier';
+import { trainedClassifiers } from './classifiers';
 import { featuresOf } from './features';
 import { mend } from './vocabulary';
 
@@ -22,23 +22,8 @@ export interface Reading extends Meaning {
   guesses: Meaning[];
 }
 
-const studied = EXAMPLES.map((example) => ({
-  ...example,
-  features: featuresOf(mend(example.text)),
-}));
-
-const rankTopics = trainClassifier(
-  studied.map(({ features, topic }) => ({ features, label: topic })),
-);
-
-const intentRankers = new Map(
-  [...groupBy(studied, ({ topic }) => topic)].map(([topic, examples]) => [
-    topic,
-    trainClassifier(examples.map(({ features, intent }) => ({ features, label: intent }))),
-  ]),
-);
-
 function meaningIn(topic: CoachTopic, features: Features): Meaning {
+  const { intentRankers } = trainedClassifiers();
   return { topic, intent: intentRankers.get(topic)?.(features)[0]?.label ?? '' };
 }
 
@@ -47,6 +32,7 @@ function emergencyOf(text: string, words: string): Meaning | undefined {
   const kind = emergencyIn(text) ?? emergencyIn(words);
   if (kind) return { topic: 'emergency', intent: kind };
 
+  const { rankTopics } = trainedClassifiers();
   const features = featuresOf(withoutHarmlessPhrases(words));
   const likely = rankTopics(features).some(
     ({ label, chance }) => label === 'emergency' && chance >= EMERGENCY_CHANCE,
@@ -59,6 +45,7 @@ export function understand(text: string): Reading {
   const emergency = emergencyOf(text, words);
   if (emergency) return { ...emergency, words, sure: true, guesses: [] };
 
+  const { rankTopics } = trainedClassifiers();
   const features = featuresOf(words);
   const topics = rankTopics(features).filter(({ label }) => label !== 'emergency');
   const [{ label, chance } = { label: 'other' as const, chance: 0 }] = topics;

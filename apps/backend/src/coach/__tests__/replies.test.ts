@@ -1,0 +1,170 @@
+import { suggestedQuestions, traineeFrom } from '@plimsoll/training';
+
+import {
+  A_MONDAY,
+  aCheckIn,
+  aLift,
+  aRun,
+  aTrainee,
+  aWorkout,
+  sampleEntries,
+} from '../../../../../dev/sample';
+import { ANSWERS } from '../answers';
+import { EXAMPLES } from '../understanding/examples';
+import { understand } from '../understanding/understand';
+import { chatWith } from './chatWith';
+
+const lifter = aTrainee({
+  sessions: [
+    aWorkout({ day: '2026-12-21', lifts: [aLift('back-squat', { loadKg: 100 })] }),
+    aRun({ day: '2026-12-29' }),
+    aWorkout({
+      day: '2027-01-01',
+      lifts: [aLift('bench-press'), aLift('romanian-deadlift', { loadKg: 80 })],
+    }),
+    aRun({ day: '2027-01-02', run: { distanceKm: 6 } }),
+  ],
+});
+const runner = aTrainee({ answers: { goal: 'running', weeklyRunKm: 20, recent5kSec: 1500 } });
+
+describe('understanding', () => {
+  test.each([
+    ['chets pain when i jog', 'emergency'],
+    ['can I take ibuprofin first', 'medical'],
+    ['wahts my workotu 2day', 'today'],
+    ['my chest is really sore after chest day', 'recovery'],
+    ['I painted all day and my wrist hurts', 'pain'],
+  ])('"%s" is about %s', (text, topic) => {
+    expect(understand(text).topic).toBe(topic);
+  });
+
+  test('every intent has examples and an answer', () => {
+    const answered = Object.entries(ANSWERS).flatMap(([topic, answers]) =>
+      Object.keys(answers).map((intent) => `${topic}.${intent}`),
+    );
+    expect(new Set(EXAMPLES.map(({ topic, intent }) => `${topic}.${intent}`))).toEqual(
+      new Set(answered),
+    );
+  });
+
+  test('the suggested questions are understood', () => {
+    const inPain = {
+      ...lifter,
+      checkIns: [aCheckIn({ date: '2027-01-06', pain: 4, painAreas: ['knee'] })],
+    };
+    const topics = suggestedQuestions(inPain, '2027-01-06').map((text) => understand(text).topic);
+    expect(topics).toEqual(['pain', 'schedule', 'why', 'why', 'schedule', 'history', 'recovery']);
+  });
+});
+
+describe('the trainee’s own numbers', () => {
+  test('"rdl" is the Romanian deadlift', async () => {
+    const { text } = await chatWith(lifter, 'what did I rdl last time');
+    expect(text).toBe('Your last Romanian deadlift was last Friday: 80 kg × 5, 5, 5 at RPE 7.');
+  });
+
+  test('"last week" runs from Monday to Sunday', async () => {
+    const { text } = await chatWith(lifter, 'how far did I run last week');
+    expect(text).toContain('Last week you logged 2 runs: 11 km');
+  });
+
+  test('a record comes with its estimated max', async () => {
+    const { text } = await chatWith(lifter, 'what’s my squat pr');
+    expect(text).toBe(
+      'Your best back squat is 100 kg × 5 on Mon 21 Dec, an estimated one-rep max of 116.7 kg.',
+    );
+  });
+
+  test('a trainee in miles is answered in miles', async () => {
+    const inMiles = { ...lifter, settings: { ...lifter.settings, distanceUnit: 'mi' } };
+    expect((await chatWith(inMiles, 'how far did I run last week')).text).toContain('6.8 mi');
+  });
+
+  test('their own exercise is known by name', async () => {
+    const own = {
+      id: 'own',
+      name: 'Zercher lift',
+      pattern: 'squat',
+      resistance: 'barbell',
+      measure: 'reps',
+      perSide: false,
+    };
+    const trainee = aTrainee({
+      ownExercises: [own],
+      sessions: [aWorkout({ lifts: [aLift('own')] })],
+    });
+    expect((await chatWith(trainee, 'what’s my best zercher lift')).text).toContain(
+      'is 60 kg × 5 today',
+    );
+  });
+
+  test('a goal time is set against the race estimate', async () => {
+    const { text } = await chatWith(runner, 'could I break 24 minutes for 5k');
+    expect(text).toContain('Finishing in 24:00 takes 4:48 /km, so you have 1:00 to find.');
+  });
+
+  test('a wrong premise is put right', async () => {
+    expect((await chatWith(lifter, 'why is today conservative')).text).toContain(
+      'is Hold, not Conservative',
+    );
+  });
+});
+
+describe('follow-ups', () => {
+  test('"and squats?" asks the same of another lift', async () => {
+    const { text } = await chatWith(lifter, ['what did I bench last time', 'and squats?']);
+    expect(text).toContain('Your last back squat was on Mon 21 Dec: 100 kg');
+  });
+
+  test('"what about december" keeps to running', async () => {
+    const { text } = await chatWith(lifter, ['how far did I run last week', 'what about december']);
+    expect(text).toContain('In December you logged 1 run: 5 km');
+  });
+
+  test('"it" is the lift just spoken of', async () => {
+    const { actions } = await chatWith(lifter, ['what’s my squat pr', 'How do I do it?']);
+    expect(actions).toMatchObject([{ type: 'openExercise', exerciseId: 'back-squat' }]);
+  });
+});
+
+describe('buttons', () => {
+  test.each([
+    ['I only have half an hour', { type: 'shorten', minutes: 30 }],
+    ['I’m exhausted', { type: 'goEasier' }],
+    ['can I do leg press instead of squats', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
+    ['I only have dumbbells today', { type: 'useEquipment', equipment: ['dumbbells'] }],
+    ['can I move today to tomorrow', { type: 'move', to: '2027-01-05' }],
+    ['I can’t train on friday', { type: 'move', to: '2027-01-09' }],
+    ['I’ve got the flu', { type: 'pause', cause: 'illness' }],
+    ['show my last run', { type: 'openFinished', sessionId: 'run-2027-01-02' }],
+  ])('"%s" gets one that does it', async (text, action) => {
+    expect((await chatWith(lifter, text)).actions).toContainEqual(expect.objectContaining(action));
+  });
+});
+
+test.each([
+  [
+    'a new trainee with no equipment',
+    aTrainee({ answers: { location: 'outdoor', goal: 'hybrid' } }),
+  ],
+  [
+    'a runner who has skipped it all',
+    {
+      ...runner,
+      schedule: { ...runner.schedule, skipped: runner.program.sessions.map(({ id }) => id) },
+    },
+  ],
+  ['the sample trainee', traineeFrom(sampleEntries(A_MONDAY))],
+])('no reply to %s has a hole in it', async (_, trainee) => {
+  const personal = EXAMPLES.filter(
+    ({ topic, intent }) => typeof ANSWERS[topic][intent] !== 'string',
+  );
+  const replies = await Promise.all(
+    personal.filter((_, index) => index % 8 === 0).map(({ text }) => chatWith(trainee, text)),
+  );
+  expect(
+    replies.filter((reply) =>
+      /undefined|NaN|Infinity|false[ .]|null|\.\./.test(JSON.stringify(reply)),
+    ),
+  ).toEqual([]);
+});
