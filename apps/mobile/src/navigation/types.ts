@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from './routes/accountRoutes';
 import type { ExerciseRoutes } from './routes/exerciseRoutes';
+import type { ExtraRoutes } from './routes/extraRoutes';
 import type { ProfileRoutes } from './routes/profileRoutes';
 import type { ProgressRoutes } from './routes/progressRoutes';
 import type { RunRoutes } from './routes/runRoutes';
@@ -23,6 +24,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & AccountRoutes &
   ExerciseRoutes &
+  ExtraRoutes &
   ProfileRoutes &
   ProgressRoutes &
   RunRoutes &

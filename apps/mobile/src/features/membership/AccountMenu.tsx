@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAccount, useApp, useUser } from '../../context/AppContext';
-import { useAction } from '../../context/useAction';
+import { useUser } from '../../context/AppContext';
 import { spacing } from '../../theme/tokens';
-import { BottomSheet, Icon, ListRow, Text, Touchable } from '../../ui';
+import { BottomSheet, Icon, Text, Touchable } from '../../ui';
+import { AccountActions } from '../account/AccountActions';
+import { useSignOut } from '../account/useSignOut';
 
 /** Sign-out, export and deletion, for the screens that come before Profile can be reached. */
 export function AccountMenu() {
   const { email } = useUser();
-  const { auth } = useApp();
-  const account = useAccount();
-  const signOut = useAction(() => auth.signOut(account));
+  const signOut = useSignOut();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
 
@@ -28,8 +27,9 @@ export function AccountMenu() {
         </Text>
       </Touchable>
       <BottomSheet visible={isOpen} title="Account" subtitle={email} onClose={() => setOpen(false)}>
-        <ListRow icon="log-out-outline" title="Sign out" onPress={() => signOut.mutate()} />
+        <AccountActions onSignOut={signOut.request} />
       </BottomSheet>
+      {signOut.dialog}
     </>
   );
 }

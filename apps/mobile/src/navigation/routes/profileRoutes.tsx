@@ -1,9 +1,9 @@
 import { RootStack } from '../RootStack';
 
 export type ProfileRoutes = {
-  Notifications: undefined;
-  Partners: undefined;
-  Import: undefined;
+  Units: undefined;
+  Weights: undefined;
+  Sync: undefined;
 };
 
 export const profileRoutes = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,5 @@
+export type ExtraRoutes = {
+  Notifications: undefined;
+  Partners: undefined;
+  Import: undefined;
+};
