@@ -14,7 +14,7 @@ export function DiscardEditsDialog({ hasEdits }: { hasEdits: boolean }) {
       destructive
       visible={leaving !== null}
       title="Discard your changes?"
-      message="Your profile and program stay as they were."
+      message="They have not been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={() => leaving && navigation.dispatch(leaving)}

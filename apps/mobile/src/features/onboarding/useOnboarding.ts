@@ -1,7 +1,6 @@
 import { dayOf } from '@plimsoll/training';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { useAccount, useServices } from '../../context/AppContext';
 import { useAction } from '../../context/useAction';
@@ -9,6 +8,7 @@ import { dropDraft, useKeepDraft, type Draft } from './draft';
 import { firstEntries } from './profileEntries';
 import { STEPS } from './steps';
 import { useProfileForm } from './useProfileForm';
+import { useStepScroll } from './useStepScroll';
 
 export function useOnboarding(draft: Draft) {
   const account = useAccount();
@@ -17,7 +17,7 @@ export function useOnboarding(draft: Draft) {
   const [stepIndex, setStepIndex] = useState(draft.stepIndex);
   // One id for every try, so that a save which failed halfway leaves no stray program.
   const [id] = useState(newId);
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, showErrorIn } = useStepScroll(form);
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLast = stepIndex === STEPS.length - 1;
   useKeepDraft(form, stepIndex);
@@ -35,22 +35,9 @@ export function useOnboarding(draft: Draft) {
 
   useFocusEffect(useCallback(() => device.watchBackButton(back), [device, back]));
 
-  // Typed answers come last in their steps, where the keyboard would hide them.
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
-    return () => shown.remove();
-  }, []);
-
-  /** On a small phone, only a step's first question is sure to be in view. */
-  function showError() {
-    const firstWrong = step.fields.findIndex((name) => form.getFieldState(name).invalid);
-    if (firstWrong > 0) scrollRef.current?.scrollToEnd();
-    else scrollRef.current?.scrollTo({ y: 0 });
-  }
-
   async function next() {
     const isValid = await form.trigger(step.fields);
-    if (!isValid) showError();
+    if (!isValid) showErrorIn(step.fields);
     else if (isLast) finish.mutate();
     else setStepIndex(stepIndex + 1);
   }
