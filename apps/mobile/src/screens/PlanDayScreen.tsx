@@ -1,5 +1,6 @@
 import { formatDay } from '@plimsoll/training';
 
+import { useMembership } from '../features/membership/useMembership';
 import { DoneCard } from '../features/plan/DoneCard';
 import { PlanDayActions } from '../features/plan/PlanDayActions';
 import { PlanHeading } from '../features/plan/PlanHeading';
@@ -13,13 +14,14 @@ import { EmptyState, Screen, ScreenHeader } from '../ui';
 export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
   const plan = usePlan();
   const underWay = useActiveSession((session) => session !== null);
+  const canAct = useMembership() === 'active' && !underWay;
   const entry = plan.calendar.find(({ planned }) => planned.id === route.params.sessionId);
   const title = entry ? formatDay(entry.day, 'EEEE d MMMM') : 'Your plan';
 
   return (
     <Screen
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
-      footer={entry && entry.status !== 'done' && !underWay && <PlanDayActions entry={entry} />}
+      footer={entry && entry.status !== 'done' && canAct && <PlanDayActions entry={entry} />}
     >
       {entry ? (
         <>
