@@ -1,5 +1,16 @@
-import type { Fakes } from '../fakes';
+import { Fragment } from 'react';
 
-export function AccountControls(_props: { fakes: Fakes }) {
-  return null;
+import { ACCESSES, NIGHTS, type FakeRecovery } from '../fakes/recovery';
+import { Choice } from './Choice';
+
+const NAMES = { healthStore: 'Health data', ring: 'Ring' };
+
+/** The app sees a change when it next reads the source: switch that off and on in Profile. */
+export function AccountControls({ fakes }: { fakes: { recoverySources: FakeRecovery[] } }) {
+  return fakes.recoverySources.map(({ source, access, night }) => (
+    <Fragment key={source}>
+      <Choice label={`${NAMES[source]}: access`} store={access} values={ACCESSES} />
+      <Choice label={`${NAMES[source]}: next reading`} store={night} values={NIGHTS} />
+    </Fragment>
+  ));
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { AppContext } from './context/AppContext';
 import type { App } from './context/createApp';
+import { CrashBoundary } from './features/crash/CrashBoundary';
 import { AuthGate } from './navigation/AuthGate';
 import { FONTS } from './theme/fonts';
 import { colors } from './theme/tokens';
@@ -26,7 +27,9 @@ export function AppRoot({ app }: { app: App }) {
           <QueryClientProvider client={app.queryClient}>
             <SnackbarProvider>
               <StatusBar style="light" />
-              <AuthGate />
+              <CrashBoundary reports={app.services.crashReports}>
+                <AuthGate />
+              </CrashBoundary>
             </SnackbarProvider>
           </QueryClientProvider>
         </AppContext>

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../context/AppContext';
 import { useRecords } from '../context/useRecords';
 import { useEntitlementRefresh, useMembership } from '../features/membership/useMembership';
+import { RecoveryFeeds } from '../features/recovery/RecoveryFeeds';
 import { useRunTicker } from '../features/run/useRunTicker';
 import { FirstSyncScreen } from '../screens/FirstSyncScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -52,6 +53,7 @@ export function RootNavigator() {
         )}
         {accountRoutes}
       </RootStack.Navigator>
+      {onboarded && <RecoveryFeeds />}
     </NavigationContainer>
   );
 }

@@ -1,1 +1,20 @@
-export type AccountServices = object;
+import type { RecoverySample, RecoverySource } from '@plimsoll/training';
+
+/** The phone's health store, or a ring's service. */
+export interface Recovery {
+  source: RecoverySource;
+  /** Asks for access. It rejects with an error whose message can be shown to the trainee. */
+  connect(): Promise<'granted' | 'denied'>;
+  /** Null until the source has something for today. It never shows a prompt. */
+  getToday(): Promise<RecoverySample | null | 'denied'>;
+}
+
+export interface CrashReports {
+  /** For an error that the app caught. One that nothing catches reports itself. */
+  report(error: unknown): void;
+}
+
+export interface AccountServices {
+  recoverySources: readonly Recovery[];
+  crashReports: CrashReports;
+}

@@ -1,0 +1,7 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+// Expo's own config, plus the ids that match a crash report to its source map.
+module.exports = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  enableSourceContextInDevelopment: false,
+});
