@@ -1,9 +1,9 @@
-import type { RunLog } from '@plimsoll/training';
 import { useState } from 'react';
 
-import { useSettings } from '../context/useRecords';
+import { useTrainee } from '../context/useRecords';
 import { FREE_RUN_TITLE } from '../features/run/activeRun';
 import { CueToggles } from '../features/run/CueToggles';
+import { isObstacle } from '../features/run/LocationNotice';
 import { GpsReadiness } from '../features/run/setup/GpsReadiness';
 import { NoStepsAhead } from '../features/run/setup/NoStepsAhead';
 import { StepsAhead } from '../features/run/setup/StepsAhead';
@@ -19,12 +19,14 @@ const MODES = [
 
 export function RunSetupScreen({ navigation, route }: ScreenProps<'RunSetup'>) {
   const { prescription } = route.params;
-  const [mode, setMode] = useState<RunLog['mode']>('outdoor');
+  const { settings, sessions } = useTrainee();
+  const lastRun = sessions.findLast((session) => session.type === 'run');
+  const [mode, setMode] = useState(lastRun?.run.mode ?? 'outdoor');
   const { access, request } = useLocationAccess();
   const start = useStartRun(() => navigation.replace('Run'));
 
-  const wantsGps = useSettings().location && mode === 'outdoor';
-  const usesGps = wantsGps && (access === 'granted' || access === 'unasked' || !access);
+  const wantsGps = settings.location && mode === 'outdoor';
+  const usesGps = wantsGps && !isObstacle(access);
   return (
     <Screen
       header={

@@ -18,9 +18,9 @@ export interface RunCue {
 }
 
 export const STEPS_DONE: RunCue = {
-  title: 'Target reached',
+  title: 'All steps done',
   body: 'Finish when you are ready.',
-  speech: 'Target reached. Finish when you are ready.',
+  speech: 'All steps done. Finish when you are ready.',
 };
 
 function spokenTime(seconds: number): string {

@@ -1,5 +1,5 @@
 import { paused } from '../units/sessionClock';
-import { secondsBetween, type Fix } from './fix';
+import { isUsable, secondsBetween, type Fix, type UsableFix } from './fix';
 import { runningSince, stretchesOf } from './stretch';
 import { addFixes, type TrackedRun, type TrackPoint } from './track';
 
@@ -16,6 +16,14 @@ export function pauseIfIdle<T extends TrackedRun>(run: T, now: number): T {
   return idle ? paused(run, idleSince) : run;
 }
 
+/** A late batch does not turn this back, and a fix dated ahead counts as heard now. */
+function newestFix(known: UsableFix | null, fixes: readonly Fix[], now: number): UsableFix | null {
+  return fixes
+    .filter(isUsable)
+    .map((fix) => ({ ...fix, t: Math.min(fix.t, now) }))
+    .reduce((newest, fix) => (newest && newest.t > fix.t ? newest : fix), known);
+}
+
 /**
  * Adds a batch from the phone. Idleness is judged by the batch's own times, and before it too, so
  * that a run left open overnight is not joined to wherever the phone wakes up. `points` are only
@@ -29,6 +37,7 @@ export function recordFixes<T extends TrackedRun>(
   const times = fixes.map(({ t }) => Math.min(t, now));
   const earliest = Math.min(now, ...times);
   const run = pauseIfIdle(before, earliest);
-  const { track, points } = addFixes(run.track, stretchesOf(run), fixes);
+  const lastFix = newestFix(run.track.lastFix, fixes, now);
+  const { track, points } = addFixes({ ...run.track, lastFix }, stretchesOf(run), fixes);
   return { run: pauseIfIdle({ ...run, track }, Math.max(earliest, ...times)), points };
 }

@@ -13,6 +13,7 @@ export interface Track {
   /** The stretch that the odometer is in. Late fixes can keep it behind the clock. */
   stretchIndex: number;
   odometer: Odometer;
+  /** The newest usable fix from the phone, also during a pause. */
   lastFix: UsableFix | null;
   lastMovedAt: number | null;
 }
@@ -95,5 +96,5 @@ export function addFixes(
     track = update.track;
     points.push(...update.points);
   }
-  return { track: { ...track, lastFix: usable.at(-1) ?? track.lastFix }, points };
+  return { track, points };
 }

@@ -39,7 +39,7 @@ test('without a recent best the effort is put in words', () => {
 });
 
 test('the end of the last step is announced', () => {
-  expect(stepCue(undefined, 'km', null).title).toBe('Target reached');
+  expect(stepCue(undefined, 'km', null).title).toBe('All steps done');
 });
 
 test('a split gives the total and the last kilometre', () => {

@@ -17,7 +17,7 @@ export function RunClock({ paused }: { paused: boolean }) {
       </Text>
       <Text
         variant="hero"
-        tone={paused ? 'muted' : 'text'}
+        tone={paused ? 'conservative' : 'text'}
         tabular
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -1,4 +1,11 @@
-import { formatClock, formatDistance, formatPace, sum } from '@plimsoll/training';
+import {
+  formatClock,
+  formatDistance,
+  formatNumber,
+  formatPace,
+  fromKm,
+  sum,
+} from '@plimsoll/training';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
@@ -19,12 +26,7 @@ export function RunFigures({ run }: { run: RunOutline }) {
           <Pace run={run} />
         </Row>
       ) : (
-        <Stack gap="xs">
-          <TimeLeft run={run} />
-          <Text variant="caption" tone="muted" align="center">
-            You type the distance when you finish.
-          </Text>
-        </Stack>
+        <Unmeasured run={run} />
       )}
     </Stack>
   );
@@ -43,13 +45,31 @@ function Pace({ run: { unit } }: { run: RunOutline }) {
   return <Stat {...LOOK} grow label="Pace now" value={pace ?? ''} caption={caption} />;
 }
 
-function TimeLeft({ run: { steps } }: { run: RunOutline }) {
-  const seconds = useRunReading(
-    ({ current, stepIndex }) =>
-      current && current.left + sum(steps.slice(stepIndex + 1).map(({ amount }) => amount)),
-  );
-  return seconds === null ? null : (
-    <Stat {...LOOK} label="Left in all" value={formatClock(seconds)} />
+function Unmeasured({ run: { steps, target, unit } }: { run: RunOutline }) {
+  const secondsLeft = useRunReading(({ current, stepIndex }) => {
+    const later = steps.slice(stepIndex + 1).map(({ amount }) => amount);
+    return (current?.left ?? 0) + sum(later);
+  });
+  return (
+    <Stack gap="xs">
+      {target && (
+        <Row>
+          <Stat {...LOOK} grow label="Time left" value={formatClock(secondsLeft ?? 0)} />
+          {target.distanceKm !== undefined && (
+            <Stat
+              {...LOOK}
+              grow
+              label="Target"
+              value={formatNumber(fromKm(target.distanceKm, unit), 1)}
+              unit={unit}
+            />
+          )}
+        </Row>
+      )}
+      <Text variant="caption" tone="muted" align="center">
+        You type the distance when you finish.
+      </Text>
+    </Stack>
   );
 }
 

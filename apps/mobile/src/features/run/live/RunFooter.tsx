@@ -1,18 +1,12 @@
-import { useServices } from '../../../context/AppContext';
 import { Button, Row, useSnackbar } from '../../../ui';
 import { useCommand } from '../../session/useActiveSession';
 import { HoldButton } from './HoldButton';
-import { commandFor, type RunOutline } from './useRun';
+import { commandFor, type RunCommandType, type RunOutline } from './useRun';
 
 export function RunFooter({ run }: { run: RunOutline }) {
-  const { device } = useServices();
   const command = useCommand();
   const snackbar = useSnackbar();
-
-  function send(type: 'pause' | 'resume' | 'finish') {
-    device.vibrate('tap');
-    command.mutate(commandFor(run, type));
-  }
+  const send = (type: RunCommandType) => command.mutate(commandFor(run, type));
 
   return (
     <Row align="stretch">

@@ -15,7 +15,7 @@ const RESPONSES = [
     value: 'walk',
     icon: 'walk',
     title: 'Walk the rest',
-    subtitle: 'Less impact, for the time that is left',
+    subtitle: 'Less impact, and it still counts',
   },
   { value: 'jog', icon: 'runner', title: 'Jog gently', subtitle: 'Only if it is mild and fading' },
   { value: 'stop', icon: 'flag', title: 'Stop here', subtitle: 'What you have run is saved' },

@@ -30,7 +30,7 @@ export function RunNotices({ run }: { run: RunOutline }) {
       {run.autoPaused && (
         <Notice
           icon="pause-circle"
-          message={`Paused after ${AUTO_PAUSE_MINUTES} minutes without movement. The clock stopped when you did.`}
+          message={`Paused after ${AUTO_PAUSE_MINUTES} minutes without movement or GPS. The clock went back to when you last moved.`}
         />
       )}
       {hasNoSignal && !run.paused && <NoSignal run={run} />}

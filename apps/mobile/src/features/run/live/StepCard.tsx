@@ -1,22 +1,20 @@
-import { stepAim, stepLength, stepName, type RunStep } from '@plimsoll/training';
+import { stepLength, stepName, type RunStep } from '@plimsoll/training';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../../theme/tokens';
 import { Card, Divider, Icon, Quantity, Row, Stack, Text } from '../../../ui';
-import { beltSpeed } from '../runWords';
 import { StepProfile } from '../StepProfile';
 import { NoStepCard } from './NoStepCard';
-import { PaceAdvice } from './PaceAdvice';
+import { StepAim } from './StepAim';
 import { useRunReading, type RunOutline } from './useRun';
 
 /** The current step, what is left of it, and the next. */
 export function StepCard({ run }: { run: RunOutline }) {
-  const { steps, unit, best5kSec } = run;
+  const { steps, unit } = run;
   const index = useRunReading((view) => view.stepIndex) ?? 0;
   const [step, next] = steps.slice(index);
   if (!step) return <NoStepCard run={run} />;
 
-  const speed = run.mode === 'treadmill' ? beltSpeed(step, run) : null;
   return (
     <Card tone="run">
       <Stack gap="xs">
@@ -29,18 +27,7 @@ export function StepCard({ run }: { run: RunOutline }) {
         </Row>
         <Row accessible gap="md">
           <LeftOfStep step={step} run={run} />
-          <Stack gap="none" align="flex-end" grow>
-            {speed ? (
-              <Text weight="semibold" align="right">
-                {speed}
-              </Text>
-            ) : (
-              <PaceAdvice />
-            )}
-            <Text variant="caption" tone="muted" align="right">
-              {stepAim(step, unit, best5kSec)}
-            </Text>
-          </Stack>
+          <StepAim step={step} run={run} />
         </Row>
       </Stack>
       <StepProfile guide={run} currentIndex={index}>

@@ -44,9 +44,8 @@ export function useRunChange(
   return useAction(() => changeRun(active, id, (run) => revise(run, clock.now())));
 }
 
-export function commandFor(
-  { id, turn }: RunOutline,
-  type: 'pause' | 'resume' | 'finish' | 'discard',
-): SessionCommand {
+export type RunCommandType = 'pause' | 'resume' | 'finish' | 'discard';
+
+export function commandFor({ id, turn }: RunOutline, type: RunCommandType): SessionCommand {
   return { sessionId: id, turn, action: { type } };
 }

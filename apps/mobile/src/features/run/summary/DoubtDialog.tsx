@@ -33,6 +33,7 @@ export function DoubtDialog({ size: { doubted, saveAndLeave, retype } }: { size:
       {...questionAbout(doubted, unit)}
       confirmLabel="Save anyway"
       cancelLabel="Change it"
+      destructive
       onConfirm={() => saveAndLeave(doubted)}
       onCancel={retype}
     />

@@ -39,7 +39,7 @@ export function MeasuredResult({ session, size }: RunResultProps) {
         </Stack>
       ) : (
         <Button
-          label="Correct the distance"
+          label="Correct distance or time"
           icon="create-outline"
           variant="ghost"
           tone="run"
@@ -53,20 +53,19 @@ export function MeasuredResult({ session, size }: RunResultProps) {
 }
 
 /** Asks for the distance of a run that nothing measured. */
-export function TypedResult({ session: { run, durationSec }, size }: RunResultProps) {
+export function TypedResult({ session: { run }, size }: RunResultProps) {
   const unit = useSettings().distanceUnit;
   const source =
-    run.mode === 'treadmill'
-      ? 'Copy it from the treadmill.'
-      : 'GPS did not measure this run. A good guess will do.';
-  const pace = `That is ${formatPace(durationSec / run.distanceKm, unit)} /${unit}.`;
+    run.mode === 'treadmill' ? 'Copy it from the treadmill.' : 'Without GPS, a good guess will do.';
+  const { distanceKm = 0, durationSec = 0 } = size.typed ?? {};
+  const pace = `That is a pace of ${formatPace(durationSec / distanceKm, unit)} /${unit}.`;
   return (
     <Card tone="run">
       <Stack gap="xxs">
         <Text role="heading" variant="h2">
           How far did you go?
         </Text>
-        <Text tone="muted">{run.distanceKm > 0 ? pace : source}</Text>
+        <Text tone="muted">{distanceKm > 0 ? pace : source}</Text>
       </Stack>
       <RunSizeInputs control={size.control} onEndEditing={size.saveIfSound} />
     </Card>

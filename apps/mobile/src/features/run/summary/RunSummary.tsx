@@ -40,8 +40,8 @@ export function RunSummary({ session, onDone }: { session: RunSession; onDone: (
     >
       <Result session={session} size={size} />
       <NewRecords session={session} />
-      <SplitsCard session={session} />
       <EffortPicker value={session.run.rpe} onChange={rate} />
+      <SplitsCard session={session} />
       <NotesField session={session} />
       <DoubtDialog size={size} />
     </Screen>

@@ -7,7 +7,7 @@ import {
   type Session,
 } from '@plimsoll/training';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useSettings } from '../../../context/useRecords';
 import { useSessionEdit } from '../../session/savedSession';
@@ -23,12 +23,14 @@ export function useRunSize(session: RunSession, onDone: () => void) {
   const [recorded] = useState(session);
   const [doubted, setDoubted] = useState<RunSize | null>(null);
   const edit = useSessionEdit(session.id);
+  const lastEdit = useSessionEdit(session.id);
   const schema = runSizeSchema(recorded, unit);
   const form = useForm({
     defaultValues: runSizeFieldsOf(recorded, unit),
     resolver: zodResolver(schema),
     mode: 'onBlur',
   });
+  const typed = schema.safeParse(useWatch({ control: form.control })).data;
 
   const isDoubtful = (size: RunSize) =>
     size.distanceKm === 0 || (correctRun(recorded, size) !== recorded && !isBelievable(size));
@@ -41,17 +43,17 @@ export function useRunSize(session: RunSession, onDone: () => void) {
 
   function saveAndLeave(size: RunSize) {
     setDoubted(null);
-    edit.mutate((saved) => resize(saved, size), { onSuccess: onDone });
+    lastEdit.mutate((saved) => resize(saved, size), { onSuccess: onDone });
   }
 
   function saveIfSound() {
-    const size = schema.safeParse(form.getValues()).data;
-    if (size && !isDoubtful(size)) edit.mutate((saved) => resize(saved, size));
+    if (typed && !isDoubtful(typed)) edit.mutate((saved) => resize(saved, typed));
   }
   useOnLeaving(saveIfSound);
 
   return {
     control: form.control,
+    typed,
     saveIfSound,
     submit: () =>
       void form.handleSubmit((size) =>
