@@ -84,6 +84,28 @@ describe('searching', () => {
     expect(screen.getByText('Goblet squat')).toBeOnTheScreen();
   });
 
+  test('a lift that stresses a limitation is flagged, and cannot be swapped in', async () => {
+    await openPlayer([planned('hip-thrust')], { answers: { limitations: ['knee'] } });
+    await tap('Swap, skip or note');
+    await tap('Swap exercise');
+    await tap('Search all exercises');
+    await type('Search exercises', 'leg press');
+    expect(screen.getByText('Stresses: knee')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Leg press' })).toBeNull();
+  });
+
+  test('an own exercise made in the catalog opens its page, where it can be renamed', async () => {
+    const { trainee } = await openPageOf('back-squat');
+    await tap('All exercises');
+    await type('Search exercises', 'Sled psuh');
+    await tap('Create your own');
+    await tap('Save exercise');
+    await tap('Edit exercise');
+    await type('Name', 'Sled push');
+    await tap('Save exercise');
+    expect(trainee().ownExercises).toMatchObject([{ name: 'Sled push' }]);
+  });
+
   test('an own exercise cannot take the name of another', async () => {
     await openSearch();
     await tap('Create your own');

@@ -9,14 +9,23 @@ import { LargeDemo } from '../features/exercises/LargeDemo';
 import { SwapsForGood } from '../features/exercises/SwapsForGood';
 import { Technique } from '../features/exercises/Technique';
 import type { ScreenProps } from '../navigation/types';
-import { ListGroup, Screen, ScreenHeader, Stack, Text } from '../ui';
+import { IconButton, ListGroup, Screen, ScreenHeader, Stack, Text } from '../ui';
 
 export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
   const { exerciseId } = route.params;
   const exercise = exerciseById(exerciseId, useTrainee().ownExercises);
   const hasGuidance = exercise.cues.length > 0;
+  const toCatalog = (
+    <IconButton
+      icon="search"
+      label="All exercises"
+      onPress={() => navigation.navigate('Catalog', undefined, { pop: true })}
+    />
+  );
   return (
-    <Screen header={<ScreenHeader title="Exercise" onBack={navigation.goBack} />}>
+    <Screen
+      header={<ScreenHeader title="Exercise" onBack={navigation.goBack} trailing={toCatalog} />}
+    >
       <Stack gap="xxs">
         <Text role="heading" variant="title">
           {exercise.name}

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 
 import { BottomSheet, Button } from '../../ui';
-import { ExerciseSearch } from './ExerciseSearch';
+import { ExerciseSearch, type SearchLimits } from './ExerciseSearch';
 import { OwnExerciseSheet } from './OwnExerciseSheet';
 import { useSheetAction } from './useSheetAction';
 
-interface ExercisePickerSheetProps {
+interface ExercisePickerSheetProps extends SearchLimits {
   title?: string;
-  /** The ids of exercises to leave out. */
-  except?: readonly string[];
   /** The sheet closes once this is done, and shows its failure. */
   onPick: (exerciseId: string) => unknown;
   onClose: () => void;
@@ -17,9 +15,9 @@ interface ExercisePickerSheetProps {
 /** Picks an exercise, or makes a new one. Mount it to show it. */
 export function ExercisePickerSheet({
   title = 'Add exercise',
-  except,
   onPick,
   onClose,
+  ...limits
 }: ExercisePickerSheetProps) {
   const [query, setQuery] = useState('');
   const [creating, setCreating] = useState(false);
@@ -46,7 +44,7 @@ export function ExercisePickerSheet({
         <ExerciseSearch
           query={query}
           onQuery={setQuery}
-          except={except}
+          {...limits}
           onPick={({ id }) => pick.run(id)}
         />
       </BottomSheet>

@@ -1,38 +1,51 @@
 import {
   canEquip,
-  PATTERN_LABELS,
-  PATTERNS,
   searchExercises,
+  stressOverlap,
   type Exercise,
-  type Pattern,
+  type Stress,
 } from '@plimsoll/training';
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
-import { spacing } from '../../theme/tokens';
-import { Chip, Divider, EmptyState, Input, Stack } from '../../ui';
+import { Divider, EmptyState, Input, Stack } from '../../ui';
 import { ExerciseRow } from './ExerciseRow';
+import { SearchFilters, type Filters } from './SearchFilters';
 import { useAllExercises } from './useAllExercises';
 
-interface ExerciseSearchProps {
-  query: string;
-  onQuery: (query: string) => void;
+export interface SearchLimits {
   /** The ids of exercises to leave out. */
   except?: readonly string[];
+  /** Exercises that stress any of these carry a warning. */
+  avoid?: readonly Stress[];
+  /** Those with a warning cannot be picked. */
+  safeOnly?: boolean;
+}
+
+interface ExerciseSearchProps extends SearchLimits {
+  query: string;
+  onQuery: (query: string) => void;
   onPick: (exercise: Exercise) => void;
 }
 
 /** The catalog and the trainee's own exercises. It brings its own list, and fills its parent. */
-export function ExerciseSearch({ query, onQuery, except = [], onPick }: ExerciseSearchProps) {
+export function ExerciseSearch({ query, onQuery, onPick, ...limits }: ExerciseSearchProps) {
+  const { except = [], avoid = [], safeOnly } = limits;
   const { profile } = useTrainee();
-  const [pattern, setPattern] = useState<Pattern | null>(null);
-  const [ownedOnly, setOwnedOnly] = useState(false);
+  const [filters, setFilters] = useState<Filters>({ pattern: null, ownedOnly: false });
+  const { pattern, ownedOnly } = filters;
 
   const found = searchExercises(query, useAllExercises())
     .filter((exercise) => !except.includes(exercise.id))
     .filter((exercise) => pattern === null || exercise.pattern === pattern)
     .filter((exercise) => !ownedOnly || canEquip(exercise, profile.equipment));
+
+  function rowFor(exercise: Exercise) {
+    const clashes = stressOverlap(exercise, avoid);
+    const onPress = safeOnly && clashes.length > 0 ? undefined : () => onPick(exercise);
+    return <ExerciseRow exercise={exercise} clashes={clashes} onPress={onPress} />;
+  }
 
   return (
     <Stack gap="sm" grow>
@@ -47,30 +60,14 @@ export function ExerciseSearch({ query, onQuery, except = [], onPick }: Exercise
         value={query}
         onChangeText={onQuery}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip label="My equipment" selected={ownedOnly} onPress={() => setOwnedOnly(!ownedOnly)} />
-        {PATTERNS.map((each) => (
-          <Chip
-            key={each}
-            label={PATTERN_LABELS[each]}
-            selected={each === pattern}
-            onPress={() => setPattern(each === pattern ? null : each)}
-          />
-        ))}
-      </ScrollView>
+      <SearchFilters value={filters} onChange={setFilters} />
       <FlatList
         data={found}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={NothingFound}
-        renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => rowFor(item)}
       />
     </Stack>
   );
@@ -85,8 +82,3 @@ function NothingFound() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -3,6 +3,7 @@ import {
   exerciseById,
   liftName,
   prescribeLift,
+  situationOn,
   type Day,
   type PrescribedLift,
   type Stress,
@@ -12,17 +13,14 @@ import { useState } from 'react';
 
 import { useAccount } from '../../context/AppContext';
 import { useTrainee } from '../../context/useRecords';
-import { BottomSheet, Button, SegmentedControl, Stack, Text } from '../../ui';
+import { BottomSheet, Button, Stack, Text } from '../../ui';
 import { AlternativeCard } from './AlternativeCard';
 import { ExercisePickerSheet } from './ExercisePickerSheet';
 import { changedPreference } from './liftPreferences';
+import { SwapSpan, type Span } from './SwapSpan';
 import { useSheetAction } from './useSheetAction';
 
 const MOST_OFFERED = 4;
-const SPANS = [
-  { value: 'today', label: 'Just today' },
-  { value: 'forGood', label: 'For good' },
-] as const;
 
 interface SwapSheetProps {
   lift: PrescribedLift;
@@ -37,7 +35,7 @@ interface SwapSheetProps {
 }
 
 /** Mount it to show it. */
-export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: SwapSheetProps) {
+export function SwapSheet({ lift, day, inSession, avoid = [], onSwap, onClose }: SwapSheetProps) {
   const trainee = useTrainee();
   const isFocused = useIsFocused();
   const { records } = useAccount();
@@ -45,7 +43,7 @@ export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: Swap
     .slice(0, MOST_OFFERED)
     .map(({ id }) => id);
   const [chosenId, setChosenId] = useState(closest[0]);
-  const [span, setSpan] = useState<'today' | 'forGood'>('today');
+  const [span, setSpan] = useState<Span>('today');
   const [searching, setSearching] = useState(false);
 
   const searchedFor = chosenId && !closest.includes(chosenId) ? [chosenId] : [];
@@ -73,13 +71,7 @@ export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: Swap
         footer={
           <>
             {swap.failure}
-            <SegmentedControl
-              label="For how long"
-              hideLabel
-              options={SPANS}
-              value={span}
-              onChange={setSpan}
-            />
+            <SwapSpan value={span} onChange={setSpan} exerciseId={chosenId} />
             <Button
               label={span === 'today' ? 'Swap for today' : 'Swap for good'}
               disabled={!chosen}
@@ -115,6 +107,8 @@ export function SwapSheet({ lift, day, inSession, avoid, onSwap, onClose }: Swap
         <ExercisePickerSheet
           title="Swap for"
           except={inSession}
+          avoid={[...situationOn(trainee, day).avoid, ...avoid]}
+          safeOnly
           onPick={setChosenId}
           onClose={() => setSearching(false)}
         />

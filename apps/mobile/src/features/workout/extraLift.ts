@@ -1,25 +1,22 @@
 import {
   lastOuting,
   prescribeLift,
+  situationOn,
   workingSets,
   type Day,
-  type LiftLog,
-  type LiftTarget,
   type PrescribedLift,
   type Trainee,
 } from '@plimsoll/training';
 
-const USUAL_REST_SEC = 90;
-
-function schemeOf(lift: LiftLog): LiftTarget {
-  if (lift.target) return lift.target;
-  const sets = workingSets(lift);
-  const { reps = 0, seconds } = sets[0] ?? {};
-  return { sets: sets.length, reps, seconds, restSec: USUAL_REST_SEC };
-}
-
 /** A lift that the trainee adds comes with the sets and reps that they last did it in. */
 export function extraLift(trainee: Trainee, exerciseId: string, day: Day): PrescribedLift {
-  const last = lastOuting(trainee.sessions, exerciseId);
-  return prescribeLift(trainee, exerciseId, day, last && schemeOf(last.lift));
+  const usual = prescribeLift(trainee, exerciseId, day);
+  const lastTime = workingSets(lastOuting(trainee.sessions, exerciseId)?.lift ?? { sets: [] });
+  if (!lastTime[0]) return usual;
+
+  const { reps, seconds } = lastTime[0];
+  // The usual sets have had a Conservative day's cut, and last time's have not.
+  const isEased = situationOn(trainee, day).stance.kind === 'conservative';
+  const sets = isEased ? Math.min(usual.target.sets, lastTime.length) : lastTime.length;
+  return prescribeLift(trainee, exerciseId, day, { ...usual.target, sets, reps, seconds });
 }

@@ -68,7 +68,11 @@ function change(
     case 'stopForPain':
       return stopForPain(workout, action, trainee);
     case 'retarget':
-      return changeLift(workout, action.liftIndex, () => ({ ...action.to, draft: undefined }));
+      return changeLift(workout, action.liftIndex, () => ({
+        change: undefined,
+        draft: undefined,
+        ...action.to,
+      }));
     case 'noteLift':
       return changeLift(workout, action.liftIndex, () => ({
         note: action.note.trim() || undefined,

@@ -23,6 +23,12 @@ export function LiftTarget({
         <Stack accessible gap="xs" grow>
           <Text variant="label" tone="muted">
             {lift.extra ? 'Suggested' : 'Target'}
+            {lift.change ? (
+              <Text
+                variant="label"
+                tone={lift.change.startsWith('+') ? 'progress' : 'hold'}
+              >{`  ${lift.change}`}</Text>
+            ) : null}
           </Text>
           <Text variant="h2" tabular>
             {formatScheme({ perSide: false }, lift.target)}
