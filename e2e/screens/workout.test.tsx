@@ -48,6 +48,13 @@ describe('logging a set', () => {
     expect(workout().lifts[0].sets).toHaveLength(1);
   });
 
+  test('a double tap on the tick does not take the set back', async () => {
+    const { workout } = await openPlayer([SQUAT]);
+    await tap('Log set 1 without an RPE');
+    await tap('Undo set 1');
+    expect(workout().lifts[0].sets).toEqual([{ loadKg: 80, reps: 5 }]);
+  });
+
   test('an easy set can be rated under 6', async () => {
     const { phone, workout } = await openPlayer([SQUAT]);
     await tap('Show RPE 1–5');

@@ -27,7 +27,6 @@ export function NotesField({ session }: { session: Session }) {
     <Input
       label="Notes"
       hideLabel
-      icon="create-outline"
       placeholder="Add a note"
       multiline
       maxLength={MAX_NOTES}

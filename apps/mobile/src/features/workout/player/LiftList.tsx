@@ -1,26 +1,10 @@
-import {
-  exerciseById,
-  formatCount,
-  MAX_LIFTS,
-  type Exercise,
-  type WeightUnit,
-} from '@plimsoll/training';
+import { exerciseById, MAX_LIFTS } from '@plimsoll/training';
 
 import { useTrainee } from '../../../context/useRecords';
 import { sizes } from '../../../theme/tokens';
-import { Badge, Icon, IconTile, ListGroup, ListRow } from '../../../ui';
-import { ExerciseDemo } from '../../exercises/ExerciseDemo';
-import { describeTarget } from '../../exercises/exerciseWords';
-import type { ActiveLift } from '../activeWorkout';
-import { setsLeft } from '../currentSet';
+import { IconTile, ListGroup, ListRow, Touchable } from '../../../ui';
+import { LiftProgress, progressOf } from './LiftProgress';
 import { usePlayer } from './PlayerContext';
-
-function statusOf(lift: ActiveLift, exercise: Exercise, unit: WeightUnit): string {
-  if (lift.setCount === 0) return 'Skipped';
-  if (lift.sets.length > 0)
-    return `${lift.sets.length} of ${formatCount(lift.setCount, 'set')} done`;
-  return describeTarget(exercise, { ...lift.target, sets: lift.setCount }, unit);
-}
 
 interface LiftListProps {
   onAdd: () => void;
@@ -31,26 +15,20 @@ interface LiftListProps {
 /** The whole workout, to be done in any order. */
 export function LiftList({ onAdd, onShownAgain }: LiftListProps) {
   const { workout, send } = usePlayer();
-  const { ownExercises, settings } = useTrainee();
+  const trainee = useTrainee();
   return (
     <ListGroup title="This workout">
       {workout.lifts.map((lift, liftIndex) => {
-        const exercise = exerciseById(lift.exerciseId, ownExercises);
-        const isDone = lift.sets.length > 0 && setsLeft(lift) === 0;
         const isShown = liftIndex === workout.liftIndex;
-        const status = statusOf(lift, exercise, settings.weightUnit);
         return (
-          <ListRow
+          <Touchable
             key={liftIndex}
-            aria-label={`Go to ${exercise.name}`}
-            accessibilityHint={status}
-            title={exercise.name}
-            subtitle={status}
-            badge={isShown && <Badge label="Now" tone="accent" small />}
-            leading={<ExerciseDemo exerciseId={exercise.id} />}
-            trailing={isDone ? <Icon name="checkmark-circle" tone="progress" /> : undefined}
+            aria-label={`Go to ${exerciseById(lift.exerciseId, trainee.ownExercises).name}`}
+            accessibilityHint={progressOf(lift, trainee)}
             onPress={isShown ? onShownAgain : () => send({ type: 'showLift', liftIndex })}
-          />
+          >
+            <LiftProgress lift={lift} isShown={isShown} />
+          </Touchable>
         );
       })}
       {workout.lifts.length < MAX_LIFTS && (

@@ -2,18 +2,13 @@ import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAccount, useServices } from '../../../context/AppContext';
-import { useClock } from '../../../context/useClock';
 import { useSnackbar } from '../../../ui';
 import { handleCommand, type SessionAction } from '../../session/commands';
 import { useCommand } from '../../session/useActiveSession';
 import type { ActiveWorkout } from '../activeWorkout';
 
-const DOUBLE_TAP_MS = 500;
-
 interface Player {
   workout: ActiveWorkout;
-  /** A set has only just been logged, so a tap now would be the second half of a double tap. */
-  settling: boolean;
   /** A failure shows in the snackbar, with Try again. */
   send: (action: SessionAction, onSent?: () => void) => void;
   /** For a sheet, which shows a failure itself. */
@@ -33,15 +28,11 @@ export function PlayerProvider({
   const { clock } = useServices();
   const snackbar = useSnackbar();
   const { mutate } = useCommand();
-  const settling = useClock(
-    (now) => !!workout.setJustLogged && Math.abs(now - workout.lastActiveAt) < DOUBLE_TAP_MS,
-  );
 
   const player = useMemo((): Player => {
     const { id: sessionId, turn } = workout;
     return {
       workout,
-      settling,
       send(action, onSent) {
         Keyboard.dismiss();
         snackbar.hide();
@@ -49,7 +40,7 @@ export function PlayerProvider({
       },
       attempt: (action) => handleCommand(account, { sessionId, turn, action }, clock.now()),
     };
-  }, [workout, settling, account, clock, snackbar, mutate]);
+  }, [workout, account, clock, snackbar, mutate]);
 
   return <PlayerContext value={player}>{children}</PlayerContext>;
 }

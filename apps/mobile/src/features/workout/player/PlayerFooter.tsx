@@ -1,8 +1,10 @@
 import { isPaused, liftName } from '@plimsoll/training';
 
+import { useClock } from '../../../context/useClock';
 import { useTrainee } from '../../../context/useRecords';
 import { Button, Row, Text } from '../../../ui';
 import { currentSet, totalSetsDone } from '../currentSet';
+import { wouldBeDoubleTap } from '../doubleTap';
 import { RpeBar } from '../RpeBar';
 import { usePlayer } from './PlayerContext';
 
@@ -14,7 +16,8 @@ interface PlayerFooterProps {
 
 /** The one thing to do next. */
 export function PlayerFooter({ onRate, onAdd, onFinish }: PlayerFooterProps) {
-  const { workout, settling, send } = usePlayer();
+  const { workout, send } = usePlayer();
+  const settling = useClock((now) => wouldBeDoubleTap(workout, now));
   const current = currentSet(workout, useTrainee());
 
   if (isPaused(workout)) {

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '../../../context/useRecords';
-import { IconButton, Row, surfaces, Touchable } from '../../../ui';
+import { Row, surfaces, Touchable } from '../../../ui';
 import { describeSet } from '../../exercises/exerciseWords';
 import type { ShownLift } from '../currentSet';
 import { usePlayer } from '../player/PlayerContext';
 import { setFieldsOf } from '../setFields';
 import { EditSetSheet } from '../sheets/EditSetSheet';
 import { Cell, placeCells, rowStyles, SetColumns, type SetPlace } from './SetColumns';
+import { Tick } from './Tick';
 
 interface LoggedSetProps extends ShownLift {
   place: SetPlace;
@@ -18,7 +19,7 @@ interface LoggedSetProps extends ShownLift {
 
 /** A tap on its numbers edits it, and one on its tick takes it back. */
 export function LoggedSet({ liftIndex, exercise, place, set }: LoggedSetProps) {
-  const { settling, send, attempt } = usePlayer();
+  const { send, attempt } = usePlayer();
   const { weightUnit } = useSettings();
   const [editing, setEditing] = useState(false);
   const { load, amount } = setFieldsOf(set, weightUnit);
@@ -38,12 +39,10 @@ export function LoggedSet({ liftIndex, exercise, place, set }: LoggedSetProps) {
           rpe={<Cell text={set.rpe ?? '–'} />}
         />
       </Touchable>
-      <IconButton
-        icon="checkmark-sharp"
+      <Tick
+        done
         label={`Undo set ${place.number}`}
-        variant="primary"
-        tone="progress"
-        onPress={() => !settling && send({ type: 'undoSet', ...at })}
+        onPress={() => send({ type: 'undoSet', ...at })}
       />
       {editing && (
         <EditSetSheet

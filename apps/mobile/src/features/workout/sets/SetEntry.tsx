@@ -3,14 +3,14 @@ import { useImperativeHandle, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useSettings } from '../../../context/useRecords';
-import { ConfirmDialog, Field, IconButton, Row, surfaces } from '../../../ui';
+import { ConfirmDialog, Field, Row, surfaces } from '../../../ui';
 import type { CurrentSet } from '../currentSet';
-import { usePlayer } from '../player/PlayerContext';
 import type { CurrentSetInView } from '../player/useCurrentSetInView';
 import { setLabels } from '../setLabels';
 import { HoldTimer } from './HoldTimer';
 import { Cell, placeCells, rowStyles, SetColumns, type SetPlace } from './SetColumns';
 import { SetInput } from './SetInput';
+import { Tick } from './Tick';
 import { useHold } from './useHold';
 import { useSetEntry } from './useSetEntry';
 
@@ -31,7 +31,6 @@ interface SetEntryProps extends EntrySlot {
 
 /** The current set. It keeps its own form, so that a keystroke renders nothing outside it. */
 export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
-  const { settling } = usePlayer();
   const { weightUnit } = useSettings();
   const { form, doubted, ...entry } = useSetEntry(current);
   const hold = useHold((seconds) => form.setValue('amount', String(seconds)));
@@ -56,14 +55,7 @@ export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
             amount={<SetInput {...input} name="amount" label={labels.amount} />}
             rpe={<Cell text="–" tone="muted" />}
           />
-          <IconButton
-            icon="checkmark-sharp"
-            label={`Log set ${number} without an RPE`}
-            variant="outline"
-            tone="accent"
-            disabled={settling}
-            onPress={() => log()}
-          />
+          <Tick label={`Log set ${number} without an RPE`} onPress={log} />
         </Row>
       </Field>
       {exercise.measure === 'seconds' && (

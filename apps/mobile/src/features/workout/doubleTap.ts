@@ -1,0 +1,11 @@
+import type { ActiveWorkout } from './activeWorkout';
+
+const DOUBLE_TAP_MS = 500;
+
+/** A set is saved faster than a thumb bounces, so a second tap would land on what follows it. */
+export function wouldBeDoubleTap(
+  { setJustLogged, lastActiveAt }: ActiveWorkout,
+  now: number,
+): boolean {
+  return !!setJustLogged && Math.abs(now - lastActiveAt) < DOUBLE_TAP_MS;
+}
