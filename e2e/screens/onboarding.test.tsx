@@ -1,5 +1,4 @@
 import { createBilling as releaseBilling } from '@plimsoll/mobile/src/native/billing';
-import { MainTabs } from '@plimsoll/mobile/src/navigation/MainTabs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -26,9 +25,9 @@ async function pickSchedule(days, length = '45 minutes') {
   await tap(length, 'radio');
 }
 
-async function open(route) {
-  await screen.findByLabelText('Profile tab');
-  await settle(() => screen.UNSAFE_getByType(MainTabs).props.navigation.navigate(route));
+async function openFromProfile(row) {
+  await tap('Profile tab');
+  await tap(row);
 }
 
 describe('onboarding', () => {
@@ -101,11 +100,15 @@ describe('onboarding', () => {
     expect(traineeOf(account).profile).toMatchObject({ weekdays: [2, 5], limitations: ['knee'] });
   });
 
-  test('deleting the account wipes unfinished answers from the phone', async () => {
-    const { phone, app, account } = await asNewTrainee();
+  test('deleting the account from the first step wipes the unfinished answers', async () => {
+    const { phone } = await asNewTrainee();
     await tap(/Strength/, 'radio');
     expect(keysOn(phone)).toContain(`${phone.userId}/draft/onboarding`);
-    await settle(() => app.auth.deleteAccount(account));
+    await tap('Account');
+    await tap(/Delete account/);
+    await type('Type DELETE to confirm', 'DELETE');
+    await tap('Delete my account');
+    await screen.findByText('Your account and all of its data have been deleted.');
     expect(keysOn(phone)).toEqual([]);
   });
 
@@ -198,7 +201,7 @@ describe('editing the profile', () => {
 
   async function editing(section) {
     const opened = await openApp({ entries: entriesOf(runner) });
-    await open('EditProfile');
+    await openFromProfile(/Training profile/);
     await tap(section);
     return opened;
   }
@@ -253,7 +256,7 @@ test('Membership shows when it renews, and leads to the store', async () => {
   const receipt = `dev:${new Date('2099-02-15T12:00').toISOString()}`;
   await phone.server('POST', '/membership', { receipt });
   await launch(phone);
-  await open('Membership');
+  await openFromProfile(/Membership/);
   expect(await screen.findByText('15 February 2099')).toBeVisible();
   await tap(/Manage in the App Store/);
   expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');

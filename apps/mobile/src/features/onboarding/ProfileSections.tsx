@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 
 import { BottomSheet, Button, ListGroup, ListRow, Stack } from '../../ui';
 import { sectionsFor, type Section } from './sections';
@@ -33,6 +34,11 @@ function SectionRow({ form, section }: { form: ProfileForm; section: Section }) 
     void form.trigger();
   }
 
+  const fields = (
+    <Stack gap="xl">
+      <section.Fields form={form} />
+    </Stack>
+  );
   return (
     <>
       <ListRow
@@ -45,12 +51,11 @@ function SectionRow({ form, section }: { form: ProfileForm; section: Section }) 
       <BottomSheet
         visible={isOpen}
         title={section.name}
+        scroll={!section.fullHeight}
         onClose={close}
         footer={<Button label="Done" onPress={closeIfValid} />}
       >
-        <Stack gap="xl">
-          <section.Fields form={form} />
-        </Stack>
+        {section.fullHeight ? <ScrollView>{fields}</ScrollView> : fields}
       </BottomSheet>
     </>
   );

@@ -28,6 +28,8 @@ export interface Section {
   fields: (keyof ProfileFields)[];
   Fields: ComponentType<StepProps>;
   summary: (fields: ProfileFields) => string;
+  /** For fields whose height changes with each tap, which would move a shorter sheet. */
+  fullHeight?: boolean;
 }
 
 function runningSummary({ runsNow, weeklyDistance, distanceUnit, recent5k }: ProfileFields) {
@@ -82,6 +84,7 @@ const SECTIONS: Section[] = [
     icon: 'calendar-outline',
     fields: ['weekdays'],
     Fields: ScheduleStep,
+    fullHeight: true,
     summary: ({ weekdays, sessionMinutes }) =>
       `${weekdays.map(shortWeekdayName).join(', ')} · ${sessionMinutes} min`,
   },

@@ -4,8 +4,7 @@ import { useApp } from '../../context/AppContext';
 import { Notice } from '../../ui';
 
 const MESSAGES = {
-  expired:
-    'Your sign-in has expired. Unsent training is safe on this phone, and syncs when you sign in again.',
+  expired: 'Your sign-in has expired. Unsent training is safe, and syncs when you sign in.',
   deleted: 'Your account and all of its data have been deleted.',
 };
 

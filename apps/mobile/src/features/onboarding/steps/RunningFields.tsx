@@ -14,7 +14,7 @@ export function RunningFields({ form: { control } }: StepProps) {
   return (
     <>
       <ChipGroup
-        label="Your running"
+        label="Do you run now?"
         tone="run"
         options={RUNS_NOW}
         value={field.value}

@@ -26,9 +26,14 @@ export function ScheduleStep({ form }: StepProps) {
   const fields = useValidFields(form);
   const week = fields && describeWeek(answersOf(fields));
 
+  const sessionMinutes = length.value ?? 0;
+  const asksLongRun = sessionMinutes > 0 && isRunner({ goal, runsNow });
+  const extraMinutes = asksLongRun ? Math.max(0, longRun.value - sessionMinutes) : 0;
+  const minutes = weekdays.length * sessionMinutes + extraMinutes;
+
   return (
     <>
-      <WeekInNumbers days={weekdays.length} sessionMinutes={length.value} week={week} />
+      <WeekInNumbers days={weekdays.length} minutes={minutes} week={week} />
       <WeekdayPicker form={form} />
       <Field label="Session length" error={fieldState.error?.message}>
         <Row role="radiogroup" aria-label="Session length">
@@ -44,12 +49,12 @@ export function ScheduleStep({ form }: StepProps) {
           ))}
         </Row>
       </Field>
-      {isRunner({ goal, runsNow }) && length.value && (
+      {asksLongRun && (
         <ChipGroup
           label="Time for a long run"
           tone="run"
           options={longRunOptions(length.value)}
-          value={longRun.value > length.value ? longRun.value : NO_EXTRA_TIME}
+          value={extraMinutes > 0 ? longRun.value : NO_EXTRA_TIME}
           onChange={longRun.onChange}
         />
       )}

@@ -19,13 +19,13 @@ function Figure({ value, caption }: { value: number; caption: string }) {
 
 interface WeekInNumbersProps {
   days: number;
-  sessionMinutes: number | undefined;
+  minutes: number;
   /** Missing until the schedule is one that can be planned. */
   week: WeekSummary | undefined;
 }
 
-export function WeekInNumbers({ days, sessionMinutes = 0, week }: WeekInNumbersProps) {
-  const hours = (days * sessionMinutes) / 60;
+export function WeekInNumbers({ days, minutes, week }: WeekInNumbersProps) {
+  const hours = minutes / 60;
   return (
     <Card>
       <Row>
