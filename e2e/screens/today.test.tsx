@@ -111,6 +111,12 @@ describe("a workout's lifts", () => {
     expect(await text('Up 2.5 kg: last time you hit every rep at RPE 7.')).toBeVisible();
   });
 
+  test('a tap shows how one is done', async () => {
+    await open();
+    await tap(/^Back squat, /);
+    expect(await text('Alternatives')).toBeVisible();
+  });
+
   test('one can be swapped before starting', async () => {
     await open();
     await tap('Swap Back squat');
@@ -139,6 +145,14 @@ describe('when life happens', () => {
     await goEasier();
     expect(await label('Back squat, 2 × 5 · 90 kg')).toBeVisible();
     expect(await text('You asked to go easier today.')).toBeVisible();
+  });
+
+  test('starting ends the offer to undo a choice', async () => {
+    await open();
+    await goEasier();
+    await label('Undo');
+    await tap('Start');
+    expect(screen.queryByLabelText('Undo')).toBeNull();
   });
 
   test('20 minutes cuts the workout to fit', async () => {
@@ -318,7 +332,7 @@ describe('the week and the plan', () => {
     await tap(/Week 6/);
     await tap(/Sat 13 Feb/);
     expect(await text('Week 6 · Day 3')).toBeVisible();
-    expect(await text('Preview')).toBeVisible();
+    expect(await text('7 km · about 49 min')).toBeVisible();
   });
 });
 

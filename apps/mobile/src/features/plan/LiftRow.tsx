@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { Badge, Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
+import { Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
 import { ExerciseDemo } from '../exercises/ExerciseDemo';
 import { describeTarget } from '../exercises/exerciseWords';
 
@@ -29,7 +29,6 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
   const { exerciseId, swappedFrom, target, change } = lift;
   const exercise = exerciseById(exerciseId, ownExercises);
   const unit = settings.weightUnit;
-  const scheme = formatScheme(exercise, target);
 
   return (
     <Row gap="none">
@@ -41,14 +40,22 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
         <ExerciseDemo exerciseId={exerciseId} size={LIFT_PICTURE_SIZE} />
         <Stack gap="none" grow>
           <Text weight="semibold">{exercise.name}</Text>
-          <Row wrap gap="none" style={styles.scheme}>
-            <Text variant="caption" tone="muted">
-              {swappedFrom ? `${scheme} · for ${liftName(exerciseById(swappedFrom))}` : scheme}
-            </Text>
-            {change ? (
-              <Badge small label={change} tone={change.startsWith('+') ? 'progress' : 'hold'} />
-            ) : null}
-          </Row>
+          <Text variant="caption" tone="muted">
+            {formatScheme(exercise, target)}
+            {swappedFrom && ` · for ${liftName(exerciseById(swappedFrom))}`}
+            {change && (
+              <>
+                {' · '}
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  tone={change.startsWith('+') ? 'progress' : 'text'}
+                >
+                  {change}
+                </Text>
+              </>
+            )}
+          </Text>
         </Stack>
         {target.loadKg ? (
           <Quantity size="h3" value={formatNumber(fromKg(target.loadKg, unit), 2)} unit={unit} />
@@ -69,6 +76,5 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
 
 const styles = StyleSheet.create({
   lift: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  scheme: { columnGap: spacing.sm },
   swap: { alignItems: 'center', justifyContent: 'center', marginRight: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { Prescription } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../ui';
+import { Button, useSnackbar } from '../../ui';
 import { useStartWorkout } from '../workout/useStartWorkout';
 
 interface StartButtonProps {
@@ -14,10 +14,13 @@ interface StartButtonProps {
 export function StartButton({ prescription, label = 'Start', quiet }: StartButtonProps) {
   const navigation = useNavigation();
   const workout = useStartWorkout();
-  const start = () =>
-    prescription.type === 'run'
-      ? navigation.navigate('RunSetup', { prescription })
-      : workout.mutate(prescription);
+  const snackbar = useSnackbar();
+  const start = () => {
+    // A session keeps the targets that it starts with, so an Undo on offer could not change them.
+    snackbar.hide();
+    if (prescription.type === 'run') navigation.navigate('RunSetup', { prescription });
+    else workout.mutate(prescription);
+  };
 
   return quiet ? (
     <Button label={label} variant="secondary" loading={workout.isPending} onPress={start} />

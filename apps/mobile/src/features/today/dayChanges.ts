@@ -36,7 +36,7 @@ export function fitInto(plan: Plan, minutes?: number): PlanChange {
 
 /** With no `equipment` the profile's counts again. */
 export function trainWith(plan: Plan, equipment?: Equipment[]): PlanChange {
-  const message = equipment ? 'Equipment changed for today only.' : 'Back to your usual equipment.';
+  const message = equipment ? 'Equipment changed for today.' : 'Back to your usual equipment.';
   return choose(plan, { equipment }, message);
 }
 
