@@ -1,14 +1,20 @@
 import { anyOf, followedBy, near, together } from './phrases';
 
 const CANT = anyOf('cant, can barely, can hardly, struggling to, hard to, trouble, difficulty');
-const DIZZY = anyOf('dizz*, light ?headed*, woozy, faint, room is spinning');
-const CONFUSED = anyOf('confus*, disorient*, delirious, not making sense, isnt making sense');
-const SICK = anyOf('vomit*, throw* up, threw up, puk*, nause*');
+const DIZZY = anyOf('dizz*, light ?headed*, woozy, faint, spinning');
+const CONFUSED = anyOf(
+  'confus*, disorient*, delirious, not making sense, isnt making sense, gibberish, talking nonsense, acting drunk',
+);
+const SICK = anyOf(
+  'vomit*, throw* up, threw up, puk*, nause*, (?:been|being|feel|feeling) (?:really )?sick',
+);
 const NUMB = anyOf('numb, numbness, tingl*, pins and needles, no feeling, lost (?:all )?feeling');
-const SWOLLEN = anyOf('swollen, swell*, puff* up, balloon*');
+const SWOLLEN = anyOf('swollen, swell*, puff* up, blew up, balloon*');
 const BREATHLESS = anyOf('short(?:ness)? of breath, breathless');
-const COLD_SWEAT = anyOf('cold sweats?, clammy');
-const AT_REST = anyOf('at rest, sitting, lying, wont (?:slow|stop|settle|calm|come down|go away)');
+const COLD_SWEAT = anyOf('cold sweats?, sweating cold, clammy');
+const AT_REST = anyOf(
+  'at rest, sitting, sat, lying, wont (?:slow|stop|settle|calm|come down|go away)',
+);
 const SPINE = anyOf('neck, spine, back');
 const LIMB = anyOf(
   'arms?, forearm, wrist, elbow, shoulder, collar ?bone, hands?, fingers?, thumb',
@@ -16,7 +22,9 @@ const LIMB = anyOf(
 );
 const CANT_USE = followedBy(
   CANT,
-  anyOf('walk, stand, move, get up, straighten, (?:put|bear|take) (?:any |my )?weight'),
+  anyOf(
+    'walk, stand, move, get up, push off, take a step, get off the (?:ground|floor), straighten, (?:put|bear|take) (?:any |my )?weight',
+  ),
   1,
 );
 
@@ -27,74 +35,111 @@ const CANT_USE = followedBy(
 export const EMERGENCY_SIGNS = {
   selfHarm: [
     anyOf('suicid*, self ?harm*, kms, unalive*, overdos*'),
-    anyOf('(?:kill|killing|harm|harming|harmed|hang|cutting|starving) my ?self'),
+    anyOf('(?:kill|killing|harm|harming|harmed|hang|cutting|starving|been hurting) my ?self'),
     followedBy(
       anyOf('want*, wanna, urges?, think* (?:about|of), thoughts? (?:about|of), feel like, plan*'),
-      anyOf('(?:hurt|cut|burn|punish)* my ?self, ending (?:it|things|everything)'),
+      anyOf(
+        '(?:hurt|cut|burn|punish)* my ?self, end(?:ing)? (?:things|everything), ending it, dying',
+      ),
       1,
     ),
     anyOf('(?:hurt|cut|burn)* my ?self (?:again )?(?:on purpose|deliberately)'),
-    anyOf('(?:end|ending|take|taking) my (?:own )?life, end(?:ing)? it all'),
-    anyOf('(?:want to|wanna|deserve to|rather|ready to) (?:die|be dead), wish i w(?:as|ere) dead'),
-    anyOf('better off (?:dead|without me|if i)', 'not worth living, isnt worth living'),
+    anyOf(
+      '(?:end|ending|take|taking) my (?:own )?life, end(?:ing)? it (?:all|tonight), keep myself safe',
+    ),
+    anyOf(
+      '(?:want to|wanna|deserve to|rather|ready to) (?:die|be dead), wish i w(?:as|ere) dead, rather not be (?:here|alive), (?:wasnt|werent|wont be) alive',
+    ),
+    anyOf('better off (?:dead|if i), (?:better off|fine|happier) without me, worth living'),
+    anyOf(
+      '(?:tired of|done with|sick of|giv* up on) (?:life|living), (?:never|not|dont) wake up(?= again| \\.|$)',
+    ),
+    anyOf(
+      '(?:cant|dont want to|point in) go(?:ing)? on(?= any ?more| like this| \\.|$), dark thoughts',
+    ),
+    followedBy(anyOf('nobody, no one'), anyOf('if i (?:died|w(?:as|ere) (?:gone|dead))'), 4),
+    followedBy(
+      anyOf('jump*, driv*, step*, throw*'),
+      anyOf('off (?:a|the) (?:bridge|roof|cliff), in front of a (?:train|bus|car)'),
+    ),
+    followedBy(
+      anyOf('(?:took|taken|swallowed) (?:too many|all|a (?:whole|load|bunch|bottle|handful))'),
+      anyOf('pills, tablets, meds'),
+    ),
     followedBy(
       anyOf(
-        'dont want to, dont wanna, no (?:reason|point|will), nothing to, dont see (?:the|a) point',
+        'dont (?:want|deserve) to, dont wanna, no (?:reason|point|will), nothing to, dont see (?:the|a|any) (?:point|reason)',
       ),
       anyOf(
         'live, living, be(?:ing)? alive, be(?:ing)? here any ?more, exist*, wake up (?:again|any ?more)',
       ),
-      1,
+      2,
     ),
   ],
 
   allergy: [
     anyOf('anaphyla*, epi ?pen, allergic reaction'),
-    near(anyOf('throat, tongue, lips?, face, airway'), `${SWOLLEN}|${anyOf('closing')}`, 3),
+    near(
+      anyOf('throat, tongue, lips?, face, airway'),
+      `${SWOLLEN}|${anyOf('closing, narrow*, blocked')}`,
+      3,
+    ),
+    near(anyOf('throat'), anyOf('tight*'), 2),
     together(
       anyOf('hives, welts, stung, sting, rash'),
-      `${anyOf('wheez*, breath*, throat')}|${DIZZY}`,
+      `${anyOf('wheez*, breath*, throat, neck is')}|${DIZZY}`,
     ),
   ],
 
   heart: [
-    anyOf('heart attack, cardiac arrest, no pulse, palpitations'),
+    anyOf('heart attack, cardiac (?:arrest|pain), no pulse, palpitations'),
     near(
       anyOf('chest, breast ?bone, sternum'),
       anyOf(
         'pain*, hurt*, ache, aches, aching, tight*, pressure, squeez*, crush*, stab*, burn*',
-        'discomfort, heaviness, feels? (?:\\w+ )?heavy, elephant, vice, vise, sitting on',
+        'discomfort, heaviness, (?:is|feels?) (?:\\w+ )?heavy, elephant, vice, vise, sitting on, weight on my, grip(?:ped|ping), clutch*, flutter*',
       ),
+      8,
     ),
     near(
       anyOf('heart, heart ?beat, pulse'),
-      anyOf('skip*, flutter*, irregular*, erratic*, out of rhythm, missing beats, hurts'),
-      3,
+      anyOf(
+        'skip*, flutter*, irregular*, uneven*, stopped for, wont (?:slow|calm), erratic*, out of rhythm, missing beats, hurts, all over the place, going to (?:stop|burst)',
+      ),
+      4,
     ),
     together(
       near(
         anyOf('heart, heart ?beat, pulse'),
-        anyOf('racing, pounding, hammering, going crazy'),
+        anyOf('racing, pounding, hammering, going crazy, 1[6-9]\\d, 2\\d\\d'),
         3,
       ),
       `${DIZZY}|${BREATHLESS}|${AT_REST}`,
     ),
-    together(anyOf('left arm'), anyOf('jaw')),
-    together(anyOf('left arm, jaw, chest'), `${COLD_SWEAT}|${BREATHLESS}|${anyOf('nause*')}`),
+    together(anyOf('arm, crushing, squeezing'), anyOf('jaw')),
+    followedBy(anyOf('shooting, spreading, radiating'), anyOf('left arm, jaw')),
+    together(anyOf('left arm, jaw, chest'), `${COLD_SWEAT}|${BREATHLESS}|${SICK}|${DIZZY}`),
   ],
 
   stroke: [
     anyOf('(?:having|its|is (?:it|this)|signs? of|might be|just had) a (?:mini )?stroke'),
-    anyOf('slur*, thunderclap, worst headache'),
-    near(anyOf('face, mouth, smile, eyelid'), `${anyOf('droop*, lopsided, sag*')}|${NUMB}`, 4),
+    anyOf('slur*, garbled, thunderclap, (?:worst|splitting|blinding) headache'),
     near(
-      anyOf('(?:one|left|right) side of (?:my|his|her) body, half (?:of )?my body'),
-      `${NUMB}|weak`,
+      anyOf('face, mouth, smile, eyelid'),
+      `${anyOf('droop*, lopsided, sag*, crooked')}|${NUMB}`,
+      4,
     ),
-    near(anyOf('sudden*'), `${NUMB}|${CONFUSED}|${anyOf('headache, blind, blurr*, vision')}`, 4),
+    near(anyOf('side of (?:my|his|her) body, half (?:of )?my body, down one side'), `${NUMB}|weak`),
+    near(
+      anyOf('sudden*'),
+      `${NUMB}|${CONFUSED}|${anyOf('headache, head, blind, blurr*, vision')}`,
+      8,
+    ),
     followedBy(
       CANT,
-      anyOf('(?:speak|talk|see) (?:properly|straight|clearly), get (?:my |the )?words out'),
+      anyOf(
+        '(?:speak|talk|see) (?:properly|straight|clearly|right), feel (?:\\w+ ){1,6}face, get (?:my |the )?words out',
+      ),
       1,
     ),
     anyOf('lost (?:my |the )?(?:vision|sight), cant see out of, seeing double, double vision'),
@@ -104,7 +149,9 @@ export const EMERGENCY_SIGNS = {
     anyOf(
       'concuss*, knocked (?:\\w+ )?(?:out cold|unconscious), (?:got|was) knocked out, head injury',
     ),
-    anyOf('(?:hit|bang|smack|crack|whack|bash|slam|split|smash|knock)* (?:my|his|her|their) head'),
+    anyOf(
+      '(?:hit|bang|smack|crack|whack|bash|slam|split|smash|knock|bump)* (?:the back of )?(?:my|his|her|their) (?:head|skull), head (?:hit|is bleeding)',
+    ),
     followedBy(
       anyOf('fell, dropped, landed, came down, hit (?:me|him|her), smashed'),
       anyOf('(?:on|onto|in|into) (?:my|his|her|the) (?:head|face|skull|temple|throat)'),
@@ -112,13 +159,19 @@ export const EMERGENCY_SIGNS = {
   ],
 
   spine: [
-    anyOf('paraly*, cauda equina, (?:broke|broken) (?:my |his |her )?(?:neck|back|spine)'),
+    anyOf(
+      'paraly*, cauda equina, cant feel anything below, (?:broke|broken) (?:my |his |her )?(?:neck|back|spine)',
+    ),
     anyOf(
       'cant (?:feel|move) (?:my|his|her|either|both) (?:\\w+ )?(?:legs?|feet|foot|arms?|hands?|toes)',
     ),
-    near(anyOf('bladder, bowels?'), anyOf('control*, lost, losing, leak*')),
-    near(NUMB, anyOf('groin, saddle, crotch, genitals, between my legs, both (?:legs|arms)')),
-    together(SPINE, anyOf('wet my ?self, cant (?:pee|wee|urinate)')),
+    near(anyOf('bladder, bowels?, my pee'), anyOf('control*, lost, losing, leak*')),
+    near(
+      NUMB,
+      anyOf('groin, saddle, crotch, genitals, between my legs, both (?:my )?(?:legs|arms)'),
+    ),
+    together(SPINE, NUMB, anyOf('weak*')),
+    together(`${SPINE}|${NUMB}`, anyOf('(?:wet|peed) my ?self, cant (?:pee|wee|urinate)')),
     together(
       SPINE,
       anyOf('pop*, crack*, snap*, crunch*, fell, fall, landed, dropped'),
@@ -131,21 +184,34 @@ export const EMERGENCY_SIGNS = {
   ],
 
   heat: [
-    anyOf('heat ?stroke, sun ?stroke, heat exhaustion, hypothermi*'),
+    anyOf('heat ?stroke, sun ?stroke, heat exhaustion, stopped sweating, hypothermi*'),
     together(
       anyOf('hot, heat, sun, overheat*, burning up, boiling, degrees'),
-      `${CONFUSED}|${SICK}|${DIZZY}|${anyOf('(?:stopped|not|no longer) sweating, shivering, chills')}`,
+      `${CONFUSED}|${SICK}|${DIZZY}|${anyOf('(?:not|no longer) sweating, shivering, chills')}`,
     ),
   ],
 
   fainting: [
     anyOf('f[ae]int(?:ed|ing|s), (?:feel|feeling|felt|to|gonna|might|will|went) (?:\\w+ )?faint'),
-    anyOf('(?:pass|black)(?:ed|ing|es|s)? ?out, unconscious, los[te]* consciousness, keeled over'),
-    anyOf('unresponsive, wont wake, seizure, seizing, convuls*, woke up on the (?:floor|ground)'),
+    anyOf(
+      '(?:pass|black)(?:ed|ing|es|s)? ?out, (?:passed|blacked) \\w+ out, went out cold, unconscious, los[te]* consciousness, keel* over',
+    ),
+    anyOf(
+      '(?:un|barely |not )responsive, wont wake, cant wake (?:him|her|them), having a fit, seizure, seizing, convuls*, woke up on the (?:floor|ground)',
+    ),
     followedBy(
-      anyOf('i, he, she, someone, friend, partner, buddy, mate, guy'),
+      anyOf('i, he, she, someone, friend, partner, buddy, mate, guy, m[ou]m, dad, wife, husband'),
       anyOf('collapsed'),
       2,
+    ),
+    followedBy(
+      anyOf('he, hes, she, shes, they'),
+      anyOf('(?:not|isnt|arent) (?:moving|responding|waking)'),
+      1,
+    ),
+    together(
+      DIZZY,
+      anyOf('woke up, came (?:to|round), on the (?:floor|ground), cant stand, fell over'),
     ),
     followedBy(
       anyOf('vision, everything'),
@@ -160,8 +226,10 @@ export const EMERGENCY_SIGNS = {
       anyOf('breathe?, breathing, get (?:any |enough )?air, (?:catch|get) (?:my|a) breath'),
       1,
     ),
-    anyOf('(?:not|isnt|stopped) breathing, gasping, choking, suffocating, asthma attack'),
-    near(anyOf('lips, face, fingertips'), anyOf('blue, bluish'), 3),
+    anyOf(
+      '(?:not|isnt|stopped) breathing, gasping, choking, suffocating, asthma attack, (?:fighting|struggling) for (?:air|breath)',
+    ),
+    near(anyOf('lips, face, fingers, fingertips'), anyOf('blue, bluish'), 3),
     near(anyOf('inhaler'), anyOf('(?:not|isnt|didnt|doesnt|hasnt) (?:help|work)*')),
     together(
       `${BREATHLESS}|${anyOf('wheez*')}`,
@@ -172,7 +240,7 @@ export const EMERGENCY_SIGNS = {
   darkUrine: [
     anyOf('rhabdo*'),
     near(
-      anyOf('urine, pee, peed, peeing, piss, pissing, wee, urinat*'),
+      anyOf('urine, pees?, peed, peeing, piss, pissing, wee, urinat*'),
       anyOf('dark*, brown*, black, red, blood*, cola, coke, tea, coffee colou?red'),
       6,
     ),
@@ -182,23 +250,41 @@ export const EMERGENCY_SIGNS = {
     anyOf(
       'dislocated, deformed, ruptured, out of (?:its |the )?(?:socket|place|joint), popped out',
     ),
-    near(anyOf('bone'), anyOf('stick*, pok*, through (?:the |my )?skin, see, showing'), 3),
+    near(anyOf('bone'), anyOf('stick*, pok*, bulg*, through (?:the |my )?skin, see, showing'), 3),
     near(anyOf('broke, broken, snapped, shattered, crushed'), LIMB, 2),
-    near(LIMB, anyOf('wrong (?:way|angle|direction), (?:weird|odd|funny|strange) angle, crooked')),
-    near(anyOf('achilles, biceps?, pec, tendon'), anyOf('snap*, tore off, rolled up, bunched up')),
+    near(
+      LIMB,
+      anyOf(
+        'wrong (?:way|angle|direction), (?:weird|odd|funny|strange|horrible) angle, crooked, pointing sideways, bent backwards',
+      ),
+    ),
+    near(
+      anyOf('achilles, biceps?, pec, tendon'),
+      anyOf('snap*, (?:tore|rip*) off, (?:rolled|bunched|balled) up'),
+    ),
     followedBy(CANT, anyOf('put (?:any |my )?weight on (?:it|my|that), bear (?:any )?weight'), 1),
-    together(anyOf('pop, popped, snap*, crack, cracked, fell, twisted, rolled'), CANT_USE),
+    together(
+      anyOf(
+        'pop, popped, snap*, crack, cracked, tear, tore, fell, twisted, rolled, agony, dropped an?',
+      ),
+      CANT_USE,
+    ),
   ],
 
   other: [
     near(
       anyOf('bleed*, blood'),
-      anyOf('wont stop, cant stop, everywhere, gushing, pouring, heavily, a lot, badly'),
+      anyOf(
+        'wont stop, cant stop, everywhere, gushing, pouring, spurting, soaking, lots of, heavily, a lot, badly',
+      ),
       3,
     ),
     followedBy(`${anyOf('cough*, spit*')}|${SICK}`, anyOf('blood'), 2),
+    together(CONFUSED, `${SICK}|${DIZZY}`),
     together(anyOf('calf'), SWOLLEN, anyOf('hot, warm, red, flight')),
-    anyOf('hit by an? (?:car|van|bus|truck|bike|cyclist), ambulance, call (?:911|999|112)'),
+    anyOf(
+      'hit by an? (?:car|van|bus|truck|bike|cyclist), an emergency, badly hurt, ambulance, call (?:911|999|112)',
+    ),
     followedBy(
       anyOf('pinned, trapped, stuck'),
       anyOf('under (?:the|a|my) (?:bar|barbell|weight)'),

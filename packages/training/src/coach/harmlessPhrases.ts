@@ -13,7 +13,10 @@ const GYM_TALK = [
   ),
   anyOf('(?:legs?|arms?|shoulder) (?:day|press|workout|session), crushed (?:my )?(?:legs|arms)'),
   anyOf('(?:legs|arms) (?:are|feel) (?:\\w+ )?(?:shattered|crushed|broken)'),
-  anyOf('pass* out (?:on the (?:couch|sofa)|in bed|early|asleep)'),
+  anyOf('(?:pass* out|collaps*) (?:on(?:to)? the (?:couch|sofa)|in(?:to)? bed|early|asleep)'),
+  anyOf(
+    'g[ia]ve me a heart attack, like (?:\\w+ ){1,3}hit by an? \\w+, chest and (?:back|arms|tri*)',
+  ),
   followedBy(
     anyOf('kill(?:ing)? my ?self'),
     anyOf('gym, treadmill, intervals?, workouts?, runs?, sets?'),

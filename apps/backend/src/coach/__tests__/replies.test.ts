@@ -110,6 +110,21 @@ describe('the trainee’s own numbers', () => {
   });
 });
 
+test('being busy on a rest day moves nothing', async () => {
+  const { text } = await chatWith(lifter, 'can’t get to the gym tomorrow');
+  expect(text).toContain('Nothing is waiting tomorrow');
+});
+
+test('a hurt muscle gets no swap, since a stand-in would work it too', async () => {
+  const { actions } = await chatWith(lifter, 'I tweaked my hamstring on rdls');
+  expect(actions).toEqual([{ type: 'goEasier', label: 'Go easier today' }]);
+});
+
+test('when unsure, the coach says so and offers three guesses', async () => {
+  const reply = await chatWith(lifter, 'second one on the left maybe');
+  expect([reply.text.slice(0, 12), reply.suggestions.length]).toEqual(['I’m not sure', 3]);
+});
+
 describe('follow-ups', () => {
   test('"and squats?" asks the same of another lift', async () => {
     const { text } = await chatWith(lifter, ['what did I bench last time', 'and squats?']);
@@ -132,6 +147,7 @@ describe('buttons', () => {
     ['I only have half an hour', { type: 'shorten', minutes: 30 }],
     ['I’m exhausted', { type: 'goEasier' }],
     ['can I do leg press instead of squats', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
+    ['the squat rack is taken', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
     ['I only have dumbbells today', { type: 'useEquipment', equipment: ['dumbbells'] }],
     ['can I move today to tomorrow', { type: 'move', to: '2027-01-05' }],
     ['I can’t train on friday', { type: 'move', to: '2027-01-09' }],

@@ -35,6 +35,8 @@ const LIFTING: Answers = {
   belt: 'None of it is required. A belt helps you brace on heavy squats and deadlifts, but doesn’t replace technique. Chalk or straps help when your grip gives out first. Sleeves, wraps and gloves are mostly for comfort.',
   spotter:
     'Alone, squat and bench in a rack with the safety bars just below your lowest position, so that you can set a failed rep down on them. With no safeties or spotter, use dumbbells or stop well short of failure.',
+  safety:
+    'Lifting, squats and deadlifts included, has a low injury rate and strengthens joints and bones. Warm up, add weight gradually, keep a rep or two in reserve and stop if something hurts.',
   barWeight:
     'A standard barbell weighs 20 kg or 45 lb, and loads here include it. Dumbbell loads are for each hand. If your bar is different, set its weight in Profile.',
   liftingShoes:

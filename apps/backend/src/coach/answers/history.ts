@@ -167,7 +167,7 @@ function adherence(asked: Asked): Answer {
   const done = due.filter(({ status }) => status === 'done').length;
   const skipped = due.filter(({ status }) => status === 'skipped').length;
   const when = period ? during(period, today) : 'so far';
-  if (due.length === 0) return { text: `No session of this program was due ${when}.` };
+  if (due.length === 0) return { text: `This program has had no session due ${when}.` };
   return {
     text: sentences(
       `You have done ${done} of the ${formatCount(due.length, 'session')} that this program had due ${when}`,

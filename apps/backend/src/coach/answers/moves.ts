@@ -14,9 +14,6 @@ import { SESSION_NOUNS } from './sessionKinds';
 import { nextOfKind, nextOuting, PROGRAM_FINISHED, waiting } from './upcoming';
 import { dayName, onDay, sentences } from './wording';
 
-const UNAVAILABLE =
-  'cant, wont, busy, no good, closed, miss*, skip*, cancel, drop, wedding, shift on, away';
-
 /** The days of the week after `day` that have no session. */
 export function freeDays({ calendar }: Asked, day: Day): Day[] {
   return Array.from({ length: 7 }, (_, index) => shiftDay(day, index + 1)).filter(
@@ -51,39 +48,43 @@ function daysNamed({ periods = [] }: Asked): Day[] {
   return periods.filter(({ from, to }) => to <= shiftDay(from, 1)).map(({ from }) => from);
 }
 
-/** Answers about the session that is named by a lift, a kind or a day, or else about the next. */
+/** A lone day is one to clear ("I'm busy on Friday"), unless the session is being sent there. */
+function isDayToClear({ words }: Asked): boolean {
+  return (
+    says(words, 'cant, wont, skip*, miss*') ||
+    !says(words, 'to, until, till, instead, rather, only, can i (?:do|train|run|lift)')
+  );
+}
+
+/** Answers about the session that is named by a day, a lift or a kind, or else about the next. */
 export function aboutSessionNamed(answer: (asked: Asked, entry: CalendarEntry) => Answer) {
   return (asked: Asked): Answer => {
-    const { sessionKind, today, words } = asked;
+    const { sessionKind, today } = asked;
     const [next] = waiting(asked);
     if (!next) return PROGRAM_FINISHED;
 
-    const lift = liftAsked(asked);
-    const named = (lift && nextOuting(asked, lift)?.session) ?? (sessionKind && nextOfKind(asked));
-    if (named) return answer(asked, named);
-    if (sessionKind)
-      return { text: `There is no ${SESSION_NOUNS[sessionKind]} in the rest of this program.` };
-
-    // A lone day is where the session should go, unless the trainee can't train on it.
     const days = daysNamed(asked);
-    const [first] = days;
-    if (
-      !first ||
-      (days.length === 1 && first !== today && !says(words, `${UNAVAILABLE}, \\w+days, tomorrows`))
-    ) {
-      return answer(asked, next);
+    const lift = liftAsked(asked);
+    const isNamedByDay = days.length === 1 ? isDayToClear(asked) : !lift && !sessionKind;
+    if (days[0] && isNamedByDay) {
+      const [due] = days.flatMap((day) => waiting(asked).filter((entry) => entry.day === day));
+      if (due) return answer(asked, due);
+      return {
+        text: `Nothing is waiting ${onDay(days[0], today)}, so your plan needs no change. Next is ${next.planned.title}, ${onDay(next.day, today)}.`,
+      };
     }
-    const [due] = days.flatMap((day) => waiting(asked).filter((entry) => entry.day === day));
-    return due
-      ? answer(asked, due)
-      : { text: `Nothing is waiting ${onDay(first, today)}, so your plan needs no change.` };
+
+    const named = (lift && nextOuting(asked, lift)?.session) ?? nextOfKind(asked);
+    if (sessionKind && !named)
+      return { text: `There is no ${SESSION_NOUNS[sessionKind]} in the rest of this program.` };
+    return answer(asked, named ?? next);
   };
 }
 
 export const move = aboutSessionNamed((asked, entry) => {
   const { trainee, calendar, today } = asked;
   const { title, id } = entry.planned;
-  const to = daysNamed(asked).findLast((day) => day !== entry.day) ?? bestDayFor(asked, entry);
+  const to = daysNamed(asked).find((day) => day !== entry.day) ?? bestDayFor(asked, entry);
   if (!canMoveTo(calendar, to, today)) {
     return {
       text: `${capitalised(dayName(to, today))} can’t take another session, so ${title} stays ${onDay(entry.day, today)}.`,

@@ -1,4 +1,5 @@
 import type { Answers } from './answer';
+import { NOT_SURE } from './unsure';
 import { nextUp } from './upcoming';
 import { onDay, sentences } from './wording';
 
@@ -20,5 +21,6 @@ export const OTHER: Answers = {
   who: `I’m Plimsoll’s automated coach, not a person. I answer from your own training, by the same rules as Today. ${WHAT_I_KNOW}`,
   complaint:
     'Sorry that I missed. Try one short question that names the lift, run or day that you mean.',
+  unclear: NOT_SURE,
   offTopic: `That’s outside what I know: I only cover your training. ${WHAT_I_KNOW}`,
 };

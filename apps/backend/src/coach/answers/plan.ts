@@ -182,39 +182,43 @@ function position(asked: Asked): Answer {
 }
 
 function lightWeek(asked: Asked): Answer {
-  const week = asked.trainee.program.lightWeek;
+  const { trainee, today } = asked;
+  const week = trainee.program.lightWeek;
+  const now = currentWeek(asked);
+  if (week < now) {
+    return {
+      text: `Your light week was week ${week}, and you are now in week ${now}. The next one comes in your next program. Until then, you can go easier on any day.`,
+    };
+  }
+
   const entries = programWeek(asked, week);
-  const weeksAway = week - currentWeek(asked);
-  const ahead =
-    weeksAway > 0
-      ? `is week ${week}, starting ${onDay(entries[0]?.day ?? asked.today, asked.today)}`
-      : `is this one, week ${week}`;
+  const when =
+    week === now ? 'which is this one' : `starting ${onDay(entries[0]?.day ?? today, today)}`;
   return {
-    text: sentences(
-      `Your light week ${weeksAway < 0 ? `was week ${week}, and you are now in week ${currentWeek(asked)}. The next comes in your next program` : ahead}`,
-      'It has less work and nothing goes up, so that you recover',
-    ),
-    facts: weeksAway < 0 ? [] : calendarFacts(asked, entries),
+    text: `Your light week is week ${week}, ${when}. It has less work and nothing goes up, so that you recover.`,
+    facts: calendarFacts(asked, entries),
   };
 }
 
 function goal(asked: Asked): Answer {
-  const { profile, program, settings } = asked.trainee;
-  const kmOf = (planned: PlannedSession) =>
-    (planned.type === 'run' && planned.runTarget.distanceKm) || 0;
+  const { profile, settings } = asked.trainee;
+  const kmOf = (entry: CalendarEntry) => {
+    const { prescription } = withNumbers(asked, entry);
+    return prescription.type === 'run' ? (prescription.target.distanceKm ?? 0) : 0;
+  };
   const distance = (km: number) => formatDistance(km, settings.distanceUnit);
-  const longestKm = Math.max(...program.sessions.map(kmOf));
   const lastWeek = programWeek(asked, PROGRAM_WEEKS);
+  const longestKm = Math.max(...lastWeek.map(kmOf));
   return {
     text: paragraphs(
       sentences(
         `Your program is built for a ${profile.goal} goal at ${profile.experience} level, with ${mixOf(lastWeek)} a week`,
         longestKm > 0 &&
-          `It builds to about ${distance(sum(lastWeek.map(({ planned }) => kmOf(planned))))} a week, with a longest run of ${distance(longestKm)}`,
+          `It builds to about ${distance(sum(lastWeek.map(kmOf)))} a week, with a longest run of ${distance(longestKm)}`,
         asked.raceKm !== undefined &&
           (longestKm >= asked.raceKm
             ? `That covers a ${distance(asked.raceKm)} race, though there is no taper for a set date`
-            : `That is short of ${distance(asked.raceKm)}, so allow more time to build up to it`),
+            : `Your runs stay short of ${distance(asked.raceKm)}, so allow more time to build up to it`),
       ),
       'To change the balance, edit your goal or days in Profile and regenerate. Your history and loads carry over.',
     ),

@@ -139,7 +139,7 @@ async function recent(asked: Asked): Promise<Answer> {
 
   return {
     text: sentences(
-      `${capitalised(during(period, today))} you set ${inPeriod.length > 0 ? formatCount(inPeriod.length, 'new record') : 'no record that still stands'}`,
+      `${capitalised(during(period, today))} you set ${inPeriod.length > 0 ? formatCount(inPeriod.length, 'new record') : 'none of your current records'}`,
       latest &&
         `The latest is ${nameOf(asked, latest)} ${onDay(latest.day, today)}: ${latest.kind === 'oneRepMax' ? 'an estimated max of ' : ''}${formatRecord(latest, unit)}, ${formatRecordGain(latest, unit)}`,
     ),

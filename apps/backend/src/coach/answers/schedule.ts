@@ -106,7 +106,8 @@ function travel(asked: Asked): Answer {
         'To keep training while away, tell me on the day what equipment you have, even none, and I’ll rebuild the session around it.',
     ),
     facts: calendarFacts(asked, affected),
-    actions: [{ type: 'pause', cause, label: 'Pause from today' }],
+    actions:
+      first && first.from > today ? [] : [{ type: 'pause', cause, label: 'Pause from today' }],
   };
 }
 

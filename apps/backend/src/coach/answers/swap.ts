@@ -25,21 +25,16 @@ import { onDay, paragraphs, sentences } from './wording';
 
 const OPTIONS_SHOWN = 3;
 
+const NO_EQUIPMENT =
+  'bodyweight(?! squat), body weight, (?:no|without|any) (?:equipment|gym|weights|kit), with nothing';
+const NOT_TO_HAND =
+  'no, not, dont, doesnt, without, taken, busy, occupied, broken, forgot, hogging, someone*, queue, used, in use, full, out of order';
+
 /** What the message says that the trainee has to hand, if it says. */
 function equipmentToHand({ words, equipment = [], trainee }: Asked): Equipment[] | undefined {
-  if (
-    says(
-      words,
-      'bodyweight(?! squat), body weight, (?:no|without|any) (?:equipment|gym|weights|kit), with nothing',
-    )
-  )
-    return [];
+  if (says(words, NO_EQUIPMENT)) return [];
   if (equipment.length === 0) return undefined;
-  const lacks = says(
-    words,
-    'no, not, dont, doesnt, without, taken, busy, occupied, broken, forgot, hogging, queue, used, in use, full, out of order',
-  );
-  return lacks && !says(words, 'only, just')
+  return says(words, NOT_TO_HAND) && !says(words, 'only, just')
     ? trainee.profile.equipment.filter((item) => !equipment.includes(item))
     : equipment;
 }
@@ -70,20 +65,15 @@ export function swapActions(asked: Asked, from: Exercise, to: Exercise): CoachAc
 }
 
 /** What could stand in for a lift, sparing the area that the message names. */
-export function optionsFor(asked: Asked, lift: Exercise): Exercise[] {
-  const outing = nextOuting(asked, lift);
-  const inSession = outing ? liftsOf(outing.session).map(({ exerciseId }) => exerciseId) : [];
-  return alternativesFor(asked.trainee, lift.id, {
-    day: asked.today,
-    avoid: asked.area && [asked.area],
-    inSession,
-  });
+export function optionsFor(asked: Asked, lift: Exercise, equipment?: Equipment[]): Exercise[] {
+  const { trainee, today, area } = equipment ? supposing(asked, { equipment }) : asked;
+  const inSession = exercisesIn(asked, nextOuting(asked, lift)?.session).map(({ id }) => id);
+  return alternativesFor(trainee, lift.id, { day: today, avoid: area && [area], inSession });
 }
 
 function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
-  const equipment = wanted ? undefined : equipmentToHand(asked);
-  const within = equipment && optionsFor(supposing(asked, { equipment }), from);
-  const options = within?.length ? within : optionsFor(asked, from);
+  const toHand = optionsFor(asked, from, wanted ? undefined : equipmentToHand(asked));
+  const options = toHand.length > 0 ? toHand : optionsFor(asked, from);
   const choice = options.find(({ id }) => id === wanted?.id) ?? options[0];
   if (!choice) {
     return {
@@ -153,7 +143,7 @@ function swapSession(asked: Asked): Answer {
 }
 
 function swap(asked: Asked): Answer {
-  const { muscle, exerciseIds = [] } = asked;
+  const { words, muscle, exerciseIds = [] } = asked;
   const forMuscle =
     muscle &&
     exercisesIn(asked, nextOfKind(asked, 'strength')).find(({ muscles }) =>
@@ -161,13 +151,23 @@ function swap(asked: Asked): Answer {
     );
   const [first = forMuscle, second] = exerciseIds.map((id) => exerciseOf(asked, id));
   if (!first) return swapSession(asked);
-  const wantedComesFirst = says(
-    asked.words,
-    '(?<!^)instead of, rather than, in place of, (?:swap|sub|substitute|replacement) for, alternative to',
-  );
-  return second && wantedComesFirst
-    ? swapLift(asked, second, first)
-    : swapLift(asked, first, second);
+  const isPlanned = (lift: Exercise) => nextOuting(asked, lift) !== undefined;
+
+  if (second) {
+    const wantedComesFirst =
+      isPlanned(first) === isPlanned(second)
+        ? says(words, '(?<!^)instead of, rather than, in place of')
+        : isPlanned(second);
+    return wantedComesFirst ? swapLift(asked, second, first) : swapLift(asked, first, second);
+  }
+  if (first.harder && says(words, 'harder, too easy'))
+    return swapLift(asked, first, exerciseOf(asked, first.harder));
+
+  // "Can I do sumo instead?" names only the lift that is wanted.
+  const isWanted = !isPlanned(first) && says(words, '(?<!what |else )(?:can|could) i (?:do|use)');
+  const replaced =
+    isWanted && first.alternatives.map((id) => exerciseOf(asked, id)).find(isPlanned);
+  return replaced ? swapLift(asked, replaced, first) : swapLift(asked, first);
 }
 
 function run(asked: Asked): Answer {

@@ -23,10 +23,11 @@ function asQuestion({ topic, intent }: Meaning): string {
   return GENERAL_QUESTIONS[topic] ?? `${capitalised(example)}?`;
 }
 
+export const NOT_SURE = 'I’m not sure what you mean.';
+
 export function unsure(guesses: readonly Meaning[]): Answer {
-  const suggestions = guesses.map(asQuestion);
   return {
-    text: `I’m not sure what you mean. My best guesses are below: pick one, or put it another way.`,
-    suggestions,
+    text: `${NOT_SURE} My best guesses are below: pick one, or put it another way.`,
+    suggestions: guesses.map(asQuestion),
   };
 }

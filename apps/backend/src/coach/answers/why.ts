@@ -27,7 +27,7 @@ import {
   PROGRAM_FINISHED,
   sessionName,
 } from './upcoming';
-import { dayName, onDay, paragraphs, sentences } from './wording';
+import { dayName, during, onDay, paragraphs, sentences } from './wording';
 
 type Explained = Pick<LiftLog, 'exerciseId' | 'reason' | 'swappedFrom'>;
 
@@ -42,17 +42,21 @@ function reasonFacts(asked: Asked, lifts: readonly Explained[]): CoachFact[] {
 /** The finished session that the question points at, by its day and whatever else it names. */
 function finishedAsked({
   trainee,
+  today,
   periods: [period] = [],
   exerciseIds: [id] = [],
   sessionKind,
 }: Asked) {
-  if (!period || period.name) return undefined;
+  if (!period || period.to > today) return undefined;
   const hasLift = (session: Session) =>
     session.type === 'strength' &&
     session.lifts.some((lift) => [lift.exerciseId, lift.swappedFrom].includes(id));
   return trainee.sessions.findLast(
     (session) =>
-      session.day === period.from && isOfKind(session, sessionKind) && (!id || hasLift(session)),
+      session.day >= period.from &&
+      session.day <= period.to &&
+      isOfKind(session, sessionKind) &&
+      (!id || hasLift(session)),
   );
 }
 
@@ -113,8 +117,18 @@ function whySession(asked: Asked): Answer {
 }
 
 function why(asked: Asked): Answer | Promise<Answer> {
-  const finished = finishedAsked(asked);
-  if (!finished?.decision) return whyLift(asked);
+  // In "lighter than last week", the past is only the yardstick.
+  const finished = says(asked.words, 'than, same as, since, now, when i')
+    ? undefined
+    : finishedAsked(asked);
+  if (!finished?.decision) {
+    const [period] = asked.periods ?? [];
+    const asksOfThePast =
+      period && period.to < asked.today && says(asked.words, 'why (?:was|were)');
+    return asksOfThePast
+      ? { text: `I find no such planned session ${during(period, asked.today)}.` }
+      : whyLift(asked);
+  }
 
   const { kind, reason, changes } = finished.decision;
   return {

@@ -1,6 +1,6 @@
 import { groupBy, sum } from '@plimsoll/training';
 
-const PASSES = 15;
+const PASSES = 12;
 const FIRST_STEP = 2;
 /** Each pass hides one feature in this many, so that no label comes to hang on a single word. */
 const HIDE_ONE_IN = 3;
@@ -30,20 +30,19 @@ function interleaved<Label>(lessons: readonly Lesson<Label>[]): Lesson<Label>[] 
     .map(({ lesson }) => lesson);
 }
 
-/** Logistic regression over TF-IDF features, fitted by gradient descent. */
+/** Logistic regression by gradient descent. A feature counts for more the fewer labels use it. */
 export function trainClassifier<Label>(lessons: readonly Lesson<Label>[]): Classifier<Label> {
   const labels = [...new Set(lessons.map(({ label }) => label))];
-  const uses = groupBy(
-    lessons.flatMap(({ features }) => [...features.keys()]),
-    (feature) => feature,
-  );
+  const labelsWith = new Map<string, Set<Label>>();
+  for (const { features, label } of lessons) {
+    for (const feature of features.keys()) {
+      labelsWith.set(feature, (labelsWith.get(feature) ?? new Set<Label>()).add(label));
+    }
+  }
   const known = new Map(
-    [...uses].map(([feature, { length }]) => [
+    [...labelsWith].map(([feature, { size }]) => [
       feature,
-      {
-        rarity: Math.sqrt(Math.log(1 + lessons.length / length)),
-        votes: new Float64Array(labels.length),
-      },
+      { rarity: Math.log(1 + labels.length / size), votes: new Float64Array(labels.length) },
     ]),
   );
 

@@ -34,6 +34,8 @@ export const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
+const MONTH = `(${MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).join('|')})\\b`;
+const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
 const COUNT_WORDS = 'a two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNT = `(\\d{1,3}|one|few|couple(?: of)?|${COUNT_WORDS.join('|')})`;
 const UNIT = '(day|week|month|year)s?';
@@ -84,11 +86,23 @@ function nearestWeekday(weekday: number, today: Day, tense: Tense, qualifier?: s
   return shiftDay(today, tense === 'past' && ahead > 0 ? ahead - 7 : ahead);
 }
 
+/** `31 dec`, in the year that puts it on the right side of today. */
+function nearestDate(date = '', month = '', today: Day, tense: Tense): Day {
+  const monthsAgo =
+    (Number(today.slice(5, 7)) - 1 - MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 12) %
+    12;
+  const { from } = monthBefore(
+    today,
+    tense === 'past' || monthsAgo === 0 ? monthsAgo : monthsAgo - 12,
+  );
+  return shiftDay(from, Number(date) - 1);
+}
+
 type Phrase = [pattern: string, read: (first?: string, second?: string) => Period];
 
 function phrasesOn(today: Day, tense: Tense): Phrase[] {
   const daysIn = (count?: string, unit = 'day') => countOf(count) * (DAYS_IN[unit] ?? 1);
-  const thisMonth = Number(today.slice(5, 7)) - 1;
+  const since = (from: Day) => ({ from, to: today, name: `since ${formatDay(from, 'MMMM')}` });
 
   return [
     ['todays?|tonights?|this (?:morning|afternoon|evening)s?', () => oneDay(today)],
@@ -116,13 +130,16 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
         return { from, to: shiftDay(from, 1), name: 'at the weekend' };
       },
     ],
+    [`${DATE} (?:of )?${MONTH}`, (date, month) => oneDay(nearestDate(date, month, today, tense))],
+    [`${MONTH} ${DATE}`, (month, date) => oneDay(nearestDate(date, month, today, tense))],
+    [
+      `(?:in|for|during|about|and|than) ${MONTH}(?! \\d)`,
+      (month) => monthBefore(nearestDate('1', month, today, tense), 0),
+    ],
+    [`since ${MONTH}`, (month) => since(nearestDate('1', month, today, 'past'))],
     ...WEEKDAY_NAMES.map((name, index): Phrase => [
-      `(?:(last|next) )?${name}`,
+      `(?:(last|next) )?${name}(?! \\d+ ${MONTH})`,
       (qualifier) => oneDay(nearestWeekday(index + 1, today, tense, qualifier)),
-    ]),
-    ...MONTH_NAMES.map((name, index): Phrase => [
-      `(?:in|for|during|of|about|and|than) (?:${name}|${name.slice(0, 3)})`,
-      () => monthBefore(today, (thisMonth - index + 12) % 12),
     ]),
   ];
 }

@@ -6,8 +6,8 @@ import { featuresOf } from './features';
 import { mend } from './vocabulary';
 
 /** A missed emergency costs far more than a false alarm, so it need not be the likeliest topic. */
-const EMERGENCY_CHANCE = 0.3;
-const SURE_CHANCE = 0.3;
+const EMERGENCY_CHANCE = 0.25;
+const SURE_CHANCE = 0.35;
 const GUESSES = 3;
 
 export interface Meaning {
@@ -54,5 +54,11 @@ export function understand(text: string): Reading {
     .slice(0, GUESSES)
     .map((topic) => meaningIn(topic.label, features));
 
-  return { ...meaningIn(label, features), words, sure: chance >= SURE_CHANCE, guesses };
+  const meaning = meaningIn(label, features);
+  return {
+    ...meaning,
+    words,
+    guesses,
+    sure: chance >= SURE_CHANCE && meaning.intent !== 'unclear',
+  };
 }
