@@ -103,6 +103,16 @@ describe('the trainee’s own numbers', () => {
     expect(text).toContain('Finishing in 24:00 takes 4:48 /km, so you have 1:00 to find.');
   });
 
+  test('on a rest day it sees the swap that Today shows', async () => {
+    const checkIns = [aCheckIn({ date: '2027-01-05', pain: 3, painAreas: ['knee'] })];
+    const { text } = await chatWith(
+      { ...lifter, checkIns },
+      'why were my squats swapped',
+      '2027-01-05',
+    );
+    expect(text).toContain('Replaces back squat because of knee pain 3/5');
+  });
+
   test('a wrong premise is put right', async () => {
     expect((await chatWith(lifter, 'why is today conservative')).text).toContain(
       'is Hold, not Conservative',

@@ -121,11 +121,7 @@ function swapSession(asked: Asked): Answer {
     };
   }
 
-  const rebuilt = withNumbers(supposing(asked, { equipment }), {
-    ...workout,
-    status: 'next',
-    day: asked.today,
-  });
+  const rebuilt = withNumbers(supposing(asked, { equipment }), workout, true);
   const kept = liftsOf(rebuilt).map(({ exerciseId }) => exerciseId);
   const lost = exercisesIn(asked, workout).filter(({ id }) => !kept.includes(id));
   if (lost.length === 0)

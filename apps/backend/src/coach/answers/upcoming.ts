@@ -24,16 +24,28 @@ import { dayName, sentences } from './wording';
 /** A session still to come, with its numbers. */
 export interface Upcoming extends CalendarEntry {
   prescription: Prescription;
+  /** It is the one on Today, so it has a decision. Any other is a projection. */
+  offered: boolean;
 }
 
 export function waiting({ calendar }: Asked): CalendarEntry[] {
   return calendar.filter(({ status }) => status === 'next' || status === 'upcoming');
 }
 
-/** Today's session as Today shows it, and a later one as its preview does. */
-export function withNumbers({ trainee, today }: Asked, entry: CalendarEntry): Upcoming {
-  const numbersOf = entry.status === 'next' && entry.day === today ? prescribe : project;
-  return { ...entry, prescription: numbersOf(trainee, entry.planned, today) };
+/** Today offers the next session on a rest day too, but not once one is done, or in a pause. */
+function isOffered({ trainee, today, calendar }: Asked, { status, day }: CalendarEntry): boolean {
+  const doneForToday = day !== today && calendar.some((entry) => entry.session?.day === today);
+  return status === 'next' && !doneForToday && !pauseOn(trainee.schedule, today);
+}
+
+/** The offered session as Today shows it, and any other as its preview does. */
+export function withNumbers(
+  asked: Asked,
+  entry: CalendarEntry,
+  offered = isOffered(asked, entry),
+): Upcoming {
+  const numbersOf = offered ? prescribe : project;
+  return { ...entry, offered, prescription: numbersOf(asked.trainee, entry.planned, asked.today) };
 }
 
 export function nextUp(asked: Asked): Upcoming | undefined {

@@ -80,7 +80,7 @@ function whyLift(asked: Asked): Answer | Promise<Answer> {
         lastTime(asked, lift.exerciseId),
       ),
       sentences(
-        session.day === today && `The session as a whole is ${DECISION_LABELS[decision.kind]}`,
+        session.offered && `The session as a whole is ${DECISION_LABELS[decision.kind]}`,
         decision.reason,
       ),
     ),
@@ -101,7 +101,7 @@ function whySession(asked: Asked): Answer {
   return {
     text: paragraphs(
       sentences(
-        `${name} is ${session.day === asked.today ? call : outline(asked, session)}`,
+        `${name} is ${session.offered ? call : outline(asked, session)}`,
         decision.reason,
         decision.changes.length > 0 && `What changed: ${decision.changes.join(', ')}`,
       ),
