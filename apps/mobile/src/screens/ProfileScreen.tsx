@@ -1,51 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useUser } from '../context/AppContext';
 import { AccountActions } from '../features/account/AccountActions';
 import { useSignOut } from '../features/account/useSignOut';
 import { LegalLinks } from '../features/legal/LegalLinks';
+import { AccountRows } from '../features/profile/AccountRows';
+import { ConnectionRows } from '../features/profile/ConnectionRows';
 import { ProfileCard } from '../features/profile/ProfileCard';
-import { LocationToggleRow } from '../features/run/LocationToggleRow';
-import { ListGroup, ListRow, Screen, ScreenHeader } from '../ui';
+import { TrainingRows } from '../features/profile/TrainingRows';
+import { Screen, ScreenHeader, Stack, Text } from '../ui';
 
 export function ProfileScreen() {
   const { email } = useUser();
-  const { navigate } = useNavigation();
   const signOut = useSignOut();
   return (
     <Screen aboveTabBar header={<ScreenHeader title="Profile" trailing={email} />}>
       <ProfileCard />
-      <ListGroup>
-        <ListRow
-          icon="refresh"
-          title="Regenerate program"
-          onPress={() => navigate('EditProfile')}
-        />
-        <ListRow
-          icon="people-outline"
-          title="Train Together"
-          onPress={() => navigate('Partners')}
-        />
-        <ListRow icon="body-outline" title="Exercises" onPress={() => navigate('Catalog')} />
-      </ListGroup>
-      <ListGroup title="Optional connections">
-        <LocationToggleRow />
-        <ListRow
-          icon="notifications-outline"
-          title="Notifications"
-          onPress={() => navigate('Notifications')}
-        />
-      </ListGroup>
-      <ListGroup title="Account">
-        <ListRow icon="card-outline" title="Membership" onPress={() => navigate('Membership')} />
-        <ListRow
-          icon="download-outline"
-          title="Import history"
-          onPress={() => navigate('Import')}
-        />
-      </ListGroup>
+      <TrainingRows />
+      <ConnectionRows />
+      <AccountRows />
       <AccountActions onSignOut={signOut.request} />
-      <LegalLinks />
+      <Stack gap="none">
+        <LegalLinks />
+        <Text variant="caption" tone="muted" align="center">
+          Plimsoll gives general fitness guidance.{'\n'}It is not a medical device.
+        </Text>
+      </Stack>
       {signOut.dialog}
     </Screen>
   );

@@ -2,15 +2,25 @@ import { z } from 'zod';
 
 import { WEIGHT_UNITS, type WeightUnit } from './vocabulary';
 
-const weightSchema = z.number().min(0.25).max(250);
+export const MAX_PLATE_PAIRS = 12;
+
+export const weightSchema = z.number('Enter a weight from 0.25 to 250').min(0.25).max(250);
+
+const rackSchema = (most: number) =>
+  z
+    .array(weightSchema)
+    .min(1, 'Keep at least one weight')
+    .max(most, `List at most ${most} weights`);
 
 /** The weights that the trainee can reach, in the unit that is stamped on them. */
 export const weightsOwnedSchema = z.strictObject({
   unit: z.enum(WEIGHT_UNITS),
   bar: weightSchema,
-  plates: z.array(z.strictObject({ weight: weightSchema, pairs: z.int().min(1).max(12) })).max(16),
-  dumbbells: z.array(weightSchema).min(1).max(80),
-  kettlebells: z.array(weightSchema).min(1).max(40),
+  plates: z
+    .array(z.strictObject({ weight: weightSchema, pairs: z.int().min(1).max(MAX_PLATE_PAIRS) }))
+    .max(16, 'List at most 16 sizes of plate'),
+  dumbbells: rackSchema(80),
+  kettlebells: rackSchema(40),
   /** The step between two pins of a machine or cable stack. */
   stackStep: weightSchema,
 });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Account } from '../../context/account';
@@ -16,15 +17,15 @@ function warningFor(account: Account, email: string): Warning | null {
   if (session) {
     return {
       title: `Your ${session.type === 'run' ? 'run' : 'workout'} is still open`,
-      message: `It stops recording. What you have done so far stays ${untilThen}`,
+      message: `What you have done so far stays ${untilThen}`,
     };
   }
   if (account.hasUnsentWork()) {
     return { title: 'Some work has not synced', message: `It stays ${untilThen}` };
   }
-  if (account.sync.state.getState().problem) {
+  if (!onlineManager.isOnline()) {
     return {
-      title: 'Plimsoll can’t be reached',
+      title: 'You are offline',
       message: 'Your training is synced, but you need a connection to sign in and train again.',
     };
   }

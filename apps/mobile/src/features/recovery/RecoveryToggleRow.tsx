@@ -46,7 +46,7 @@ export function RecoveryToggleRow({ recovery }: { recovery: Recovery }) {
           <Notice
             kind="warning"
             title={`${title} is not allowed`}
-            message="Allow it in Settings, then switch it on here. Until then, your check-in guides your training."
+            message="Allow it in Settings, then switch it on again here. Until then, your check-in guides your training."
             action={{ label: 'Open Settings', onPress: device.openSettings }}
           />
         </View>

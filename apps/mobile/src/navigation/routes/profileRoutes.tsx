@@ -1,3 +1,6 @@
+import { SyncScreen } from '../../screens/SyncScreen';
+import { UnitsScreen } from '../../screens/UnitsScreen';
+import { WeightsScreen } from '../../screens/WeightsScreen';
 import { RootStack } from '../RootStack';
 
 export type ProfileRoutes = {
@@ -6,4 +9,10 @@ export type ProfileRoutes = {
   Sync: undefined;
 };
 
-export const profileRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const profileRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="Units" component={UnitsScreen} />
+    <RootStack.Screen name="Weights" component={WeightsScreen} />
+    <RootStack.Screen name="Sync" component={SyncScreen} />
+  </RootStack.Group>
+);
