@@ -7,6 +7,7 @@ import {
   formatRunTarget,
   liftName,
   minutesNeeded,
+  pauseOn,
   prescribe,
   project,
   type CalendarEntry,
