@@ -13,6 +13,11 @@ export function historyOf(sessions: readonly Session[]): History {
   return [...groupBy(inOrder, (session) => monthOf(session.day)).values()];
 }
 
+/** Opens a month only when the caller gets to it. */
+export function* newestFirst(history: History): Generator<Session> {
+  for (const month of [...history].reverse()) yield* [...month].sort(oldestFirst).reverse();
+}
+
 /** The whole months that a span of days touches. */
 export function monthsBetween(history: History, from: Day, to: Day): History {
   const [firstMonth, lastMonth] = [monthOf(from), monthOf(to)];

@@ -5,9 +5,11 @@ export { loadTrend, type LoadBar, type LoadTrend } from './loadTrend';
 export {
   liftProgression,
   personalRecords,
+  recordSteps,
   recordsSetBy,
   type NewRecord,
   type PersonalRecords,
 } from './records';
 export { totalsOf, weeklyTotals, type Totals, type WeekTotals } from './totals';
 export { liftVolumeKg, sessionVolumeKg } from './volume';
+export { latestWeeks, type HistoryFilter, type TrainingWeek } from './weeks';

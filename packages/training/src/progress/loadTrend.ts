@@ -1,4 +1,4 @@
-import type { Day, History, RunKind, Session } from '../model';
+import { runRpe, type Day, type History, type Session } from '../model';
 import { daysBetween, formatCount, groupBy, remembered, shiftDay, sum } from '../units';
 import { sessionsBetween } from './history';
 import { sessionVolumeKg } from './volume';
@@ -6,9 +6,6 @@ import { sessionVolumeKg } from './volume';
 const BAR_DAYS = 7;
 const BARS = 4;
 const BASELINE_DAYS = BARS * BAR_DAYS;
-
-/** The effort of a run whose own was not given. */
-const USUAL_RPE: Record<RunKind, number> = { easy: 3, long: 4, interval: 7 };
 
 const WORDS = {
   strength: { session: 'workout', activity: 'lifting' },
@@ -39,7 +36,7 @@ export interface LoadTrend {
 
 function loadOf(session: Session): number {
   if (session.type === 'strength') return sessionVolumeKg(session);
-  return (session.durationSec / 60) * (session.run.rpe ?? USUAL_RPE[session.run.kind]);
+  return (session.durationSec / 60) * runRpe(session.run);
 }
 
 function barsOf(history: History, type: Session['type'], today: Day): LoadBar[] {

@@ -77,3 +77,13 @@ export function liftProgression(
   const charted = kind ?? outings.at(-1)?.kind;
   return outings.filter((outing) => outing.kind === charted);
 }
+
+/** Of outings given oldest first, those that stood as the record in their day. */
+export function recordSteps(outings: readonly LiftRecord[]): LiftRecord[] {
+  const steps: LiftRecord[] = [];
+  for (const outing of outings) {
+    const record = steps.at(-1);
+    if (!record || beats(outing, record)) steps.push(outing);
+  }
+  return steps;
+}

@@ -1,0 +1,21 @@
+import type { Session } from '@plimsoll/training';
+
+import { Icon, Row, Text } from '../../ui';
+import { SESSION_ICONS } from '../plan/planWords';
+
+const TITLES = { strength: 'Strength', run: 'Running' };
+
+/** Heads a card of lifting or running figures, and says what they measure. */
+export function ActivityHeading({ type, measure }: { type: Session['type']; measure: string }) {
+  return (
+    <Row>
+      <Icon name={SESSION_ICONS[type]} tone={type} />
+      <Text role="heading" variant="h3" grow>
+        {TITLES[type]}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {measure}
+      </Text>
+    </Row>
+  );
+}

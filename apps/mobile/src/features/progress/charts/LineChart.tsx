@@ -1,0 +1,73 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+import { useState } from 'react';
+import { Circle, Line, Path } from 'react-native-svg';
+
+import { colors, tones } from '../../../theme/tokens';
+import { dateAxis, PLOT_HEIGHT, valueAxis } from './axes';
+import type { ChartProps } from './chart';
+import { Plot } from './Plot';
+
+const DOT = { plain: 2.5, selected: 5.5 };
+const INSET = DOT.selected + 2;
+/** More dots than these would hide the line. */
+const MOST_DOTS = 30;
+/** Keeps a level line off the plot's edges, and the axis in whole reps. */
+const HEADROOM = 2;
+
+export function LineChart(chart: ChartProps) {
+  const { marks, tone, selected } = chart;
+  const [width, setWidth] = useState(0);
+  const [first, last] = [marks[0], marks.at(-1)];
+  if (!first || !last) return null;
+
+  const values = marks.map(({ value }) => value);
+  const low = Math.max(0, Math.min(...values) - HEADROOM);
+  const { y, ticks: valueTicks } = valueAxis(low, Math.max(...values) + HEADROOM);
+  const { x, ticks: dateTicks } = dateAxis(first.day, last.day, [INSET, width - INSET]);
+  const points = marks.map(({ day, value }): [number, number] => [x(day), y(value)]);
+  const [pickedX, pickedY] = points[selected] ?? [0, 0];
+  const ink = tones[tone].solid;
+
+  return (
+    <Plot
+      {...chart}
+      width={width}
+      onWidth={setWidth}
+      positions={points.map(([pointX]) => pointX)}
+      valueTicks={valueTicks}
+      dateTicks={dateTicks}
+    >
+      <Path
+        d={area().y0(PLOT_HEIGHT).curve(curveMonotoneX)(points) ?? ''}
+        fill={ink}
+        opacity={0.1}
+      />
+      <Path
+        d={line().curve(curveMonotoneX)(points) ?? ''}
+        fill="none"
+        stroke={ink}
+        strokeWidth={2}
+      />
+      {points.length <= MOST_DOTS &&
+        points.map(([cx, cy], index) => (
+          <Circle key={index} cx={cx} cy={cy} r={DOT.plain} fill={ink} />
+        ))}
+      <Line
+        x1={pickedX}
+        x2={pickedX}
+        y1={pickedY}
+        y2={PLOT_HEIGHT}
+        stroke={colors.outline}
+        strokeDasharray="3 3"
+      />
+      <Circle
+        cx={pickedX}
+        cy={pickedY}
+        r={DOT.selected}
+        fill={colors.text}
+        stroke={ink}
+        strokeWidth={2}
+      />
+    </Plot>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  exerciseById,
+  formatRecord,
+  liftProgression,
+  type Day,
+  type History,
+  type LiftRecord,
+} from '@plimsoll/training';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useTrainee } from '../../../context/useRecords';
+import { Card, Row, Stack, Text } from '../../../ui';
+import { Sparkline } from '../charts/Sparkline';
+import { shortDate } from '../dayWords';
+import { shortBasis } from './recordWords';
+
+const OUTINGS_SKETCHED = 12;
+
+interface LiftRecordRowProps {
+  record: LiftRecord;
+  history: History;
+  today: Day;
+}
+
+export function LiftRecordRow({ record, history, today }: LiftRecordRowProps) {
+  const navigation = useNavigation();
+  const { ownExercises, settings } = useTrainee();
+  const { exerciseId, kind, day } = record;
+  const latest = liftProgression(history, exerciseId, kind).slice(-OUTINGS_SKETCHED);
+  return (
+    <Card padding="md" onPress={() => navigation.navigate('LiftRecord', { exerciseId, kind })}>
+      <Row>
+        <Stack gap="none" grow>
+          <Text weight="semibold">{exerciseById(exerciseId, ownExercises).name}</Text>
+          <Text variant="caption" tone="muted">
+            {`${shortBasis(record, settings.weightUnit)} · ${shortDate(day, today)}`}
+          </Text>
+        </Stack>
+        <Sparkline values={latest.map(({ value }) => value)} />
+        <Text variant="h3" align="right" tabular style={styles.value}>
+          {formatRecord(record, settings.weightUnit)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Lines the sparklines up.
+  value: { minWidth: 72 },
+});
