@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { HistoryTab } from '../features/history/list/HistoryTab';
+import { LogSessionButton } from '../features/history/LogSessionButton';
 import { LoadTab } from '../features/progress/load/LoadTab';
 import { ProgramTab } from '../features/progress/program/ProgramTab';
 import { RecordsTab } from '../features/progress/records/RecordsTab';
@@ -20,7 +21,7 @@ export function ProgressScreen() {
       padded={false}
       header={
         <>
-          <ScreenHeader title="Progress" />
+          <ScreenHeader title="Progress" trailing={<LogSessionButton />} />
           <TopTabs options={OPTIONS} value={tab} onChange={setTab} />
         </>
       }

@@ -1,4 +1,5 @@
 import { daysBetween, formatDay, mondayOf, monthOf, shiftDay, type Day } from '@plimsoll/training';
+import { format } from 'date-fns/format';
 
 export const yearOf = (day: Day): string => day.slice(0, 4);
 
@@ -20,3 +21,6 @@ export function weekName(monday: Day, today: Day): string {
   const start = formatDay(monday, monthOf(monday) === monthOf(sunday) ? 'd–' : 'd MMM – ');
   return start + shortDate(sunday, today);
 }
+
+/** `07:30`, in this device's time zone. */
+export const clockTime = (instant: number): string => format(instant, 'HH:mm');

@@ -1,16 +1,25 @@
-import type { LiftRecord } from '@plimsoll/training';
+import type { LiftRecord, Session } from '@plimsoll/training';
 
+import { EditSessionScreen } from '../../screens/EditSessionScreen';
 import { LiftRecordScreen } from '../../screens/LiftRecordScreen';
+import { LogSessionScreen } from '../../screens/LogSessionScreen';
+import { SessionDetailScreen } from '../../screens/SessionDetailScreen';
 import { RootStack } from '../RootStack';
 
 export type ProgressRoutes = {
   SessionDetail: { sessionId: string };
+  EditSession: { sessionId: string };
+  /** `plannedId` is the planned session that it counts as. */
+  LogSession: { type: Session['type']; plannedId?: string };
   /** With no `kind`, it shows the lift the way that it was last done. */
   LiftRecord: { exerciseId: string; kind?: LiftRecord['kind'] };
 };
 
 export const progressRoutes = (
   <RootStack.Group>
+    <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <RootStack.Screen name="EditSession" component={EditSessionScreen} />
+    <RootStack.Screen name="LogSession" component={LogSessionScreen} />
     <RootStack.Screen name="LiftRecord" component={LiftRecordScreen} />
   </RootStack.Group>
 );

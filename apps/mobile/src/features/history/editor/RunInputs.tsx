@@ -1,0 +1,61 @@
+import { RUN_KIND_LABELS, RUN_KINDS } from '@plimsoll/training';
+import { useController, useFormContext } from 'react-hook-form';
+
+import { useSettings } from '../../../context/useRecords';
+import { Field, FormInput, Row, SegmentedControl } from '../../../ui';
+import { EffortPicker } from '../../run/EffortPicker';
+import { RUN_MODE_LABELS } from '../sessionWords';
+import type { RunFields } from './sessionFields';
+
+const MODES = Object.entries(RUN_MODE_LABELS).map(([value, label]) => ({ value, label }));
+const KINDS = RUN_KINDS.map((value) => ({ value, label: RUN_KIND_LABELS[value] }));
+
+interface RunInputsProps {
+  /** The plan's target settles the kind of run. */
+  hasTarget: boolean;
+  wasMeasured: boolean;
+}
+
+export function RunInputs({ hasTarget, wasMeasured }: RunInputsProps) {
+  const { distanceUnit } = useSettings();
+  const { control } = useFormContext<RunFields>();
+  const mode = useController({ control, name: 'mode' }).field;
+  const kind = useController({ control, name: 'kind' }).field;
+  const rpe = useController({ control, name: 'rpe' }).field;
+  const number = { control, inputMode: 'decimal', selectTextOnFocus: true, grow: true } as const;
+  return (
+    <>
+      <Field
+        hint={wasMeasured ? 'Changing either keeps the route, but clears the splits.' : undefined}
+      >
+        <Row align="flex-start" gap="md">
+          <FormInput
+            {...number}
+            name="distance"
+            label="Distance"
+            placeholder="0.00"
+            suffix={distanceUnit}
+          />
+          <FormInput {...number} name="time" label="Time" placeholder="mm.ss" />
+        </Row>
+      </Field>
+      <SegmentedControl
+        label="Where"
+        tone="run"
+        options={MODES}
+        value={mode.value}
+        onChange={mode.onChange}
+      />
+      {!hasTarget && (
+        <SegmentedControl
+          label="Kind"
+          tone="run"
+          options={KINDS}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
+      )}
+      <EffortPicker value={rpe.value} onChange={rpe.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { correctRun, isBelievable, type RunSize, type Session } from '@plimsoll/training';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useAccount, useServices } from '../../../context/AppContext';
+import { useAction } from '../../../context/useAction';
+import { useTrainee } from '../../../context/useRecords';
+import { useSnackbar } from '../../../ui';
+import { replaceSession } from '../sessionChanges';
+import { sessionFieldsOf, sessionFieldsSchema } from './sessionFields';
+
+/** A typed distance and time that look like a slip of the thumb. */
+function doubtAbout(edited: Session, before: Session): RunSize | null {
+  if (edited.type !== 'run' || before.type !== 'run') return null;
+  const size = { distanceKm: edited.run.distanceKm, durationSec: edited.durationSec };
+  return correctRun(before, size) === before || isBelievable(size) ? null : size;
+}
+
+/** The editor's form. Saving it opens the session's detail. */
+export function useSessionForm(session: Session, isNew: boolean) {
+  const navigation = useNavigation();
+  const snackbar = useSnackbar();
+  const { records } = useAccount();
+  const { clock, newId } = useServices();
+  // The fields keep the units that they opened in.
+  const [trainee] = useState(useTrainee());
+  const [defaultValues] = useState(() => sessionFieldsOf(session, trainee, isNew));
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(sessionFieldsSchema(session, trainee, clock)),
+  });
+  const [spareId] = useState(newId);
+  const [unconfirmed, setUnconfirmed] = useState<Session | null>(null);
+
+  const save = useAction(async (edited: Session) => {
+    // A record's day is fixed, so a new day takes a new id: the same on a second try.
+    const id = isNew || edited.day === session.day ? session.id : `${spareId}.${edited.day}`;
+    await replaceSession(records, session, { ...edited, id });
+    return id;
+  }, snackbar.hide);
+
+  // Leaves only after the render that lifts the question about unsaved edits.
+  useEffect(() => {
+    if (save.data)
+      navigation.dispatch(StackActions.popTo('SessionDetail', { sessionId: save.data }));
+  }, [save.data, navigation]);
+
+  const submit = form.handleSubmit(
+    (edited) => (doubtAbout(edited, session) ? setUnconfirmed(edited) : save.mutate(edited)),
+    () => snackbar.show({ message: 'Not saved. Check what is marked in red.' }),
+  );
+
+  return {
+    form,
+    submit: () => void submit(),
+    isSaving: save.isPending || save.isSuccess,
+    hasEdits: form.formState.isDirty && !save.isSuccess,
+    doubt: {
+      doubted: unconfirmed && doubtAbout(unconfirmed, session),
+      retype: () => setUnconfirmed(null),
+      saveAndLeave() {
+        if (unconfirmed) save.mutate(unconfirmed);
+        setUnconfirmed(null);
+      },
+    },
+  };
+}
