@@ -35,8 +35,9 @@ export function createFakes({ apiUrl, fetch, now }: FakeOptions) {
     network: createFakeNetwork(apiUrl, fetch),
     device: createFakeDevice(),
     files: createFakeFiles(),
-    // Those of socialSignIns.tsx draw buttons, and this file must load without React Native.
+    // The stand-ins for these two draw things, and this file must load without React Native.
     socialSignIns: [],
+    DateTimePicker: () => null,
     createBilling: appStore.createBilling,
   } satisfies Services;
   return { ...services, appStore };

@@ -2,6 +2,7 @@ import { startApp } from '@plimsoll/mobile/src/startApp';
 import { registerRootComponent } from 'expo';
 
 import { createFakes } from '../fakes';
+import { DateTimePicker } from '../fakes/DateTimePicker';
 import { fakeSocialSignIns } from '../fakes/socialSignIns';
 import { AccountControls } from '../panel/AccountControls';
 import { withDevPanel } from '../panel/DevPanel';
@@ -16,7 +17,15 @@ const fakes = createFakes({
 });
 const device = { ...fakes.device, openPage: (url: string) => window.open(url) };
 const socialSignIns = fakeSocialSignIns('social@example.com');
-const { app, Root } = startApp({ ...fakes, device, files, socialSignIns, storage, tokenStore });
+const { app, Root } = startApp({
+  ...fakes,
+  DateTimePicker,
+  device,
+  files,
+  socialSignIns,
+  storage,
+  tokenStore,
+});
 
 // For the browser's console.
 Object.assign(window, { plimsoll: { app, fakes } });

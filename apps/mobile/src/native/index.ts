@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import type { Services } from '../services';
 import { nativeAccountServices } from './accountServices';
 import { createBilling } from './billing';
+import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
 import { files } from './files';
 import { nativeLockScreenServices } from './lockScreenServices';
@@ -26,6 +27,7 @@ export function nativeServices(apiUrl: string): Services {
     network: createNetwork(apiUrl),
     device,
     files,
+    DateTimePicker,
     socialSignIns: socialSignIns(),
     createBilling,
   };

@@ -1,5 +1,6 @@
 import type { AccountServices } from './account';
 import type { Billing, MembershipServer } from './billing';
+import type { DateTimePicker } from './dateTimePicker';
 import type { Clock, Device, KeyValueStorage, Network, TokenStore } from './device';
 import type { Files } from './files';
 import type { LockScreenServices } from './lockScreen';
@@ -8,6 +9,7 @@ import type { SocialSignIn } from './socialSignIn';
 
 export type * from './account';
 export type * from './billing';
+export type * from './dateTimePicker';
 export type * from './device';
 export type * from './files';
 export type * from './lockScreen';
@@ -23,6 +25,7 @@ export interface Services extends AccountServices, LockScreenServices, RunServic
   network: Network;
   device: Device;
   files: Files;
+  DateTimePicker: DateTimePicker;
   socialSignIns: readonly SocialSignIn[];
   createBilling(server: MembershipServer): Billing;
 }

@@ -5,13 +5,14 @@ import { liftLogSchema, MAX_LIFTS } from './liftLog';
 import { decisionSchema, plannedRefSchema } from './prescription';
 import { runLogSchema } from './runLog';
 
+export const MAX_TITLE = 100;
 export const MAX_NOTES = 4000;
 
 const commonSchema = z.strictObject({
   id: idSchema,
   /** The local day that it started on, for good. */
   day: daySchema,
-  title: textSchema(100),
+  title: textSchema(MAX_TITLE),
   state: z.enum(['finished', 'abandoned']),
   startedAt: instantSchema,
   endedAt: instantSchema,

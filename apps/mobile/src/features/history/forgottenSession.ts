@@ -1,6 +1,7 @@
 import {
   capitalised,
   dayOf,
+  minutesNeeded,
   project,
   type LiftLog,
   type PrescribedLift,
@@ -10,7 +11,6 @@ import {
 import { startOfHour } from 'date-fns/startOfHour';
 import { subHours } from 'date-fns/subHours';
 
-import { minutesNeeded } from '../plan/planWords';
 import { SESSION_NOUNS } from './sessionWords';
 
 /** The lift with every set on target. Where the target has no load, that is left to be typed. */

@@ -66,13 +66,14 @@ export function LiftInputs({ lift, index, firstSets, onReplace, onRemove }: Lift
       {fields.length > 0 && (
         <SetHeadings exercise={{ ...exercise, measure: fields[0]?.measure ?? exercise.measure }} />
       )}
-      {fields.map(({ id, measure }, setIndex) => (
+      {fields.map(({ id, measure, warmup }, setIndex) => (
         <SetInputs
           key={id}
           name={`${name}.${setIndex}`}
           label={`${exercise.name} set ${setIndex + 1}`}
           number={numbers[setIndex] ?? ''}
           measure={measure}
+          warmup={warmup}
           onToggleWarmup={() => toggleWarmup(setIndex)}
           onRemove={() => remove(setIndex)}
         />
