@@ -5,6 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button, FormInput, Screen, ScreenHeader } from '../../../ui';
 import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
 import { DoubtDialog } from '../../run/summary/DoubtDialog';
+import type { RunSizeForm } from '../../run/summary/useRunSize';
 import { SESSION_NOUNS } from '../sessionWords';
 import { RunInputs } from './RunInputs';
 import { StartInputs } from './StartInputs';
@@ -55,8 +56,8 @@ export function SessionEditor({ session, isNew = false }: { session: Session; is
           maxLength={MAX_NOTES}
         />
       </FormProvider>
-      <DoubtDialog size={doubt} />
-      <DiscardEditsDialog hasEdits={hasEdits} message="What you entered has not been saved." />
+      <DoubtDialog size={doubt as unknown as RunSizeForm} />
+      <DiscardEditsDialog hasEdits={hasEdits} />
     </Screen>
   );
 }
