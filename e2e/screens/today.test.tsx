@@ -326,6 +326,13 @@ describe('the week and the plan', () => {
     expect(await text('3.1 mi')).toBeVisible();
   });
 
+  test('body-weight work is not summed up as 0 kg', async () => {
+    const lifts = [aLift('push-up', { loadKg: 0 })];
+    await open({ sessions: [aWorkout({ lifts, planned: aPlannedRef(1, 1) })] });
+    expect(await text('Workout done')).toBeVisible();
+    expect(screen.queryByText('0 kg')).toBeNull();
+  });
+
   test('any day of the plan can be previewed', async () => {
     await open();
     await tap(/^Your plan/);

@@ -19,7 +19,12 @@ function statsOf(session: Session, { weightUnit, distanceUnit }: Units) {
   if (session.type === 'strength') {
     const volume = formatNumber(fromKg(volumeKg, weightUnit));
     return [
-      { label: 'Volume', value: volume, unit: weightUnit },
+      volumeKg > 0
+        ? { label: 'Volume', value: volume, unit: weightUnit }
+        : {
+            label: 'Exercises',
+            value: session.lifts.filter((lift) => lift.sets.length > 0).length,
+          },
       time,
       { label: 'Sets', value: sets },
     ];

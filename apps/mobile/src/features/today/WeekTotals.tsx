@@ -12,6 +12,7 @@ export function WeekTotals() {
   const monday = mondayOf(today);
   const totals = totalsOf(trainee.sessions.filter(({ day }) => day >= monday));
   const stillDue = thisWeek(plan).filter(({ due }) => due).length;
+  const isBodyWeightOnly = totals.sets > 0 && totals.volumeKg === 0;
   const runs = totals.distanceKm > 0 || trainee.profile.goal !== 'strength';
 
   return (
@@ -23,11 +24,15 @@ export function WeekTotals() {
           value={totals.sessions}
           unit={stillDue > 0 ? `of ${totals.sessions + stillDue}` : undefined}
         />
-        <StatCard
-          label="Lifted"
-          value={formatNumber(fromKg(totals.volumeKg, weightUnit))}
-          unit={weightUnit}
-        />
+        {isBodyWeightOnly ? (
+          <StatCard label="Sets" value={totals.sets} />
+        ) : (
+          <StatCard
+            label="Lifted"
+            value={formatNumber(fromKg(totals.volumeKg, weightUnit))}
+            unit={weightUnit}
+          />
+        )}
         {runs ? (
           <StatCard
             label="Run"
@@ -35,7 +40,7 @@ export function WeekTotals() {
             unit={distanceUnit}
           />
         ) : (
-          <StatCard label="Sets" value={totals.sets} />
+          <StatCard label="Trained" value={formatNumber(totals.durationSec / 60)} unit="min" />
         )}
       </Row>
     </Stack>
