@@ -22,7 +22,7 @@ export function RunNotices({ run }: { run: RunOutline }) {
       {run.saveError && (
         <Notice
           kind="error"
-          title="Still recording, so keep Plimsoll open"
+          title="Still recording, so don't quit Plimsoll"
           message={run.saveError}
           action={{ label: 'Save now', onPress: () => void saveRun(active, run.id, clock.now()) }}
         />

@@ -24,7 +24,11 @@ function questionAbout({ distanceKm, durationSec }: RunSize, unit: DistanceUnit)
   };
 }
 
-export function DoubtDialog({ size: { doubted, saveAndLeave, retype } }: { size: RunSizeForm }) {
+interface DoubtDialogProps {
+  size: Pick<RunSizeForm, 'doubted' | 'saveAndLeave' | 'retype'>;
+}
+
+export function DoubtDialog({ size: { doubted, saveAndLeave, retype } }: DoubtDialogProps) {
   const unit = useSettings().distanceUnit;
   if (!doubted) return null;
   return (

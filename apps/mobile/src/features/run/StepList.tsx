@@ -1,10 +1,12 @@
 import { groupBy, stepAim, stepLength, stepName } from '@plimsoll/training';
 
 import { Row, Stack, Text } from '../../ui';
-import type { RunGuide } from '../run/activeRun';
+import type { RunGuide } from './activeRun';
+import { beltSpeed } from './runWords';
 
 /** A run's steps and their paces. Steps that repeat are told once, with their count. */
-export function StepList({ guide: { steps, unit, best5kSec } }: { guide: RunGuide }) {
+export function StepList({ guide, onTreadmill }: { guide: RunGuide; onTreadmill?: boolean }) {
+  const { steps, unit, best5kSec } = guide;
   const alike = [...groupBy(steps, ({ role, amount }) => `${role} ${amount}`)];
   return alike.map(
     ([key, [step, ...repeats]]) =>
@@ -13,7 +15,7 @@ export function StepList({ guide: { steps, unit, best5kSec } }: { guide: RunGuid
           <Stack gap="none" grow>
             <Text weight="semibold">{stepName(step)}</Text>
             <Text variant="caption" tone="muted">
-              {stepAim(step, unit, best5kSec)}
+              {(onTreadmill && beltSpeed(step, guide)) || stepAim(step, unit, best5kSec)}
             </Text>
           </Stack>
           <Text weight="semibold">
