@@ -16,12 +16,18 @@ export const PRIVACY_PAGE = page(
     <li><strong>Routes,</strong> if you allow location. It is used only for an outdoor run, and
     goes on while the screen is locked.</li>
     <li><strong>Recovery data,</strong> if you connect a source: sleep, resting heart rate, heart
-    rate variability, steps and a readiness score.</li>
+    rate variability, steps and a readiness score. Once you switch a source off, it is neither read
+    nor used. Its earlier readings stay in your account.</li>
     <li><strong>Your chat with the coach.</strong> Our own server writes the replies. No outside
     service reads your messages.</li>
     <li><strong>Train Together:</strong> the name that you pick, your invites, partners and
     cheers.</li>
   </ul>
+
+  <h2>On your phone</h2>
+  <p>The app keeps a copy of your training, so that it works offline. Signing out removes that copy,
+  unless some of it has not synced: it then stays until you sign in there again or remove the app.
+  A file that you export goes only where you send it.</p>
 
   <h2>Who else sees it</h2>
   <ul>
@@ -30,8 +36,10 @@ export const PRIVACY_PAGE = page(
     its distance. They never see a route, note, check-in, decision or e-mail address.</li>
     <li><strong>Our hosting and mail providers</strong> run the server and deliver your sign-in
     codes.</li>
-    <li><strong>Sentry</strong> may get a report when the app hits an error. It holds no health
-    data, coach text or coordinates.</li>
+    <li><strong>Sentry</strong> may get a report from your phone when the app hits an error: the
+    kind of error, its time, its place in our code, and the versions of the app and the system. It
+    does not name you, and holds no health data, coach text or coordinates.</li>
+    <li><strong>Apple or Google</strong> knows that you use Plimsoll if you sign in with them.</li>
     <li><strong>Your app store</strong> takes any payment. We never see your card.</li>
   </ul>
 

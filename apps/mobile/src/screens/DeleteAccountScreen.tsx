@@ -1,48 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-
-import { useAccount, useApp, useUser } from '../context/AppContext';
-import { FailureNotice } from '../features/signIn/FailureNotice';
+import { useUser } from '../context/AppContext';
+import { AccountContents } from '../features/account/AccountContents';
+import { DeletionForm } from '../features/account/DeletionForm';
 import type { ScreenProps } from '../navigation/types';
-import { Button, Headline, Input, ListGroup, ListRow, Notice, Screen, ScreenHeader } from '../ui';
-
-const CONFIRMATION = 'DELETE';
+import { Headline, ListGroup, ListRow, Notice, Screen, ScreenHeader, Text } from '../ui';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
-  const { auth } = useApp();
-  const account = useAccount();
   const { email } = useUser();
-  const [typed, setTyped] = useState('');
-  const deletion = useMutation({ mutationFn: () => auth.deleteAccount(account) });
-
   return (
     <Screen
       header={<ScreenHeader title="Delete account" onBack={navigation.goBack} />}
-      footer={
-        <>
-          <FailureNotice error={deletion.error} />
-          <Input
-            label={`Type ${CONFIRMATION} to confirm`}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-            value={typed}
-            onChangeText={setTyped}
-          />
-          <Button
-            label="Delete my account"
-            variant="danger"
-            disabled={typed.trim() !== CONFIRMATION}
-            loading={deletion.isPending}
-            onPress={() => deletion.mutate()}
-          />
-        </>
-      }
+      footer={<DeletionForm />}
     >
-      <Headline
-        title="This can’t be undone"
-        subtitle={`Every workout, run, program, check-in, coach message and partner of ${email} is erased from our server and this phone. Your other phones follow when they next connect.`}
-      />
+      <Headline title="This can’t be undone" subtitle={`You are signed in as ${email}.`} />
       <Notice
         kind="warning"
         title="This does not cancel your membership"
@@ -55,6 +24,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           onPress={() => navigation.navigate('Export')}
         />
       </ListGroup>
+      <AccountContents title="What is erased" />
+      <Text variant="caption" tone="muted">
+        It all leaves our server and this phone at once. Any other phone that is signed in erases
+        its copy when it next connects.
+      </Text>
     </Screen>
   );
 }

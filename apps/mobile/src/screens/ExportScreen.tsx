@@ -14,8 +14,8 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
             <Notice
               kind="warning"
               icon="cloud-offline"
-              title="Coach messages, partners and cheers are missing"
-              message="They need a connection. The file holds all the training on this phone."
+              title="Part of your account is missing"
+              message="Coach messages, partners and cheers need a connection. All of this phone’s training is in the file."
             />
           )}
           <Button
@@ -31,7 +31,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
         title="Take it with you"
         subtitle="Your whole account in one file, with work that has not synced yet."
       />
-      <AccountContents title="In the file" />
+      <AccountContents title="In the file" phoneOnly={isPartial} />
       <Text variant="caption" tone="muted">
         The file shows your health and where you run, so take care who gets it.
       </Text>

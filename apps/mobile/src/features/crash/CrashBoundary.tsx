@@ -27,7 +27,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
         <EmptyState
           icon="help-buoy-outline"
           tone="conservative"
-          title="That screen stopped working"
+          title="Something went wrong"
           message="Everything you have logged is safe, and a workout or run under way is still going."
           action={{ label: 'Back to training', onPress: () => this.setState({ crashed: false }) }}
         />

@@ -22,7 +22,7 @@ export function RackSection({ rack, weights, change }: WeightsEditor & { rack: R
 
   return (
     <Stack gap="sm">
-      <SectionHeader title={rack} trailing={`${unit} each`} />
+      <SectionHeader title={rack} trailing={`Tap what you have, in ${unit}`} />
       <SizeGrid
         sizes={lightestFirst(DEFAULT_WEIGHTS[unit][rack], atFirst, weights[rack])}
         owned={weights[rack]}

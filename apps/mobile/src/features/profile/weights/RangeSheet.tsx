@@ -23,7 +23,7 @@ export function RangeSheet({ unit, onSave, onClose }: RangeSheetProps) {
   return (
     <FormSheet
       title="Set a range"
-      subtitle="For a rack or an adjustable set. It replaces your list."
+      subtitle="It replaces the sizes that you have listed."
       saveLabel="Use this range"
       isDirty={formState.isDirty}
       onSave={handleSubmit(save.run)}
