@@ -2,8 +2,13 @@ const ESM_ONLY = 'uuid|jose|d3-[a-z-]+|internmap|node-pg-migrate|three';
 const PHONE_LIBRARIES =
   '@?react-native|@?expo|@react-navigation|@sentry|@flyerhq|standard-navigation';
 
+const swc = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+];
+
 const inNode = {
-  transform: { '\\.[jt]sx?$': '@swc/jest' },
+  transform: { '\\.m?[jt]sx?$': swc },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
 };
 
@@ -18,6 +23,8 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: '<rootDir>/e2e/support/phoneEnvironment.js',
   setupFiles: ['<rootDir>/e2e/support/nativeMocks.ts'],
+  // The preset's Babel is slow, so it gets only what needs it: the phone's libraries and adapters.
+  transform: { '\\.mjs$': swc, '^(?!.*/(node_modules|native)/).*\\.tsx?$': swc },
   transformIgnorePatterns: [`/node_modules/(?!(${PHONE_LIBRARIES}|${ESM_ONLY}))`],
 });
 

@@ -8,18 +8,23 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakes } from '../../dev/fakes';
 import { devReceipt } from '../../dev/fakes/billing';
-import { signInThroughInbox } from '../../dev/fakes/testLogin';
 
 /** The day on a test phone's clock, unless the test sets another. */
 export const MONDAY = '2027-01-04';
 
 export const aNewEmail = () => `${randomUUID()}@example.com`;
 
+/** A kept-alive socket can be closed by the server while Jest is busy loading the next file. */
+function fetchAfresh(url, init) {
+  const headers = { ...init.headers, Connection: 'close' };
+  return (globalThis.nodeFetch ?? fetch)(url, { ...init, headers });
+}
+
 /** A phone with the app just installed: a stand-in for every service, and the real server. */
 export function aPhone({ now = instantOn(MONDAY, '09:00') } = {}) {
   return createFakes({
     apiUrl: process.env.TEST_API_URL,
-    fetch: globalThis.nodeFetch ?? fetch,
+    fetch: fetchAfresh,
     now,
   });
 }
@@ -32,7 +37,10 @@ export async function aSignedInPhone({
   now,
 } = {}) {
   const phone = aPhone({ now });
-  const { token, user } = await signInThroughInbox(createApi(phone.network), email);
+  const { token, user } = await createApi(phone.network)('POST', '/auth/social', {
+    provider: 'google',
+    idToken: `dev:${email}`,
+  });
   const api = createApi(aPhone().network, token);
   const latest = member ? await api('POST', '/membership', { receipt: devReceipt(3650) }) : user;
   await createCredentials(phone).save({ token, user: latest });
