@@ -333,6 +333,12 @@ describe('the week and the plan', () => {
     expect(screen.queryByText('0 kg')).toBeNull();
   });
 
+  test('a trained day opens what was done', async () => {
+    await open({ sessions: [aWorkout()] }, SATURDAY);
+    await tap('Monday: Workout done');
+    expect(await label('Edit workout')).toBeVisible();
+  });
+
   test('any day of the plan can be previewed', async () => {
     await open();
     await tap(/^Your plan/);
