@@ -6,7 +6,7 @@ import { launch, openApp, settle, tap, type } from '../support/screens';
 import { finishEarly, logSet } from '../support/workouts';
 
 describe('Acceptance check 5: Personal record', () => {
-  test('a squat of 105 × 5 after a best of 100 × 5 is a new record', async () => {
+  test('a squat of 105 × 5 after a best of 100 × 5 is a record in Summary and in Records', async () => {
     const best = aWorkout({ day: '2027-01-01', lifts: [aLift('back-squat', { loadKg: 100 })] });
     const { phone } = await openApp({ entries: entriesOf(aTrainee({ sessions: [best] })) });
     await tap(/^Start/);
@@ -18,6 +18,13 @@ describe('Acceptance check 5: Personal record', () => {
 
     expect(await screen.findByText('New back squat record')).toBeOnTheScreen();
     expect(screen.getByText('122.5 kg')).toBeOnTheScreen();
+
+    await tap('Save workout');
+    await tap('Progress tab', /button|tab/);
+    await tap('Records', 'tab');
+    expect(await screen.findByRole('button', { name: /Back squat/ })).toHaveTextContent(
+      /122\.5 kg/,
+    );
   });
 });
 

@@ -17,6 +17,7 @@ import { describeSets } from './exerciseWords';
 const OUTINGS_SHOWN = 5;
 
 export function ExerciseHistory({ exerciseId }: { exerciseId: string }) {
+  const navigation = useNavigation();
   const { history, status } = useHistory();
   const { weightUnit } = useSettings();
   const outings = liftProgression(history, exerciseId).slice(-OUTINGS_SHOWN).reverse();
@@ -29,6 +30,7 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }) {
           leading={<Icon name="trophy" tone="gold" />}
           title={`Record: ${formatRecord(best, weightUnit)}`}
           subtitle={formatRecordBasis(best, weightUnit)}
+          onPress={() => navigation.navigate('LiftRecord', { exerciseId, kind: best.kind })}
         />
       )}
       {outings.map((outing) => (
