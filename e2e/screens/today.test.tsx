@@ -83,24 +83,19 @@ describe('checking in', () => {
   });
 });
 
-describe('with a ring', () => {
-  const RING = {
-    settings: { connectedSources: ['ring'] },
-    recovery: [
-      { source: 'ring', date: MONDAY, readinessScore: 84, sleepHours: 7.5, restingHr: 52, hrv: 68 },
-    ],
-  };
+describe('with a ring that scored last night 88', () => {
+  const RING = { settings: { connectedSources: ['ring'] } };
 
   test('its score stands alone, beside sleep, resting heart rate and HRV', async () => {
     await open(RING);
-    expect(await label('Readiness 84, Good')).toBeVisible();
-    expect(screen.getAllByText(/^(7\.5 h|52 bpm|68 ms)$/)).toHaveLength(3);
+    expect(await label('Readiness 88, Good')).toBeVisible();
+    expect(screen.getAllByText(/^(7\.6 h|51 bpm|71 ms)$/)).toHaveLength(3);
   });
 
   test('a check-in is averaged with it, and both parts show', async () => {
     await open({ ...RING, checkIns: [aCheckIn()] });
-    expect(await label('Readiness 78, Good')).toBeVisible();
-    expect(await text(/check-in \(72\) and .*ring \(84\)/)).toBeVisible();
+    expect(await label('Readiness 80, Good')).toBeVisible();
+    expect(await text(/check-in \(72\) and .*ring \(88\)/)).toBeVisible();
   });
 });
 
