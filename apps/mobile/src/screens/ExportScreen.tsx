@@ -14,8 +14,8 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
             <Notice
               kind="warning"
               icon="cloud-offline"
-              title="Part of your account is missing"
-              message="Coach messages, partners and cheers need a connection. All of this phone’s training is in the file."
+              title="The file is not complete"
+              message="Coach messages, partners and cheers need a connection. This phone’s training is all there."
             />
           )}
           <Button

@@ -23,7 +23,7 @@ export function LocationToggleRow() {
       <ToggleRow
         icon="location-outline"
         title="Location"
-        subtitle="For outdoor runs, also with the phone locked"
+        subtitle="Tracks outdoor runs, even locked"
         value={settings.location}
         onChange={change}
       />
