@@ -6,7 +6,7 @@ import { openApp, tap, type } from './screens';
 /** Opens Profile for a trainee with these overrides. */
 export async function openProfile(trainee = {}) {
   const opened = await openApp({ entries: entriesOf(aTrainee(trainee)) });
-  await tap('Profile tab');
+  await tap('Profile tab', /button|tab/);
   return { ...opened, trainee: () => opened.account.records.state.getState().trainee };
 }
 
