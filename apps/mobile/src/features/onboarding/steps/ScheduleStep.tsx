@@ -8,13 +8,13 @@ import { useValidFields, type StepProps } from '../useProfileForm';
 import { WeekdayPicker } from './WeekdayPicker';
 import { WeekInNumbers } from './WeekInNumbers';
 
-const LONG_RUN_MINUTES = [60, 90, 120];
+const LONG_RUN_MINUTES = [60, 75, 90, 120];
 
 function longRunOptions(sessionMinutes: number) {
   const longer = LONG_RUN_MINUTES.filter((minutes) => minutes > sessionMinutes);
   return [
     { value: NO_EXTRA_TIME, label: 'Same' },
-    ...longer.map((value) => ({ value, label: `${value} min` })),
+    ...longer.map((value) => ({ value, label: String(value) })),
   ];
 }
 
@@ -51,7 +51,7 @@ export function ScheduleStep({ form }: StepProps) {
       </Field>
       {asksLongRun && (
         <ChipGroup
-          label="Time for a long run"
+          label="Minutes for a long run"
           tone="run"
           options={longRunOptions(length.value)}
           value={extraMinutes > 0 ? longRun.value : NO_EXTRA_TIME}
