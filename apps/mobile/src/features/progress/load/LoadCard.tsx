@@ -3,7 +3,7 @@ import { formatNumber, fromKg, type LoadTrend, type Session } from '@plimsoll/tr
 import { useSettings } from '../../../context/useRecords';
 import { Card, Divider, Icon, Row, Stack, Stat, Text } from '../../../ui';
 import { ActivityHeading } from '../ActivityHeading';
-import type { LoadBars as Drawn } from './LoadBars';
+import { LoadBars } from './LoadBars';
 
 interface LoadCardProps {
   type: Session['type'];
@@ -71,6 +71,3 @@ function Comparison({ type, trend: { ratio, changePercent, sentence } }: LoadCar
     </Row>
   );
 }
-
-// Not drawn until Jest transforms the .mjs files of d3.
-const LoadBars = (_: Parameters<typeof Drawn>[0]) => null;

@@ -6,7 +6,7 @@ import { useToday } from '../../../context/useClock';
 import { useSettings } from '../../../context/useRecords';
 import { Card, Icon, Quantity, Row, Stack, Text, Touchable } from '../../../ui';
 import { describeSets } from '../../exercises/exerciseWords';
-import type { LineChart as Drawn } from '../charts/LineChart';
+import { LineChart } from '../charts/LineChart';
 import { shortDate } from '../dayWords';
 import { liftChart } from './liftChart';
 
@@ -67,6 +67,3 @@ export function LiftChartCard({ outings, weeks }: { outings: LiftRecord[]; weeks
     </Card>
   );
 }
-
-// Not drawn until Jest transforms the .mjs files of d3.
-const LineChart = (_: Parameters<typeof Drawn>[0]) => null;

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../../context/useRecords';
 import { Card, Row, Stack, Text } from '../../../ui';
-import type { Sparkline as Drawn } from '../charts/Sparkline';
+import { Sparkline } from '../charts/Sparkline';
 import { shortDate } from '../dayWords';
 import { shortBasis } from './recordWords';
 
@@ -50,6 +50,3 @@ const styles = StyleSheet.create({
   // Lines the sparklines up.
   value: { minWidth: 72 },
 });
-
-// Not drawn until Jest transforms the .mjs files of d3.
-const Sparkline = (_: Parameters<typeof Drawn>[0]) => null;

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useSettings } from '../../../context/useRecords';
 import { Card, Divider, Quantity, Row, Stat, Text } from '../../../ui';
 import { ActivityHeading } from '../ActivityHeading';
-import type { BarChart as Drawn } from '../charts/BarChart';
+import { BarChart } from '../charts/BarChart';
 import { volumeChart, type VolumeRange } from './volumeChart';
 
 const VERBS = { strength: 'lifted', run: 'run' };
@@ -44,6 +44,3 @@ export function VolumeCard({ range, type }: { range: VolumeRange; type: Session[
     </Card>
   );
 }
-
-// Not drawn until Jest transforms the .mjs files of d3.
-const BarChart = (_: Parameters<typeof Drawn>[0]) => null;
