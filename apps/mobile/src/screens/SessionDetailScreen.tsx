@@ -53,12 +53,12 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
       )}
       <PlanPlace session={session} />
       {session.decision && <DecisionCard decision={session.decision} />}
+      <NewRecords session={session} />
       {session.type === 'run' ? (
         <SplitsCard session={session} />
       ) : (
         session.lifts.map((lift, index) => <LiftSets key={index} lift={lift} />)
       )}
-      <NewRecords session={session} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { subHours } from 'date-fns/subHours';
 import { SESSION_NOUNS } from './sessionWords';
 
 /** The lift with every set on target. Where the target has no load, that is left to be typed. */
-export function asIfDone(lift: PrescribedLift): LiftLog {
+export function asIfDone({ reason, ...lift }: PrescribedLift): LiftLog {
   const { sets, reps, seconds, loadKg = 0 } = lift.target;
   return { ...lift, sets: Array.from({ length: sets }, () => ({ reps, seconds, loadKg })) };
 }

@@ -41,7 +41,9 @@ export function LiftInputs({ lift, index, firstSets, onReplace, onRemove }: Lift
   // The sets move to the other exercise. The target was this one's, so it stays behind.
   function replaceBy(exerciseId: string) {
     const { sets, note } = getValues(`lifts.${index}`);
-    onReplace({ exerciseId, sets, note });
+    const [first] = firstSets(exerciseId);
+    const counting = first && { measure: first.measure, resistance: first.resistance };
+    onReplace({ exerciseId, note, sets: sets.map((set) => ({ ...set, ...counting })) });
   }
 
   return (

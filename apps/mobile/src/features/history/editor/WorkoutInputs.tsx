@@ -34,7 +34,7 @@ export function WorkoutInputs() {
       <FormInput
         control={control}
         name="minutes"
-        label="Time"
+        label="Duration"
         inputMode="numeric"
         suffix="min"
         selectTextOnFocus
@@ -49,7 +49,10 @@ export function WorkoutInputs() {
           onRemove={() => remove(index)}
         />
       ))}
-      <Field error={error?.root?.message ?? error?.message}>
+      <Field
+        hint={fields.length > 0 ? 'Tap the number of a set to make it a warm-up.' : undefined}
+        error={error?.root?.message ?? error?.message}
+      >
         <Button
           label="Add exercise"
           icon="add"

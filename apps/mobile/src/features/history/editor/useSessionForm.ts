@@ -49,7 +49,7 @@ export function useSessionForm(session: Session, isNew: boolean) {
 
   const submit = form.handleSubmit(
     (edited) => (doubtAbout(edited, session) ? setUnconfirmed(edited) : save.mutate(edited)),
-    () => snackbar.show({ message: 'Not saved. Check what is marked in red.' }),
+    () => snackbar.show({ message: 'Not saved yet. Check the marked fields.' }),
   );
 
   return {

@@ -4,12 +4,12 @@ import { colors, radii, spacing } from '../../../theme/tokens';
 import { Card, Row, Stack, Text } from '../../../ui';
 import type { Plan } from '../../plan/usePlan';
 import { GridCell } from './GridCell';
-import { programGrid } from './gridLayout';
+import { gridLayout } from './gridLayout';
 
 const FIT = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true } as const;
 
 export function ProgramGrid({ plan, currentWeek }: { plan: Plan; currentWeek: number }) {
-  const { columns, weeks, narrow } = programGrid(plan.calendar);
+  const { columns, weeks, narrow } = gridLayout(plan.calendar);
   const { settings } = plan.trainee;
   const units = { strength: settings.weightUnit, run: settings.distanceUnit };
   return (

@@ -1,18 +1,22 @@
-import { formatDay, groupBy, type CalendarEntry, type Session } from '@plimsoll/training';
+import {
+  formatDay,
+  groupBy,
+  RUN_KIND_LABELS,
+  type CalendarEntry,
+  type PlannedSession,
+} from '@plimsoll/training';
 
 /** With more sessions a week, a cell has no room for a title, or for an icon beside its number. */
 const MOST_WIDE_COLUMNS = 4;
-const LONGEST_TITLE = 10;
-const SHORT_TITLES = { strength: 'Lift', run: 'Run' };
 
-interface GridColumn {
-  type: Session['type'];
-  title: string;
-  weekday: string;
+/** `Upper`, `Full A` or `Long run` */
+function briefTitle(planned: PlannedSession): string {
+  if (planned.type === 'run') return RUN_KIND_LABELS[planned.runTarget.kind];
+  return planned.title === 'Full body' ? planned.title : planned.title.replace(' body', '');
 }
 
 /** The program as it was laid out, a row a week, wherever its sessions have since moved. */
-export function programGrid(calendar: readonly CalendarEntry[]) {
+export function gridLayout(calendar: readonly CalendarEntry[]) {
   const inOrder = [...calendar].sort(
     ({ planned: a }, { planned: b }) => a.week - b.week || a.dayIndex - b.dayIndex,
   );
@@ -20,17 +24,10 @@ export function programGrid(calendar: readonly CalendarEntry[]) {
     week,
     entries,
   }));
-  const firstWeek = weeks[0]?.entries ?? [];
-  const narrow = firstWeek.length > MOST_WIDE_COLUMNS;
-
-  const columns = firstWeek.map(({ planned: { type, title }, plannedDay }): GridColumn => {
-    const brief = title.replace(/^(Upper|Lower) body/, '$1').replace(/ body (?=\w$)/, ' ');
-    const fits = brief.length <= LONGEST_TITLE;
-    return {
-      type,
-      title: fits ? brief : SHORT_TITLES[type],
-      weekday: formatDay(plannedDay, 'EEE'),
-    };
-  });
-  return { columns, weeks, narrow };
+  const columns = (weeks[0]?.entries ?? []).map(({ planned, plannedDay }) => ({
+    type: planned.type,
+    title: briefTitle(planned),
+    weekday: formatDay(plannedDay, 'EEE'),
+  }));
+  return { columns, weeks, narrow: columns.length > MOST_WIDE_COLUMNS };
 }
