@@ -5,7 +5,6 @@ import { FormProvider } from 'react-hook-form';
 import { Button, FormInput, Screen, ScreenHeader } from '../../../ui';
 import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
 import { DoubtDialog } from '../../run/summary/DoubtDialog';
-import type { RunSizeForm } from '../../run/summary/useRunSize';
 import { SESSION_NOUNS } from '../sessionWords';
 import { RunInputs } from './RunInputs';
 import { StartInputs } from './StartInputs';
@@ -56,7 +55,7 @@ export function SessionEditor({ session, isNew = false }: { session: Session; is
           maxLength={MAX_NOTES}
         />
       </FormProvider>
-      <DoubtDialog size={doubt as unknown as RunSizeForm} />
+      <DoubtDialog size={doubt} />
       <DiscardEditsDialog hasEdits={hasEdits} />
     </Screen>
   );

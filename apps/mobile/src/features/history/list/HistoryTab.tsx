@@ -18,7 +18,7 @@ export function HistoryTab() {
         <NothingYet
           icon="time"
           title="No sessions yet"
-          message="Your lifts and runs gather here, week by week."
+          message="Every workout and run that you finish is kept here, week by week."
         />
         <ImportOffer />
       </TabPage>

@@ -9,8 +9,9 @@ import {
 } from '@plimsoll/training';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { BottomSheet, Button, ChipGroup, ChoiceTile, Field, Row, Text } from '../../../ui';
+import { BottomSheet, Button, Chip, ChoiceTile, Field, Row, Text } from '../../../ui';
 import { yearOf } from '../../progress/dayWords';
 
 const MONTH_ROWS = [
@@ -65,12 +66,20 @@ export function MonthSheet({ history, until, onPick, onClose }: MonthSheetProps)
         ) : null
       }
     >
-      <ChipGroup
-        label="Year"
-        options={years.map((value) => ({ value, label: value }))}
-        value={year}
-        onChange={setYear}
-      />
+      <Field label="Year">
+        <Row wrap role="radiogroup" aria-label="Year">
+          {years.map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={each}
+              selected={each === year}
+              onPress={() => setYear(each)}
+              style={styles.year}
+            />
+          ))}
+        </Row>
+      </Field>
       <Field label="Month">
         {MONTH_ROWS.map((row) => (
           <Row key={row[0]} align="stretch">
@@ -81,3 +90,8 @@ export function MonthSheet({ history, until, onPick, onClose }: MonthSheetProps)
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Five to a row.
+  year: { minWidth: '18%' },
+});

@@ -23,13 +23,21 @@ export const SessionRow = memo(function SessionRow({ row, wholeHistory }: Sessio
   const navigation = useNavigation();
   const { session, when, figure, time } = row;
   const records = wholeHistory ? recordsSetBy(session, wholeHistory).length : 0;
+  const prs = records > 0 && formatCount(records, 'PR');
+  const spoken = [
+    session.title,
+    when,
+    remarkOn(session),
+    `${figure.value} ${figure.unit}`,
+    time,
+    prs,
+  ];
   return (
     <ListRow
+      aria-label={spoken.filter(Boolean).join(', ')}
       title={session.title}
       leading={<SessionTile type={session.type} />}
-      badge={
-        records > 0 && <Badge small tone="gold" icon="trophy" label={formatCount(records, 'PR')} />
-      }
+      badge={prs && <Badge small tone="gold" icon="trophy" label={prs} />}
       subtitle={<Circumstances session={session} when={when} />}
       trailing={
         <Stack gap="none" align="flex-end">
@@ -42,15 +50,21 @@ export const SessionRow = memo(function SessionRow({ row, wholeHistory }: Sessio
   );
 });
 
+function remarkOn({ state, decision, importId }: Session): string | undefined {
+  if (state === 'abandoned') return 'Stopped early';
+  if (decision) return DECISION_LABELS[decision.kind];
+  return importId && 'Imported';
+}
+
 function Circumstances({ session, when }: { session: Session; when: string }) {
-  const kind = session.decision?.kind;
-  if (session.state === 'abandoned') return <Caption text={`${when} · Stopped early`} />;
-  if (!kind) return <Caption text={session.importId ? `${when} · Imported` : when} />;
+  const remark = remarkOn(session);
+  if (!remark) return <Caption text={when} />;
+  const kind = session.state === 'finished' && session.decision?.kind;
   return (
     <Row gap="xs" wrap>
       <Caption text={`${when} ·`} />
-      <Icon name={DECISION_ICONS[kind]} size={13} tone={kind} />
-      <Caption text={DECISION_LABELS[kind]} />
+      {kind && <Icon name={DECISION_ICONS[kind]} size={13} tone={kind} />}
+      <Caption text={remark} />
     </Row>
   );
 }

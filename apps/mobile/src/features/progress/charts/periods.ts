@@ -1,13 +1,13 @@
 import { daysBetween, formatDay, mondayOf, monthOf, type Day } from '@plimsoll/training';
 
-import { weekName, yearOf } from '../dayWords';
+import { yearOf } from '../dayWords';
 
 /** What one bar or point of a chart stands for. */
-export interface Period {
+interface Period {
   unit: 'week' | 'month' | 'quarter' | 'year';
   /** The same for every day of one period. */
   keyOf(day: Day): string;
-  nameOf(day: Day, today: Day): string;
+  nameOf(day: Day): string;
 }
 
 const QUARTERS = ['Jan–Mar', 'Apr–Jun', 'Jul–Sep', 'Oct–Dec'];
@@ -20,7 +20,7 @@ function quarterOf(day: Day): string {
 const WEEK: Period = {
   unit: 'week',
   keyOf: mondayOf,
-  nameOf: (day, today) => weekName(mondayOf(day), today),
+  nameOf: (day) => formatDay(mondayOf(day)),
 };
 const MONTH: Period = {
   unit: 'month',

@@ -28,18 +28,25 @@ export function LiftRecordRow({ record, history, today }: LiftRecordRowProps) {
   const { ownExercises, settings } = useTrainee();
   const { exerciseId, kind, day } = record;
   const latest = liftProgression(history, exerciseId, kind).slice(-OUTINGS_SKETCHED);
+  const { name } = exerciseById(exerciseId, ownExercises);
+  const best = formatRecord(record, settings.weightUnit);
+  const basis = `${shortBasis(record, settings.weightUnit)} · ${shortDate(day, today)}`;
   return (
-    <Card padding="md" onPress={() => navigation.navigate('LiftRecord', { exerciseId, kind })}>
+    <Card
+      aria-label={`${name}, ${best}, ${basis}`}
+      padding="md"
+      onPress={() => navigation.navigate('LiftRecord', { exerciseId, kind })}
+    >
       <Row>
         <Stack gap="none" grow>
-          <Text weight="semibold">{exerciseById(exerciseId, ownExercises).name}</Text>
+          <Text weight="semibold">{name}</Text>
           <Text variant="caption" tone="muted">
-            {`${shortBasis(record, settings.weightUnit)} · ${shortDate(day, today)}`}
+            {basis}
           </Text>
         </Stack>
         <Sparkline values={latest.map(({ value }) => value)} />
         <Text variant="h3" align="right" tabular style={styles.value}>
-          {formatRecord(record, settings.weightUnit)}
+          {best}
         </Text>
       </Row>
     </Card>

@@ -22,9 +22,9 @@ export function VolumeCard({ range, type }: { range: VolumeRange; type: Session[
   return (
     <Card>
       <ActivityHeading type={type} measure={`${unit} ${VERBS[type]} a week`} />
-      <Row wrap align="baseline" justify="space-between">
+      <Row>
         <Quantity size="title" value={shown.figure} unit={unit} />
-        <Text variant="caption" weight="semibold" tone={type}>
+        <Text variant="caption" weight="semibold" tone={type} align="right" grow>
           {shown.name}
         </Text>
       </Row>

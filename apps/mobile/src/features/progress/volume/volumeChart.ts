@@ -65,8 +65,7 @@ export function volumeChart(range: VolumeRange, type: Session['type'], units: Un
   const marks = [...groupBy(weeks, ({ monday }) => period.keyOf(monday)).values()].map((some) => {
     const day = some[0]?.monday ?? today;
     const value = averageOf(some);
-    const when = period.nameOf(day, today);
-    const name = period.unit === 'week' ? when : `Average week, ${when}`;
+    const name = some.length === 1 ? weekName(day, today) : `Average week, ${period.nameOf(day)}`;
     return { day, value, name, figure: format(value), spoken: `${name}: ${format(value)} ${unit}` };
   });
 
