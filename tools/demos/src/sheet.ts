@@ -11,7 +11,7 @@ import { runCommand } from './output/command';
 const FOLDER = path.join(__dirname, '../dist');
 const EXERCISES_PER_SHEET = 8;
 const SHARES = [0, 0.5, 1];
-const PIXELS = 330;
+const PIXELS = 260;
 
 async function writeSheet(
   file: string,

@@ -28,7 +28,7 @@ function fist(arm: Arm): Gear {
 
 function openHand(arm: Arm): Gear {
   const at = placesOn(arm);
-  const straight = (z: number) => [at(1.2, 8, z), at(1.8, 16.5 - Math.abs(z - 0.6) / 2, z * 1.2)];
+  const straight = (z: number) => [at(1.2, 8, z), at(1.8, 16.5 - Math.abs(z - 0.6) / 2, z)];
   return [
     slab(at(0.4, -0.5), at(1.4, 10), [8.2, 3.2], 'skin', arm.thumb),
     FINGER_OFFSETS.map((z) => cord(straight(z), FINGER_RADIUS, 'skin')),

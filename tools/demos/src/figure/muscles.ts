@@ -15,7 +15,8 @@ export interface Belly {
 
 const BELLIES: Partial<Record<PartName, readonly Belly[]>> = {
   trunk: [
-    { muscle: 'chest', along: [41, 7.5], around: [32, 31], bulge: 1 },
+    { muscle: 'chest', along: [40, 5.5], around: [32, 34], bulge: 0.6 },
+    { muscle: 'chest', along: [45, 5.2], around: [36, 38], bulge: 0.5 },
     { muscle: 'abs', along: [29.5, 3.6], around: [13, 13], bulge: 0.35 },
     { muscle: 'abs', along: [22.8, 3.6], around: [13.5, 13.5], bulge: 0.35 },
     { muscle: 'abs', along: [14.5, 5.2], around: [12.5, 12.5], bulge: 0.35 },
@@ -25,10 +26,10 @@ const BELLIES: Partial<Record<PartName, readonly Belly[]>> = {
     { muscle: 'upperBack', along: [46.5, 5.5], around: [134, 18], bulge: 0.4 },
     { muscle: 'upperBack', along: [54, 2.6], around: [120, 58], bulge: 0.2 },
     { muscle: 'lowerBack', along: [20, 12], around: [166, 13.5], bulge: 0.6 },
-    { muscle: 'glutes', along: [0, 10.5], around: [134, 46], bulge: 1 },
+    { muscle: 'glutes', along: [-1.5, 12], around: [132, 48], bulge: 1 },
   ],
   thigh: [
-    { muscle: 'glutes', along: [-2, 11], around: [145, 75], bulge: 0.3 },
+    { muscle: 'glutes', along: [-4, 13], around: [150, 85], bulge: 0.3 },
     { muscle: 'quads', along: [21, 17], around: [0, 32], bulge: 0.6 },
     { muscle: 'quads', along: [23, 15.5], around: [60, 33], bulge: 0.6 },
     { muscle: 'quads', along: [31, 9.5], around: [-52, 27], bulge: 0.7 },
@@ -41,6 +42,7 @@ const BELLIES: Partial<Record<PartName, readonly Belly[]>> = {
   ],
   upperArm: [
     { muscle: 'shoulders', along: [0, 13], around: [90, 145], bulge: 0.45 },
+    { muscle: 'shoulders', along: [-1, 9], around: [-90, 130], bulge: 0.1 },
     { muscle: 'biceps', along: [19, 9], around: [0, 72], bulge: 0.6 },
     { muscle: 'triceps', along: [18, 10], around: [172, 80], bulge: 0.55 },
   ],

@@ -14,8 +14,8 @@ const edge = (around: number, [start, end]: [number, number], [from, to]: [numbe
 
 function trunkColour(along: number, around: number) {
   if (along < WAISTBAND) return FIGURE.shorts;
-  const inNeckline = along > edge(around, [5, 42], [48, 54.5]);
-  const inArmhole = Math.hypot((along - 46) / 7.5, (around - 90) / 38) < 1;
+  const inNeckline = along > edge(around, [0, 60], [51.5, 55.5]);
+  const inArmhole = Math.hypot((along - 46) / 7.5, (around - 90) / 32) < 1;
   return inNeckline || inArmhole ? FIGURE.skin : FIGURE.top;
 }
 

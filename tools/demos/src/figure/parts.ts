@@ -11,6 +11,7 @@ import type { PartName } from './profiles';
 /** A part of the figure, placed: each of its ovals lies in the frame given for its distance. */
 export interface Part {
   name: PartName;
+  side?: Side;
   frameAt(along: number): Frame;
 }
 
@@ -18,7 +19,7 @@ function bone(name: PartName, [from, to]: [Vector3, Vector3], hinge: Vector3, si
   const up = towards(from, to);
   const outward = hinge.clone().multiplyScalar(side);
   const frame = { origin: from, up, forward: normalTo(hinge, up), right: outward };
-  return { name, frameAt: (along) => raised(frame, along) };
+  return { name, side, frameAt: (along) => raised(frame, along) };
 }
 
 /** When the heel lifts, the toes stay flat on what they stand on. */

@@ -2,14 +2,22 @@ import type { Vector3 } from 'three';
 
 import { atZ, shift, v } from '../rig/space';
 import type { Trunk } from '../rig/trunk';
-import { crossbar, eitherSide, pedestal, post, rod, slab, strut, type Gear } from './shapes';
+import {
+  eitherSide,
+  floorBarUnder,
+  floorRail,
+  pedestal,
+  post,
+  rod,
+  slab,
+  type Extent,
+  type Gear,
+} from './shapes';
 import { bar } from './weights';
 
 export const BENCH_HEIGHT = 43;
 const PADDING = 7;
 const BENCH_WIDTH = 28;
-
-type Extent = readonly [fromX: number, toX: number];
 
 export function bench([from, to]: Extent, top = BENCH_HEIGHT): Gear {
   const middle = top - PADDING / 2;
@@ -49,8 +57,7 @@ export function backrest(trunk: Trunk, height = 78): Gear {
 
 /** A post on a foot that runs forwards and backwards. */
 export function upright(top: Vector3, [behind, ahead]: Extent = [-28, 28]): Gear {
-  const base = v(top.x, 2.75, top.z);
-  return [post(top), strut(shift(base, behind, 0), shift(base, ahead, 0))];
+  return [post(top), floorRail([top.x + behind, top.x + ahead], top.z)];
 }
 
 /** Two uprights with hooks at `hooks`, and safety arms that end at `safeties`. */
@@ -64,7 +71,7 @@ export function rack(hooks: Vector3, safeties: Vector3): Gear {
     rod(shift(hook, 9 * way, -1), shift(hook, 11 * way, 5), 1.3, 'steel'),
     rod(v(hook.x, safeties.y, hook.z), atZ(safeties, hook.z), 1.8, 'frame'),
   ];
-  return [eitherSide(atZ(hooks, halfWidth), side), crossbar(v(hooks.x, 2.75), 2 * halfWidth)];
+  return [eitherSide(atZ(hooks, halfWidth), side), floorBarUnder(hooks, 2 * halfWidth)];
 }
 
 /** A bar between two uprights, to hang from. */

@@ -8,7 +8,7 @@ import { woodenPost } from './furniture';
 import { ball, cord, handle, rod, roller, type Gear } from './shapes';
 import { bar } from './weights';
 
-const BAND_RADIUS = 1.1;
+const BAND_RADIUS = 1.25;
 
 /** A taut band through the points. */
 export const band = (...points: Vector3[]): Gear =>
@@ -26,7 +26,7 @@ export const bandInHands = ({ arms: [right, left] }: Body, ...via: Vector3[]): G
 export function bandUnderFeet(body: Body): Gear {
   const [right, left] = body.legs;
   const besideArch = (z: number) => v(-4, BAND_RADIUS, z);
-  return bandInHands(body, pointIn(right.sole, besideArch(6)), pointIn(left.sole, besideArch(-6)));
+  return bandInHands(body, pointIn(right.sole, besideArch(6.5)), pointIn(left.sole, besideArch(-6.5)));
 }
 
 export const bandFromPost = (body: Body, knot: Vector3): Gear => [

@@ -39,7 +39,7 @@ export function cableTower(top: Vector3, pulley: Vector3, lifted: number): Gear 
   ];
 }
 
-const lever = (pivot: Vector3, end: Vector3): Gear => [
+export const lever = (pivot: Vector3, end: Vector3): Gear => [
   rod(atZ(pivot, end.z), along(end, towards(atZ(pivot, end.z), end), 3), 2.3, 'iron'),
   roller(atZ(pivot, end.z), [6, 5], 'iron'),
 ];

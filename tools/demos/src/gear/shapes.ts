@@ -1,7 +1,7 @@
 import type { Vector3 } from 'three';
 
 import type { Finish } from '../palette';
-import { along, mirror, RIGHT, shift } from '../rig/space';
+import { along, mirror, RIGHT, shift, v } from '../rig/space';
 
 export interface Rod {
   kind: 'rod';
@@ -88,10 +88,18 @@ export const post = (top: Vector3) => strut(shift(top, 0, -top.y), top);
 export const crossbar = (centre: Vector3, length: number) =>
   roller(centre, [length, HALF_TUBING], 'frame');
 
+export type Extent = readonly [fromX: number, toX: number];
+
+export const floorRail = ([from, to]: Extent, z = 0) =>
+  strut(v(from, HALF_TUBING, z), v(to, HALF_TUBING, z));
+
+export const floorBarUnder = ({ x, z }: Vector3, length: number) =>
+  crossbar(v(x, HALF_TUBING, z), length);
+
 /** A post on a foot that lies across the floor. */
 export const pedestal = (top: Vector3, footLength = 44): Gear => [
   post(top),
-  crossbar(shift(top, 0, HALF_TUBING - top.y), footLength),
+  floorBarUnder(top, footLength),
 ];
 
 /** The same gear at a point and at its mirror image. */

@@ -8,7 +8,7 @@ import { ball, eitherSide, handle, rod, roller, type Gear } from './shapes';
 const BAR_RADIUS = 1.5;
 
 export const plate = (centre: Vector3, radius: number): Gear => [
-  roller(centre, [5, radius], 'iron'),
+  roller(centre, [5, radius], 'weight'),
   roller(centre, [5.4, radius - 3], 'plate'),
   roller(centre, [9, 4], 'steel'),
 ];
@@ -29,7 +29,7 @@ export const shortBarbell = (body: Body) => loadedBar(betweenHands(body), 92, 12
 
 export const dumbbell = (centre: Vector3, axis: Vector3): Gear => [
   bar(centre, 28.6, axis),
-  [10.5, -10.5].map((end) => roller(along(centre, axis, end), [7, 6.2], 'iron', axis)),
+  [10.5, -10.5].map((end) => roller(along(centre, axis, end), [7, 6.2], 'weight', axis)),
 ];
 
 export const dumbbellIn = ({ end, thumb }: Arm) => dumbbell(end, thumb);
@@ -44,10 +44,10 @@ export function kettlebell(top: Vector3, hangs: Vector3, axis = RIGHT): Gear {
   const horns = [1, -1].map((side) => {
     const corner = along(top, axis, side * HALF_KETTLEBELL_HANDLE);
     const root = along(bell, axis, side * 6);
-    return [ball(corner, 1.9, 'iron'), handle(rod(corner, root, 1.9, 'iron'))];
+    return [ball(corner, 1.9, 'weight'), handle(rod(corner, root, 1.9, 'weight'))];
   });
-  const grip = roller(top, [2 * HALF_KETTLEBELL_HANDLE, 1.8], 'iron', axis);
-  return [handle(grip), horns, ball(bell, 10.5, 'iron')];
+  const grip = roller(top, [2 * HALF_KETTLEBELL_HANDLE, 1.8], 'weight', axis);
+  return [handle(grip), horns, ball(bell, 10.5, 'weight')];
 }
 
 /** For presses: the bell rests on the back of the forearm. */

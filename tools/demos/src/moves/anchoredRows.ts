@@ -1,18 +1,18 @@
 import { bench, fixedBar, woodenPost } from '../gear/furniture';
 import { bandUnderFeet, stirrupOnCable } from '../gear/lines';
 import { cableTower } from '../gear/machines';
-import { eitherSide, handle, rod, slab, strut } from '../gear/shapes';
+import { eitherSide, floorRail, handle, rod, slab, strut } from '../gear/shapes';
 import { bothArms, leftArm, OVERHAND } from '../rig/arms';
 import { demo } from '../rig/demo';
 import { bothLegs } from '../rig/legs';
-import { along, swung, UP, v } from '../rig/space';
+import { along, atZ, swung, UP, v } from '../rig/space';
 import { trunkAt } from '../rig/trunk';
 import { onHeel, onStraightLegs } from './positions';
 
 const ELBOWS_BACK = v(-1, -0.6, 0.5);
 const LOW_PULLEY = v(118, 62);
 const FOOT_REST = v(80, 16, 13);
-const WAIST_HIGH_BAR = v(-98, 84);
+const WAIST_HIGH_BAR = v(-110, 80);
 const POST_X = 30;
 
 export const ANCHORED_ROWS = {
@@ -33,7 +33,7 @@ export const ANCHORED_ROWS = {
         slab(along(heel, swung(152), -4), along(heel, swung(152), 30), [17, 3], 'iron'),
         strut(v(heel.x + 10, 0, heel.z), v(heel.x + 10, heel.y + 12, heel.z)),
       ]),
-      strut(v(-16, 2.75), v(134, 2.75)),
+      floorRail([-16, 134]),
       arms.map((arm) => stirrupOnCable(arm, LOW_PULLEY)),
       cableTower(v(134, 150), LOW_PULLEY, lifted),
     ],
@@ -79,16 +79,16 @@ export const ANCHORED_ROWS = {
   }),
 
   'inverted-row': demo({
-    view: { turn: 22, tilt: 16 },
+    view: { turn: 44, tilt: 18 },
     still: 0.6,
     keys: [
-      { lean: -80, reach: 2 },
-      { lean: -60, reach: -3 },
+      { lean: -84, reach: 2 },
+      { lean: -63.5, reach: -3 },
     ],
     pose: ({ lean, reach }) => ({
       ...onStraightLegs(onHeel(v(0, 0, 9), 58), lean, { reach }),
       arms: bothArms({
-        hand: v(WAIST_HIGH_BAR.x, WAIST_HIGH_BAR.y, 29),
+        hand: atZ(WAIST_HIGH_BAR, 29),
         elbow: v(0.6, -1, 0.6),
         thumb: OVERHAND,
       }),

@@ -1,6 +1,6 @@
 import { backrest, seatUnder } from '../gear/furniture';
-import { pressArms, weightStack } from '../gear/machines';
-import { crossbar, eitherSide, pedestal, rod, slab, strut } from '../gear/shapes';
+import { lever, pressArms, weightStack } from '../gear/machines';
+import { crossbar, eitherSide, floorRail, pedestal, post, rod, slab, strut } from '../gear/shapes';
 import { bar } from '../gear/weights';
 import { armAlong, bothArms, OVERHAND, UNDERHAND } from '../rig/arms';
 import { betweenHands } from '../rig/body';
@@ -10,17 +10,17 @@ import { seated } from './positions';
 
 const CHEST_PIVOT = v(28, 168);
 const SHOULDER_PIVOT = v(-58, 127);
-const ROW_PIVOT = v(50, 6);
+const ROW_PIVOT = v(68, 6);
 
 export const ARM_MACHINES = {
   'machine-chest-press': demo({
     view: { turn: 30 },
     keys: [
-      { lever: -11, lifted: 0 },
-      { lever: 19.5, lifted: 30 },
+      { swing: -11, lifted: 0 },
+      { swing: 19.5, lifted: 30 },
     ],
-    pose: ({ lever }) => {
-      const hand = atZ(along(CHEST_PIVOT, swung(lever), 75), 28);
+    pose: ({ swing }) => {
+      const hand = atZ(along(CHEST_PIVOT, swung(swing), 75), 28);
       return {
         ...seated({ lean: -8 }),
         arms: bothArms({ hand, elbow: v(-0.5, -0.6, 1), thumb: OVERHAND }),
@@ -39,11 +39,11 @@ export const ARM_MACHINES = {
     view: { turn: 48 },
     still: 0.7,
     keys: [
-      { lever: 74, lifted: 0 },
-      { lever: 119, lifted: 30 },
+      { swing: 74, lifted: 0 },
+      { swing: 119, lifted: 30 },
     ],
-    pose: ({ lever }) => {
-      const hand = atZ(along(SHOULDER_PIVOT, swung(lever), 68), 32);
+    pose: ({ swing }) => {
+      const hand = atZ(along(SHOULDER_PIVOT, swung(swing), 68), 32);
       return {
         ...seated({ lean: -8 }),
         arms: bothArms({ hand, elbow: v(0.5, -1, 0.7), thumb: OVERHAND }),
@@ -60,25 +60,25 @@ export const ARM_MACHINES = {
   'machine-row': demo({
     view: { turn: -28, tilt: 14 },
     keys: [
-      { lever: 166, reach: 4, lifted: 0 },
-      { lever: 204, reach: -3, lifted: 30 },
+      { swing: 179, reach: 4, lifted: 0 },
+      { swing: 214, reach: -3, lifted: 30 },
     ],
-    pose: ({ lever, reach }) => {
-      const hand = atZ(along(ROW_PIVOT, swung(lever), 86), 27);
+    pose: ({ swing, reach }) => {
+      const hand = atZ(along(ROW_PIVOT, swung(swing), 92), 27);
       return {
         ...seated({ lean: 8, reach }),
-        arms: bothArms({ hand, elbow: v(-1, -0.7, 0.4), thumb: swung(lever) }),
+        arms: bothArms({ hand, elbow: v(-1, -0.7, 0.4), thumb: swung(swing) }),
       };
     },
-    gear: ({ trunk, arms: [right] }, { lever, lifted }) => [
+    gear: ({ trunk, arms: [right] }, { swing, lifted }) => [
       seatUnder(trunk),
       slab(trunk.at(20, 16.5), trunk.at(48, 16.5), [24, 8], 'pad'),
       pedestal(trunk.at(38, 23), 20),
       crossbar(ROW_PIVOT, 60),
-      strut(v(0, 2.75), v(100, 2.75)),
+      floorRail([0, 100]),
       eitherSide(right.pose.hand, (hand) => [
-        rod(atZ(ROW_PIVOT, hand.z), along(hand, swung(lever), -10), 2.3, 'iron'),
-        bar(hand, 22, swung(lever)),
+        rod(atZ(ROW_PIVOT, hand.z), along(hand, swung(swing), -10), 2.3, 'iron'),
+        bar(hand, 22, swung(swing)),
       ]),
       weightStack(v(100, 125), lifted),
     ],
@@ -106,10 +106,11 @@ export const ARM_MACHINES = {
         seatUnder(body.trunk),
         slab(along(pad, swung(52), -17), along(pad, swung(52), 9), [54, 8], 'pad'),
         pedestal(shift(pad, -2, -2), 20),
-        pressArms(body, elbows),
-        bar(betweenHands(body), 40),
+        lever(elbows, atZ(betweenHands(body), -31)),
+        post(atZ(elbows, -36)),
+        bar(betweenHands(body), 62),
         weightStack(v(92, 120, -20), lifted),
-        rod(v(30, 2.75), v(92, 2.75), 2.7, 'frame'),
+        floorRail([4, 92]),
       ];
     },
   }),

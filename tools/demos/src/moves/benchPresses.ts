@@ -82,6 +82,7 @@ export const BENCH_PRESSES = {
   }),
 
   'kettlebell-floor-press': demo({
+    leftRests: true,
     view: { turn: 20, tilt: 24 },
     keys: FLOOR_PRESS,
     pose: ({ upperArm, out }) => {

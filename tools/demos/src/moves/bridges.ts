@@ -1,6 +1,6 @@
 import { benchAcross } from '../gear/furniture';
 import { roller } from '../gear/shapes';
-import { dumbbell, heavyBarbell } from '../gear/weights';
+import { dumbbell, lightBarbell } from '../gear/weights';
 import { bothArms, OVERHAND } from '../rig/arms';
 import { betweenHands } from '../rig/body';
 import { demo } from '../rig/demo';
@@ -14,7 +14,7 @@ const BENCH_EDGE = v(0, 38);
 
 export const BRIDGES = {
   'hip-thrust': demo({
-    view: { turn: 32, tilt: 20 },
+    view: { turn: 38, tilt: 14 },
     keys: [
       { lean: -48, nod: 8, barHeight: 9 },
       { lean: -90, nod: 34, barHeight: 1 },
@@ -26,19 +26,19 @@ export const BRIDGES = {
       return { trunk, legs: bothLegs(foot), arms: bothArms(arm) };
     },
     gear: (body) => [
-      heavyBarbell(body),
+      lightBarbell(body),
       roller(betweenHands(body), [38, 4], 'pad'),
       benchAcross(-12, BENCH_EDGE.y),
     ],
   }),
 
   'dumbbell-glute-bridge': demo({
-    view: { turn: 20, tilt: 16 },
+    view: { turn: -24, tilt: 24 },
     keys: [{ bridge: 0 }, { bridge: 25 }],
     pose: ({ bridge }) => {
       const trunk = onBack(bridge);
       const open = { palm: LEFT, fingers: trunk.aim(v(0.2, -1, -0.1)) };
-      const arm = { hand: trunk.at(16, 14, 17.5), elbow: v(0, -0.5, 1), open };
+      const arm = { hand: trunk.at(19, 12, 17.5), elbow: v(0, -0.5, 1), open };
       return { trunk, legs: bothLegs(FOOT_NEAR_HIPS), arms: bothArms(arm) };
     },
     gear: ({ trunk }) => dumbbell(trunk.at(6, 15), RIGHT),
@@ -55,6 +55,7 @@ export const BRIDGES = {
   }),
 
   'single-leg-glute-bridge': demo({
+    leftRests: true,
     view: { turn: 14, tilt: 12 },
     keys: [
       { bridge: 0, freeLeg: 145 },

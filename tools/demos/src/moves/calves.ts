@@ -26,6 +26,7 @@ export const CALVES = {
   }),
 
   'single-leg-calf-raise': demo({
+    leftRests: true,
     view: { turn: -22, tilt: 5 },
     keys: FROM_THE_FLOOR,
     pose: ({ heel, over }) => {

@@ -59,7 +59,7 @@ const backpack = ({ at }: Trunk): Gear => [
 
 export const CARRIES = {
   'farmer-carry': demo({
-    view: { turn: 42 },
+    view: { turn: 28 },
     rhythm: 'walk',
     keys: ONE_STRIDE,
     pose: ({ phase }) => {
@@ -70,7 +70,8 @@ export const CARRIES = {
   }),
 
   'suitcase-carry': demo({
-    view: { turn: 42 },
+    leftRests: true,
+    view: { turn: 28 },
     rhythm: 'walk',
     keys: ONE_STRIDE,
     pose: ({ phase }) => {

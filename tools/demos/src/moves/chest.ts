@@ -10,7 +10,7 @@ import { BACK, mirror, swung, UP, v } from '../rig/space';
 import { trunkAt } from '../rig/trunk';
 import { onFlatBench, onToes, standing, TALL } from './positions';
 
-const FLY_PULLEY = v(-42, 135, 92);
+const FLY_PULLEY = v(-36, 135, 84);
 
 export const CHEST = {
   'dumbbell-fly': demo({
@@ -26,6 +26,7 @@ export const CHEST = {
   }),
 
   'cable-fly': demo({
+    hipsUp: true,
     view: { turn: 72, tilt: 12 },
     still: 0.3,
     keys: [
@@ -42,14 +43,15 @@ export const CHEST = {
       };
     },
     gear: ({ arms: [right, left] }, { lifted }) => [
-      eitherSide(FLY_PULLEY, (pulley) => cableTower(v(-56, 195, pulley.z), pulley, lifted)),
+      eitherSide(FLY_PULLEY, (pulley) => cableTower(v(-50, 180, pulley.z), pulley, lifted)),
       stirrupOnCable(right, FLY_PULLEY),
       stirrupOnCable(left, mirror(FLY_PULLEY)),
     ],
   }),
 
   'band-chest-press': demo({
-    view: { turn: 32, tilt: 12 },
+    hipsUp: true,
+    view: { turn: 22, tilt: 8 },
     keys: [
       { height: 38, ahead: 17, wide: 26, reach: -1 },
       { height: 44, ahead: 63, wide: 18, reach: 2 },
@@ -65,9 +67,9 @@ export const CHEST = {
     },
     gear: (body) => {
       const roundTheRibs = [
-        body.trunk.at(35, -3, 18),
-        body.trunk.at(37, -9, 12),
-        body.trunk.at(38, -11.5, 4),
+        body.trunk.at(31, -2, 17),
+        body.trunk.at(33, -8, 12.5),
+        body.trunk.at(34, -11, 4),
       ];
       return bandInHands(body, ...roundTheRibs, ...roundTheRibs.map(mirror).reverse());
     },

@@ -1,11 +1,19 @@
-import { ropeOnCable } from '../gear/lines';
+import { bandFromPost, ropeOnCable } from '../gear/lines';
 import { cableTower } from '../gear/machines';
 import { armAlong, bothArms, leftArm } from '../rig/arms';
 import { demo } from '../rig/demo';
 import { bothLegs, leftLeg, legAlong } from '../rig/legs';
-import { DOWN, FORWARD, LEFT, swung, v } from '../rig/space';
+import { DOWN, FORWARD, LEFT, swung, UP, v } from '../rig/space';
 import { SHOULDERS, trunkAt } from '../rig/trunk';
-import { ARM_ON_FLOOR, kneeling, looseArm, onBack, onToes } from './positions';
+import {
+  ARM_ON_FLOOR,
+  kneeling,
+  looseArm,
+  onBack,
+  onToes,
+  SHOULDER_WIDTH,
+  standing,
+} from './positions';
 
 /** How far the right leg and the left leg have each moved, from 0 to 1. */
 const ONE_SIDE_THEN_THE_OTHER = [
@@ -93,7 +101,7 @@ export const CORE = {
     still: 0.7,
     keys: [
       { lean: 20, curl: 4, lifted: 0 },
-      { lean: 42, curl: 68, lifted: 40 },
+      { lean: 32, curl: 64, lifted: 40 },
     ],
     pose: ({ lean, curl }) => {
       const { trunk, legs } = kneeling({ lean, curl, nod: 10 }, 18);
@@ -107,5 +115,16 @@ export const CORE = {
       ropeOnCable(body, HIGH_PULLEY),
       cableTower(v(92, HIGH_PULLEY.y), HIGH_PULLEY, lifted),
     ],
+  }),
+
+  'pallof-press': demo({
+    view: { turn: 42, tilt: 16 },
+    keys: [{ ahead: 21 }, { ahead: 59 }],
+    pose: ({ ahead }) => {
+      const { trunk, legs } = standing({ knees: 26, lean: 6, over: -3 }, SHOULDER_WIDTH);
+      const arm = { hand: trunk.at(38, ahead, 2.6), elbow: v(-0.2, -1, 0.5), thumb: UP };
+      return { trunk, legs, arms: bothArms(arm) };
+    },
+    gear: (body) => bandFromPost(body, v(32, 125, -105)),
   }),
 };

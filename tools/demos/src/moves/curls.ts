@@ -8,8 +8,9 @@ import { swung } from '../rig/space';
 import { standing } from './positions';
 
 const CURL = {
-  view: { turn: 50, tilt: 6 },
+  view: { turn: 42, tilt: 6 },
   still: 0.6,
+  hipsUp: true,
   keys: [
     { upperArms: 6, forearms: 16 },
     { upperArms: 12, forearms: 148 },

@@ -36,7 +36,7 @@ export const DEADLIFTS = {
     still: 0,
     keys: [
       { shouldersX: 3, shouldersY: 84.4, lean: 48, handsX: 1 },
-      { shouldersX: 2, shouldersY: 112, lean: 34, handsX: 1.5 },
+      { shouldersX: 2, shouldersY: 112, lean: 35, handsX: 2.8 },
       { shouldersX: -8, shouldersY: 136.5, lean: -1, handsX: 4 },
     ],
     pose: pulling(planted(v(0, 0, 40), { out: 38, knee: v(0.7, 0.3, 1) }), 16),

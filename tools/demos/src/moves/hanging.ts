@@ -7,7 +7,7 @@ import { bothLegs, legAlong } from '../rig/legs';
 import { atZ, shift, swung, v } from '../rig/space';
 import { SHOULDERS, trunkAt } from '../rig/trunk';
 
-const BAR = v(0, 212);
+const BAR = v(0, 224);
 
 /** `behind` and `below` place the shoulders from the bar. */
 type Hang = Record<'behind' | 'below' | 'lean' | 'curl' | 'shrug' | 'thighs', number>;
@@ -26,6 +26,7 @@ const PULLING_UP = [
 
 export const HANGING = {
   'pull-up': demo({
+    hipsUp: true,
     view: { turn: -62, tilt: 4 },
     still: 0.8,
     keys: PULLING_UP,
@@ -34,6 +35,7 @@ export const HANGING = {
   }),
 
   'chin-up': demo({
+    hipsUp: true,
     view: { turn: 52, tilt: 4 },
     still: 0.8,
     keys: PULLING_UP.map((key) => ({ ...key, below: key.below + 1.7 })),

@@ -1,4 +1,4 @@
-import { crossbar, pedestal, roller, slab, strut } from '../gear/shapes';
+import { pedestal, roller, slab, strut } from '../gear/shapes';
 import { dumbbells, kettlebell, lightBarbell } from '../gear/weights';
 import { bothArms, hanging, leftArm, OVERHAND } from '../rig/arms';
 import { betweenHands } from '../rig/body';
@@ -10,11 +10,13 @@ import { loadedArm, looseArm, onStraightLegs, standing } from './positions';
 
 type Hinge = Record<'knees' | 'lean' | 'over', number>;
 
-const slidingDownLegs = (grip: number) => (key: Hinge & { handsX: number }) => {
-  const { trunk, legs } = standing({ ...key, nod: -key.lean / 8 });
-  const arm = { hand: hanging(trunk, key.handsX, grip), elbow: BACK, thumb: OVERHAND };
-  return { trunk, legs, arms: bothArms(arm) };
-};
+const slidingDownLegs =
+  (grip: number, thumb = OVERHAND) =>
+  (key: Hinge & { handsX: number }) => {
+    const { trunk, legs } = standing({ ...key, nod: -key.lean / 8 });
+    const arm = { hand: hanging(trunk, key.handsX, grip), elbow: BACK, thumb };
+    return { trunk, legs, arms: bothArms(arm) };
+  };
 
 const TIPPING_OVER = [
   { knees: 10, lean: 2, over: -3, thigh: -2, shin: -42 },
@@ -52,17 +54,18 @@ export const HINGES = {
   }),
 
   'dumbbell-romanian-deadlift': demo({
-    view: { turn: -20 },
+    view: { turn: 8, tilt: 14 },
     keys: [
       { knees: 8, lean: 0, over: -6, handsX: 11 },
       { knees: 20, lean: 38, over: 7, handsX: 7 },
       { knees: 25, lean: 74, over: 14, handsX: 6 },
     ],
-    pose: slidingDownLegs(17),
+    pose: slidingDownLegs(21, v(0.8, 0, -1)),
     gear: dumbbells,
   }),
 
   'single-leg-romanian-deadlift': demo({
+    leftRests: true,
     view: { turn: -18 },
     keys: TIPPING_OVER,
     pose: (key) => onOneLeg(key, loadedArm),
@@ -70,6 +73,7 @@ export const HINGES = {
   }),
 
   'single-leg-hinge': demo({
+    leftRests: true,
     view: { turn: -18 },
     keys: TIPPING_OVER,
     pose: (key) => onOneLeg(key, looseArm),
@@ -122,7 +126,6 @@ export const HINGES = {
       strut(byLegs(-10, 20), byLegs(68, 20)),
       pedestal(byLegs(58, 20), 56),
       pedestal(byLegs(-6, 20), 56),
-      crossbar(byLegs(58, 20), 30),
     ],
   }),
 };

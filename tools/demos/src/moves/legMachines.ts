@@ -2,7 +2,18 @@ import type { Vector3 } from 'three';
 
 import { backrest, seatUnder } from '../gear/furniture';
 import { shinRoller, weightStack } from '../gear/machines';
-import { crossbar, eitherSide, post, rod, roller, slab, strut, type Gear } from '../gear/shapes';
+import {
+  crossbar,
+  eitherSide,
+  floorRail,
+  pedestal,
+  post,
+  rod,
+  roller,
+  slab,
+  strut,
+  type Gear,
+} from '../gear/shapes';
 import { bar, plate } from '../gear/weights';
 import { bothArms } from '../rig/arms';
 import type { Body } from '../rig/body';
@@ -12,14 +23,14 @@ import { along, atZ, FORWARD, shift, swung, v } from '../rig/space';
 import { trunkAt, type Trunk } from '../rig/trunk';
 
 const holdingSeat = (trunk: Trunk) =>
-  bothArms({ hand: shift(trunk.at(0), 4, -6, 27), elbow: v(-1, -0.5, 0.5), thumb: FORWARD });
+  bothArms({ hand: trunk.at(-8, 0, 28), elbow: v(-1, -0.5, 0.5), thumb: trunk.aim(FORWARD) });
 
 const seatWithHandles = ({ trunk, arms: [right] }: Body, length: number): Gear => [
   seatUnder(trunk, length),
   backrest(trunk),
   eitherSide(right.pose.hand, (hand) => [
-    bar(hand, 20, FORWARD),
-    rod(shift(hand, -9, 0), shift(atZ(hand, 0), -9, -12), 1.5, 'frame'),
+    bar(hand, 20, trunk.aim(FORWARD)),
+    rod(along(hand, trunk.aim(FORWARD), -9), shift(trunk.at(0), 4, -20), 1.5, 'frame'),
   ]),
 ];
 
@@ -30,7 +41,8 @@ function sittingWithShinsAt(shins: number) {
 }
 
 const kneeMachine = (body: Body, lifted: number): Gear => [
-  post(atZ(body.legs[0].joint, -30)),
+  pedestal(atZ(body.legs[0].joint, -30), 60),
+  floorRail([-52, 46]),
   weightStack(v(-52, 135), lifted),
 ];
 
@@ -43,7 +55,7 @@ const onRail = (distance: number, above = 0) =>
 const rail = ({ z }: Vector3): Gear => [
   rod(atZ(onRail(12, -36), z), atZ(onRail(135, -36), z), 2.2, 'steel'),
   [12, 135].map((distance) => post(atZ(onRail(distance, -36), z))),
-  strut(v(-50, 2.75, z), v(130, 2.75, z)),
+  floorRail([-50, 130], z),
 ];
 
 const sled = (distance: number): Gear => [

@@ -19,6 +19,7 @@ function pressingBoth({ height, ahead, wide, shrug }: (typeof FROM_THE_SHOULDERS
 
 export const OVERHEAD_PRESSES = {
   'overhead-press': demo({
+    hipsUp: true,
     view: { turn: 48, tilt: 6 },
     still: 0.7,
     keys: [
@@ -35,6 +36,7 @@ export const OVERHEAD_PRESSES = {
   }),
 
   'dumbbell-shoulder-press': demo({
+    hipsUp: true,
     view: { turn: 62, tilt: 6 },
     still: 0.5,
     keys: FROM_THE_SHOULDERS,
@@ -43,18 +45,21 @@ export const OVERHEAD_PRESSES = {
   }),
 
   'band-overhead-press': demo({
+    hipsUp: true,
     view: { turn: 62, tilt: 6 },
     still: 0.6,
     keys: [
-      { height: 54, ahead: 14, wide: 32, shrug: 0 },
-      { height: 84, ahead: 13, wide: 35, shrug: 1 },
-      { height: 111, ahead: 9, wide: 29, shrug: 3 },
+      { height: 54, ahead: 17, wide: 29, shrug: 0 },
+      { height: 84, ahead: 16, wide: 30, shrug: 1 },
+      { height: 111, ahead: 11, wide: 26, shrug: 3 },
     ],
     pose: pressingBoth,
     gear: bandUnderFeet,
   }),
 
   'kettlebell-press': demo({
+    hipsUp: true,
+    leftRests: true,
     view: { turn: 62, tilt: 6 },
     still: 0.7,
     keys: [

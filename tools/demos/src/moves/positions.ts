@@ -29,6 +29,10 @@ export function standing(stance = TALL, foot = HIP_WIDTH, landmark = SHOULDERS) 
   return { trunk: trunkAt(v(x, ankle.y + rise), stance), legs: bothLegs(foot) };
 }
 
+/** The head tips back as the trunk leans, to keep the eyes ahead. */
+export const squatting = (stance: Stance, foot = SHOULDER_WIDTH) =>
+  standing({ ...stance, nod: -stance.lean / 2 }, foot);
+
 /** Straight legs that lean from the ankles. The trunk follows their line unless told not to. */
 export function onStraightLegs(foot: LegPose, lean: number, posture: Partial<Posture> = {}) {
   const hips = along(atZ(foot.ankle, 0), swung(180 - lean), LEG - 0.06);

@@ -1,7 +1,7 @@
 import { seatUnder } from '../gear/furniture';
 import { bandFromPost, barOnCable } from '../gear/lines';
 import { cableTower } from '../gear/machines';
-import { eitherSide, post, rod, roller, strut } from '../gear/shapes';
+import { eitherSide, floorRail, post, rod, roller } from '../gear/shapes';
 import { armAlong, bothArms, OVERHAND } from '../rig/arms';
 import { betweenHands } from '../rig/body';
 import { demo } from '../rig/demo';
@@ -32,7 +32,7 @@ export const PULLDOWNS = {
       seatUnder(body.trunk, 20),
       roller(v(30, 64), [48, 5], 'pad'),
       post(v(30, 64)),
-      strut(v(4, 2.75), v(84, 2.75)),
+      floorRail([4, 84]),
       cableTower(v(84, OVERHEAD_PULLEY.y), OVERHEAD_PULLEY, lifted),
     ],
   }),
@@ -52,6 +52,7 @@ export const PULLDOWNS = {
   }),
 
   'straight-arm-pulldown': demo({
+    hipsUp: true,
     view: { turn: -18, tilt: 8 },
     still: 0.35,
     keys: [

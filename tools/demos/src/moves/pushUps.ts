@@ -1,5 +1,5 @@
 import { box } from '../gear/furniture';
-import { eitherSide, post, strut } from '../gear/shapes';
+import { eitherSide, floorRail, post } from '../gear/shapes';
 import { bar } from '../gear/weights';
 import { bothArms } from '../rig/arms';
 import { demo } from '../rig/demo';
@@ -13,17 +13,17 @@ const DIP_BAR = v(0, 112, 27);
 
 export const PUSH_UPS = {
   'incline-push-up': demo({
-    view: { turn: 8, tilt: 10 },
+    view: { turn: 16, tilt: 10 },
     still: 0,
     keys: [
-      { lean: 41, heel: 36 },
-      { lean: 55, heel: 48 },
+      { lean: 37.5, heel: 36 },
+      { lean: 53.5, heel: 48 },
     ],
     pose: ({ lean, heel }) => ({
       ...onStraightLegs(onToes(0, heel), lean),
-      arms: bothArms(palmOn(v(119, 70, 26), v(-1, -0.2, 0.5))),
+      arms: bothArms(palmOn(v(108, 70, 27), v(-1, 0, 0.6))),
     }),
-    gear: () => box([115, 152], 70, 74),
+    gear: () => box([104, 141], 70, 74),
   }),
 
   'push-up': demo({
@@ -51,12 +51,12 @@ export const PUSH_UPS = {
     view: { turn: 14 },
     still: 0.3,
     keys: [
-      { legs: 28, lean: 140, shrug: 3 },
-      { legs: 45, lean: 143, shrug: 0 },
+      { legs: 24, lean: 145, shrug: 3 },
+      { legs: 46, lean: 142, shrug: 0 },
     ],
     pose: ({ legs, ...posture }) => ({
       ...onStraightLegs(onToes(0, 45), legs, posture),
-      arms: bothArms(palmOn(v(101, 0, 24), v(-1, -0.2, 0.5))),
+      arms: bothArms(palmOn(v(91, 0, 24), v(-1, 0, 0.5))),
     }),
   }),
 
@@ -79,7 +79,7 @@ export const PUSH_UPS = {
       eitherSide(DIP_BAR, (grip) => [
         bar(grip, 96, FORWARD),
         [-46, 46].map((x) => post(shift(grip, x, 2))),
-        strut(v(-56, 2.75, grip.z), v(56, 2.75, grip.z)),
+        floorRail([-56, 56], grip.z),
       ]),
   }),
 };

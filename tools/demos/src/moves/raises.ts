@@ -47,6 +47,7 @@ export const RAISES = {
   }),
 
   'face-pull': demo({
+    hipsUp: true,
     view: { turn: -36, tilt: 12 },
     keys: [
       { height: 60, ahead: 62, wide: 8, reach: 3, lifted: 0 },
@@ -68,6 +69,7 @@ export const RAISES = {
   }),
 
   'band-pull-apart': demo({
+    hipsUp: true,
     view: { turn: 62, tilt: 14 },
     still: 0.75,
     keys: [
@@ -83,7 +85,7 @@ export const RAISES = {
   }),
 
   'prone-y-raise': demo({
-    view: { turn: 35, tilt: 34 },
+    view: { turn: 58, tilt: 32 },
     keys: [{ up: -8 }, { up: 17 }],
     pose: ({ up }) => {
       const arm = armAlong(PRONE, overFloor(38, up), overFloor(33, up), {
@@ -95,7 +97,7 @@ export const RAISES = {
   }),
 
   'prone-w-raise': demo({
-    view: { turn: 35, tilt: 38 },
+    view: { turn: 58, tilt: 36 },
     keys: [
       { out: 108, upperArm: -17, forearm: -2 },
       { out: 128, upperArm: 18, forearm: 14 },

@@ -5,7 +5,7 @@ import { demo } from '../rig/demo';
 import { leftLeg, legAlong, planted } from '../rig/legs';
 import { swung, v } from '../rig/space';
 import { trunkAt } from '../rig/trunk';
-import { handsOnHips, loadedArm, onToes, reaching, standing } from './positions';
+import { handsOnHips, loadedArm, onToes, reaching, squatting } from './positions';
 
 const FRONT_FOOT = planted(v(0, 0, 10), { out: 3 });
 const STEP = 35;
@@ -13,6 +13,7 @@ const LOW_BENCH = 40;
 
 export const SINGLE_LEG = {
   'bulgarian-split-squat': demo({
+    leftRests: true,
     view: { turn: 18 },
     keys: [
       { hipsX: -27, hipsY: 88, lean: 8, heel: 78 },
@@ -27,6 +28,7 @@ export const SINGLE_LEG = {
   }),
 
   'dumbbell-lunge': demo({
+    leftRests: true,
     view: { turn: 20 },
     keys: [
       { hipsX: -5, hipsY: 92.8, lean: 0, footX: 0, footY: 0, heel: 0 },
@@ -44,6 +46,7 @@ export const SINGLE_LEG = {
   }),
 
   'split-squat': demo({
+    leftRests: true,
     view: { turn: 22 },
     keys: [
       { hips: 84, heel: 42 },
@@ -56,6 +59,7 @@ export const SINGLE_LEG = {
   }),
 
   'step-up': demo({
+    leftRests: true,
     view: { turn: 16 },
     still: 0.2,
     keys: [
@@ -78,6 +82,7 @@ export const SINGLE_LEG = {
   }),
 
   'single-leg-squat': demo({
+    leftRests: true,
     view: { turn: 20 },
     keys: [
       { knees: 8, lean: 2, over: -4, freeLeg: 28, arms: 60 },
@@ -86,7 +91,7 @@ export const SINGLE_LEG = {
     ],
     pose: (key) => {
       const foot = planted(v(0, 0, 6));
-      const { trunk } = standing({ ...key, nod: -key.lean / 2 }, foot);
+      const { trunk } = squatting(key, foot);
       const free = leftLeg(legAlong(trunk, swung(key.freeLeg), swung(key.freeLeg - 8), 0));
       return { trunk, legs: [foot, free], arms: reaching(trunk, key.arms) };
     },

@@ -6,7 +6,7 @@ import { demo } from '../rig/demo';
 import { bothLegs, planted } from '../rig/legs';
 import { atZ, BACK, DOWN, LEFT, swung, UP, v } from '../rig/space';
 import { trunkAt, type Landmark } from '../rig/trunk';
-import { reaching, SHOULDER_WIDTH, standing } from './positions';
+import { reaching, SHOULDER_WIDTH, squatting, standing } from './positions';
 
 const ON_UPPER_BACK: Landmark = [51.5, -9.6];
 const ON_COLLARBONES: Landmark = [53, 8.5];
@@ -43,10 +43,10 @@ export const SQUATS = {
       { knees: 126, lean: 21 },
     ],
     pose: ({ knees, lean }) => {
-      const stance = { knees, lean, over: 0, nod: -6 - lean / 2, reach: 2 };
+      const stance = { knees, lean, over: 0, nod: -6 - lean / 2, reach: 4.5, shrug: -1 };
       const { trunk, legs } = standing(stance, SHOULDER_WIDTH, ON_COLLARBONES);
-      const hand = atZ(trunk.at(...ON_COLLARBONES), 28);
-      return { trunk, legs, arms: bothArms({ hand, elbow: v(1, -0.5, 0), thumb: OVERHAND }) };
+      const hand = atZ(trunk.at(...ON_COLLARBONES), 31);
+      return { trunk, legs, arms: bothArms({ hand, elbow: v(1, -0.1, 0), thumb: OVERHAND }) };
     },
     gear: heavyBarbell,
   }),
@@ -55,7 +55,7 @@ export const SQUATS = {
     view: { turn: 48 },
     keys: UPRIGHT_SQUAT,
     pose: (key) => {
-      const { trunk, legs } = standing({ ...key, nod: -key.lean / 2 }, SHOULDER_WIDTH);
+      const { trunk, legs } = squatting(key);
       const open = { palm: LEFT, fingers: trunk.aim(v(0.1, 1, 0.25)) };
       const arm = { hand: trunk.at(37, 20, 6), elbow: v(0, -1, 0.2), open };
       return { trunk, legs, arms: bothArms(arm) };
@@ -67,7 +67,7 @@ export const SQUATS = {
     view: { turn: 55 },
     keys: UPRIGHT_SQUAT,
     pose: (key) => {
-      const { trunk, legs } = standing({ ...key, nod: -key.lean / 2 }, SHOULDER_WIDTH);
+      const { trunk, legs } = squatting(key);
       const hand = trunk.at(42, 24, HALF_KETTLEBELL_HANDLE - 0.6);
       return {
         trunk,
@@ -82,8 +82,8 @@ export const SQUATS = {
     view: { turn: 45 },
     keys: UPRIGHT_SQUAT,
     pose: (key) => {
-      const { trunk, legs } = standing({ ...key, nod: -key.lean / 2 }, SHOULDER_WIDTH);
-      const arm = { hand: trunk.at(49, 13, 30), elbow: v(0.3, -1), thumb: OVERHAND };
+      const { trunk, legs } = squatting(key, planted(v(0, 0, 18), { out: 12 }));
+      const arm = { hand: trunk.at(49, 11, 35), elbow: v(0.3, -1), thumb: OVERHAND };
       return { trunk, legs, arms: bothArms(arm) };
     },
     gear: bandUnderFeet,
@@ -97,7 +97,7 @@ export const SQUATS = {
       { knees: 122, lean: 35, over: -1, arms: 86 },
     ],
     pose: (key) => {
-      const { trunk, legs } = standing({ ...key, nod: -key.lean / 2 }, SHOULDER_WIDTH);
+      const { trunk, legs } = squatting(key);
       return { trunk, legs, arms: reaching(trunk, key.arms) };
     },
   }),

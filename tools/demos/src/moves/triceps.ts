@@ -23,6 +23,7 @@ function elbowsPinned(forearms: number) {
 
 export const TRICEPS = {
   'triceps-pushdown': demo({
+    hipsUp: true,
     view: { turn: -22, tilt: 6 },
     still: 0.35,
     keys: PUSHING_DOWN,
@@ -34,6 +35,7 @@ export const TRICEPS = {
   }),
 
   'band-pushdown': demo({
+    hipsUp: true,
     view: { turn: -20, tilt: 6 },
     still: 0.35,
     keys: PUSHING_DOWN,
@@ -42,10 +44,11 @@ export const TRICEPS = {
   }),
 
   'overhead-triceps-extension': demo({
-    view: { turn: 12, tilt: 6 },
+    hipsUp: true,
+    view: { turn: 24, tilt: 6 },
     keys: [
       { forearms: 182, tip: 10 },
-      { forearms: 292, tip: 20 },
+      { forearms: 300, tip: 8 },
     ],
     pose: ({ forearms, tip }) => {
       const { trunk, legs } = standing({ ...TALL, shrug: 3, nod: 8 });

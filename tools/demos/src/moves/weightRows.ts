@@ -1,5 +1,5 @@
 import { bench, BENCH_HEIGHT } from '../gear/furniture';
-import { pedestal, slab, strut } from '../gear/shapes';
+import { floorRail, pedestal, slab } from '../gear/shapes';
 import { dumbbellIn, dumbbells, kettlebell, lightBarbell } from '../gear/weights';
 import { bothArms, hanging, leftArm, OVERHAND, type ArmPose } from '../rig/arms';
 import { demo } from '../rig/demo';
@@ -37,6 +37,7 @@ export const WEIGHT_ROWS = {
   }),
 
   'dumbbell-row': demo({
+    leftRests: true,
     view: { turn: 14, tilt: 16 },
     keys: [{ pulled: 0 }, { pulled: 1 }],
     pose: ({ pulled }) => {
@@ -66,12 +67,13 @@ export const WEIGHT_ROWS = {
         slab(body.trunk.at(-16, 14), body.trunk.at(52, 16), [26, 7], 'pad'),
         pedestal(low),
         pedestal(high),
-        strut(v(low.x, 2.75), v(high.x, 2.75)),
+        floorRail([low.x, high.x]),
       ];
     },
   }),
 
   'kettlebell-row': demo({
+    leftRests: true,
     view: { turn: 14, tilt: 14 },
     keys: [{ pulled: 0 }, { pulled: 1 }],
     pose: ({ pulled }) => {

@@ -7,7 +7,7 @@ export interface Beat {
 }
 
 /** Every loop has twice this many frames, which is what the size limit allows. */
-const STEPS = 18;
+const STEPS = 16;
 
 /** Mostly a sine's ease: a full one would spend frames on movement too small to see. */
 const eased = (share: number) => 0.25 * share + (0.75 * (1 - cos(180 * share))) / 2;

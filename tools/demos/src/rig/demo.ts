@@ -17,11 +17,20 @@ export interface View {
  */
 export type Rhythm = 'rep' | 'quickRep' | 'hold' | 'sides' | 'walk';
 
-interface Move<Name extends string> {
+interface Staging {
+  rhythm: Rhythm;
+  /** How far through the keys the still is taken, from 0 to 1. */
+  still: number;
+  /** The still leaves out the legs, so that the arms read at a small size. */
+  hipsUp: boolean;
+  /** Only the right arm or leg works, so only it is tinted. */
+  leftRests: boolean;
+}
+
+const USUAL: Staging = { rhythm: 'rep', still: 1, hipsUp: false, leftRests: false };
+
+interface Move<Name extends string> extends Partial<Staging> {
   view: View;
-  rhythm?: Rhythm;
-  /** How far through the keys the still is taken, from 0 to 1. The last key unless given. */
-  still?: number;
   /** Evenly spaced key poses, each a few named numbers. */
   keys: readonly Record<Name, number>[];
   pose(key: Record<Name, number>): Pose;
@@ -33,10 +42,8 @@ export interface Moment {
   gear: Shape[];
 }
 
-export interface Demo {
+export interface Demo extends Staging {
   view: View;
-  rhythm: Rhythm;
-  still: number;
   /** The scene at a share of the way from the first key to the last. */
   at(share: number): Moment;
 }
@@ -52,12 +59,11 @@ function keyAt<Name extends string>(keys: readonly Record<Name, number>[], share
   return key;
 }
 
-export function demo<Name extends string>(move: Move<Name>): Demo {
-  const { view, rhythm = 'rep', still = 1 } = move;
+export function demo<Name extends string>({ keys, pose, gear, ...staging }: Move<Name>): Demo {
   const at = (share: number) => {
-    const key = keyAt(move.keys, share);
-    const body = solveBody(move.pose(key));
-    return { body, gear: shapesOf(move.gear?.(body, key) ?? []) };
+    const key = keyAt(keys, share);
+    const body = solveBody(pose(key));
+    return { body, gear: shapesOf(gear?.(body, key) ?? []) };
   };
-  return { view, rhythm, still, at };
+  return { ...USUAL, ...staging, at };
 }

@@ -1,35 +1,21 @@
 import type { Muscle } from '@plimsoll/training';
-import {
-  DataTexture,
-  LinearFilter,
-  Mesh,
-  MeshPhongMaterial,
-  SRGBColorSpace,
-  type BufferGeometry,
-} from 'three';
+import { DataTexture, LinearFilter, Mesh, MeshPhongMaterial, SRGBColorSpace } from 'three';
 import { ParametricGeometry } from 'three/addons/geometries/ParametricGeometry.js';
 
 import { colourAt } from '../figure/paint';
 import { partsOf, type Part } from '../figure/parts';
 import type { PartName } from '../figure/profiles';
 import { surfaceOf } from '../figure/surface';
+import { remembered } from '../remembered';
 import type { Body } from '../rig/body';
 import { directionIn, pointIn } from '../rig/frame';
+import { LEFT_SIDE } from '../rig/skeleton';
 import { normalTo, v } from '../rig/space';
 
 const facetsOf = (part: PartName) => (part === 'trunk' ? 64 : 32);
-const TEXELS_PER_FACET = 4;
+const TEXELS_PER_FACET = 6;
 
-const geometries = new Map<PartName, BufferGeometry>();
-const materials = new Map<string, MeshPhongMaterial>();
-
-function remembered<Key, Value>(store: Map<Key, Value>, key: Key, make: () => Value) {
-  const value = store.get(key) ?? make();
-  store.set(key, value);
-  return value;
-}
-
-function straightGeometry(part: PartName) {
+const straightGeometry = remembered((part: PartName) => {
   const surface = surfaceOf(part);
   const facets = facetsOf(part);
   // The very tip of a part has no normal, and would show as a black dot.
@@ -39,9 +25,9 @@ function straightGeometry(part: PartName) {
     facets,
     facets,
   );
-}
+});
 
-function paintedMaterial(part: PartName, working: readonly Muscle[]) {
+const paintedMaterial = remembered((part: PartName, working: readonly Muscle[]) => {
   const surface = surfaceOf(part);
   const size = facetsOf(part) * TEXELS_PER_FACET;
   const texels = new Uint8Array(size * size * 4);
@@ -56,12 +42,11 @@ function paintedMaterial(part: PartName, working: readonly Muscle[]) {
   map.magFilter = map.minFilter = LinearFilter;
   map.needsUpdate = true;
   return new MeshPhongMaterial({ map, shininess: 18, specular: '#262626' });
-}
+});
 
 /** Carries each oval of the straight part to its own frame, which bends spines and shoes. */
 function placedGeometry({ name, frameAt }: Part) {
-  const straight = remembered(geometries, name, () => straightGeometry(name));
-  const geometry = straight.clone();
+  const geometry = straightGeometry(name).clone();
   const [positions, normals] = [geometry.getAttribute('position'), geometry.getAttribute('normal')];
   for (let index = 0; index < positions.count; index++) {
     const frame = frameAt(positions.getY(index));
@@ -76,8 +61,8 @@ function placedGeometry({ name, frameAt }: Part) {
   return geometry;
 }
 
-export const figureMeshes = (body: Body, working: readonly Muscle[]) =>
+export const figureMeshes = (body: Body, working: readonly Muscle[], leftRests: boolean) =>
   partsOf(body).map((part) => {
-    const paint = () => paintedMaterial(part.name, working);
-    return new Mesh(placedGeometry(part), remembered(materials, `${part.name} ${working}`, paint));
+    const tinted = leftRests && part.side === LEFT_SIDE ? [] : working;
+    return new Mesh(placedGeometry(part), paintedMaterial(part.name, tinted));
   });
