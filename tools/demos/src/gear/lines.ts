@@ -26,7 +26,11 @@ export const bandInHands = ({ arms: [right, left] }: Body, ...via: Vector3[]): G
 export function bandUnderFeet(body: Body): Gear {
   const [right, left] = body.legs;
   const besideArch = (z: number) => v(-4, BAND_RADIUS, z);
-  return bandInHands(body, pointIn(right.sole, besideArch(6.5)), pointIn(left.sole, besideArch(-6.5)));
+  return bandInHands(
+    body,
+    pointIn(right.sole, besideArch(6.5)),
+    pointIn(left.sole, besideArch(-6.5)),
+  );
 }
 
 export const bandFromPost = (body: Body, knot: Vector3): Gear => [

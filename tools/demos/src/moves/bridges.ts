@@ -14,7 +14,7 @@ const BENCH_EDGE = v(0, 38);
 
 export const BRIDGES = {
   'hip-thrust': demo({
-    view: { turn: 38, tilt: 14 },
+    view: { turn: 50, tilt: 18 },
     keys: [
       { lean: -48, nod: 8, barHeight: 9 },
       { lean: -90, nod: 34, barHeight: 1 },

@@ -54,7 +54,7 @@ export const HINGES = {
   }),
 
   'dumbbell-romanian-deadlift': demo({
-    view: { turn: 8, tilt: 14 },
+    view: { turn: -10, tilt: 16 },
     keys: [
       { knees: 8, lean: 0, over: -6, handsX: 11 },
       { knees: 20, lean: 38, over: 7, handsX: 7 },
@@ -82,7 +82,7 @@ export const HINGES = {
   'kettlebell-swing': demo({
     view: { turn: -14 },
     rhythm: 'quickRep',
-    still: 0.9,
+    still: 0.75,
     keys: [
       { knees: 46, lean: 70, over: 14, arms: -36, bell: -62 },
       { knees: 30, lean: 36, over: 6, arms: 2, bell: -4 },

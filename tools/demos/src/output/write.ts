@@ -9,7 +9,7 @@ import type { Photographer } from './browser';
 import { animationFile, INDEX_FILE, indexSource, stillFile } from './files';
 import { TIMELINES } from './timeline';
 
-const ANIMATION = { pixels: 480, quality: 62 };
+const ANIMATION = { pixels: 480, quality: 48 };
 const STILL = { pixels: 216, quality: 82 };
 
 /**

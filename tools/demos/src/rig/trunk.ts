@@ -11,8 +11,6 @@ export interface Posture {
   roll?: number;
   /** Rounds the spine; below zero arches it. */
   curl?: number;
-  /** Turns the chest to the right of the pelvis. */
-  twist?: number;
   nod?: number;
   /** Centimetres that the shoulders rise. */
   shrug?: number;
@@ -37,13 +35,13 @@ export const SHOULDERS: Landmark = [SHOULDER_HEIGHT, 0];
 /** The spine shares its bend evenly among these heights; the pelvis and upper ribs stay rigid. */
 const VERTEBRAE = Array.from({ length: 32 }, (_, index) => 7 + index);
 
-function spine(hips: Vector3, { lean, roll = 0, curl = 0, twist = 0 }: Posture) {
+function spine(hips: Vector3, { lean, roll = 0, curl = 0 }: Posture) {
   const upright = { origin: hips, forward: FORWARD, up: UP, right: RIGHT };
   const pelvis = { height: 0, frame: turnedRight(tippedForward(upright, lean), roll) };
   let below = pelvis;
   const joints = VERTEBRAE.map((height) => {
     const bent = tippedForward(raised(below.frame, height - below.height), curl / VERTEBRAE.length);
-    below = { height, frame: turnedRight(bent, twist / VERTEBRAE.length) };
+    below = { height, frame: bent };
     return below;
   });
   return (height: number) => {

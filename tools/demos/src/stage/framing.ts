@@ -5,7 +5,7 @@ import { cornersOf } from '../gear/corners';
 import type { Demo, Moment } from '../rig/demo';
 import { shift } from '../rig/space';
 
-const IN_HAND = 48;
+const WITHIN_REACH = 66;
 const BELOW_HIPS = 12;
 
 /** How far a walking figure has come. The scene is moved back by this much to keep it in view. */
@@ -23,7 +23,8 @@ export function wholeScene(demo: Demo, moment: Moment) {
 /** What a close-up must hold: the figure and the gear near its hands. */
 export function essentials(demo: Demo, moment: Moment) {
   const { body, gear } = moment;
-  const isHeld = (corner: Vector3) => body.arms.some(({ end }) => end.distanceTo(corner) < IN_HAND);
+  const isHeld = (corner: Vector3) =>
+    body.arms.some(({ end }) => end.distanceTo(corner) < WITHIN_REACH);
   const points = [...outlineOf(body), ...gear.flatMap(cornersOf).filter(isHeld)];
   const lowest = demo.hipsUp ? body.trunk.at(0).y - BELOW_HIPS : -Infinity;
   return movedBack(

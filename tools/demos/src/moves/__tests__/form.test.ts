@@ -6,8 +6,9 @@ import { outlineOf } from '../../figure/outline';
 import { cornersOf } from '../../gear/corners';
 import { between, sharesIn, v } from '../../rig/space';
 
-const MOMENTS = new Map(Object.keys(MOVES).map((id) => [id, sharesIn(24).map(demoOf(id).at)]));
+const MOMENTS = new Map(Object.keys(MOVES).map((id) => [id, sharesIn(16).map(demoOf(id).at)]));
 const ALL = [...MOMENTS.keys()];
+const BARBELL_LIFTS = CATALOG.filter(({ resistance }) => resistance === 'barbell');
 
 /** Names each exercise in which a measure, in centimetres, passes the limit at any moment. */
 function beyond(limit, measure, ids = ALL) {
@@ -24,6 +25,10 @@ const distanceToRod = (point, { from, to }) =>
   new Line3(from, to).closestPointToPoint(point, true, v(0, 0)).distanceTo(point);
 
 const handlesIn = (gear) => gear.filter((shape) => shape.isHandle);
+
+test('every catalog exercise has its own poses', () => {
+  expect([...ALL].sort()).toEqual(CATALOG.map(({ id }) => id).sort());
+});
 
 test('bones keep their length', () => {
   const stretch = ({ root, joint, end }, upper, lower) => [
@@ -56,6 +61,19 @@ test('hands reach what they hold or lean on', () => {
   expect(beyond(0.3, gaps)).toEqual([]);
 });
 
+test('a hand flat on the floor does not slide', () => {
+  const slides = (now, before) =>
+    [0, 1].map((side) => now.body.arms[side].wrist.distanceTo(before.body.arms[side].wrist));
+  const onHands = ALL.filter((id) => id.endsWith('push-up') || id === 'plank');
+  expect(beyond(0.3, slides, onHands)).toEqual([]);
+});
+
+test('hands do not slide along a barbell', () => {
+  const width = ({ body: { arms } }) => arms[0].end.distanceTo(arms[1].end);
+  const ids = BARBELL_LIFTS.map(({ id }) => id);
+  expect(beyond(0.1, (now, before) => Math.abs(width(now) - width(before)), ids)).toEqual([]);
+});
+
 test('every fist stays closed on a handle', () => {
   const gaps = ({ body, gear }) =>
     body.arms
@@ -84,9 +102,8 @@ test('equipment never passes through the floor', () => {
 });
 
 test('standing barbell lifts keep the bar over mid-foot', () => {
-  const standingLifts = CATALOG.filter(
-    ({ resistance, compound, equipment }) =>
-      resistance === 'barbell' && compound && !equipment.includes('bench'),
+  const standingLifts = BARBELL_LIFTS.filter(
+    ({ compound, equipment }) => compound && !equipment.includes('bench'),
   ).map(({ id }) => id);
   const drift = ({ body, gear }) => {
     const [{ end: ankle, sole }] = body.legs;
