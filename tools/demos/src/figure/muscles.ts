@@ -5,7 +5,7 @@ import type { PartName } from './profiles';
 type Span = readonly [middle: number, half: number];
 
 /** An oval on the skin. Around a part, 0 is its front, 90 its outer side and 180 its back. */
-export interface Belly {
+interface Belly {
   muscle: Muscle;
   along: Span;
   around: Span;

@@ -86,7 +86,7 @@ export const box = ([from, to]: Extent, height: number, width = 56) =>
 export const wall = ([from, to]: Extent, height: number) =>
   slab(v(from, height / 2), v(to, height / 2), [84, height], 'wall');
 
-export const WOODEN_POST = 8;
+const WOODEN_POST = 8;
 
 export const woodenPost = (top: Vector3) =>
   slab(shift(top, 0, -top.y), top, [WOODEN_POST, WOODEN_POST], 'wood');

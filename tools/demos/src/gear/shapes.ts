@@ -31,7 +31,7 @@ export interface Cord {
   radius: number;
 }
 
-export interface Ball {
+interface Ball {
   kind: 'ball';
   finish: Finish;
   centre: Vector3;

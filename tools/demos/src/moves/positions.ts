@@ -70,7 +70,7 @@ export const kneeling = (posture: Posture, thigh = 0) => {
   return { trunk, legs: bothLegs(legAlong(trunk, swung(thigh), BACK, 66)) };
 };
 
-export const WRIST_ON_FLOOR = 3.1;
+const WRIST_ON_FLOOR = 3.1;
 
 /** A right hand lying flat on the given spot. */
 export const palmOn = (spot: Vector3, elbow: Vector3, fingers = FORWARD): ArmPose => ({

@@ -1,7 +1,7 @@
 import type { Rhythm } from '../rig/demo';
 import { cos, sharesIn } from '../rig/space';
 
-export interface Beat {
+interface Beat {
   share: number;
   milliseconds: number;
 }

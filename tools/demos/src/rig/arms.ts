@@ -13,7 +13,7 @@ import {
 import { along, LEFT, mirror, normalTo, RIGHT, squareTo, towards, v } from './space';
 import type { Trunk } from './trunk';
 
-export interface OpenHand {
+interface OpenHand {
   /** The way the palm faces. */
   palm: Vector3;
   /** They follow the forearm unless given. */

@@ -7,7 +7,7 @@ export const MID_FOOT_TO_BALL = 6;
 
 export const UPPER_ARM = 30;
 export const FOREARM = 25;
-export const WRIST_TO_GRIP = 7;
+const WRIST_TO_GRIP = 7;
 export const ELBOW_TO_GRIP = FOREARM + WRIST_TO_GRIP;
 export const ARM = UPPER_ARM + ELBOW_TO_GRIP;
 

@@ -29,7 +29,7 @@ export interface Trunk {
 }
 
 export type Landmark = readonly [height: number, forward: number];
-export const HIPS: Landmark = [0, 0];
+const HIPS: Landmark = [0, 0];
 export const SHOULDERS: Landmark = [SHOULDER_HEIGHT, 0];
 
 /** The spine shares its bend evenly among these heights; the pelvis and upper ribs stay rigid. */
