@@ -24,6 +24,11 @@ export function activeSeconds({ startedAt, pauses }: SessionClock, now: number):
   return Math.max(0, Math.floor((now - startedAt - pausedMs) / 1000));
 }
 
+/** When the clock would have read 0:00, had it run without the pauses that have ended. */
+export function clockZero({ startedAt, pauses }: SessionClock): number {
+  return startedAt + sum(pauses.map(({ from, until = from }) => Math.max(0, until - from)));
+}
+
 export function paused<T extends SessionClock>(session: T, from: number): T {
   return isPaused(session) ? session : { ...session, pauses: [...session.pauses, { from }] };
 }

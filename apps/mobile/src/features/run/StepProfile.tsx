@@ -1,12 +1,12 @@
-import { timedStep, type StepEffort } from '@plimsoll/training';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../theme/tokens';
 import { Row } from '../../ui';
 import type { RunGuide } from './activeRun';
+import { blockOf } from './stepBlocks';
 
-const HEIGHTS: Record<StepEffort, number> = { walk: 12, gentle: 16, easy: 28, fast: 40 };
+const FULL_HEIGHT = 40;
 
 interface StepProfileProps {
   guide: RunGuide;
@@ -16,15 +16,13 @@ interface StepProfileProps {
   children?: ReactNode;
 }
 
-/** A block for each step, as wide as it is long and as tall as it is hard. */
+/** A block for each step. */
 export function StepProfile({ guide, currentIndex, children }: StepProfileProps) {
   return (
     <Row aria-hidden gap="xxs" align="flex-end">
       {guide.steps.map((step, index) => {
-        const size = {
-          flex: timedStep(step, guide.easySecPerKm).amount,
-          height: HEIGHTS[step.effort],
-        };
+        const { seconds, height } = blockOf(step, guide);
+        const size = { flex: seconds, height: height * FULL_HEIGHT };
         const isWork = step.effort === 'easy' || step.effort === 'fast';
         const isLit = currentIndex === undefined ? isWork : index < currentIndex;
         return (

@@ -14,8 +14,11 @@ export async function catchUpRun({ active }: Account, now: number): Promise<void
   if (changed || run.saveError) await saveRunIfDue(active, now);
 }
 
-/** Records the run under way, whether or not a screen is mounted. */
-export function startRecorder(app: App): void {
+/**
+ * Records the run under way, whether or not a screen is mounted. The system keeps the app awake for
+ * a batch of fixes until `beforeSleep` settles.
+ */
+export function startRecorder(app: App, beforeSleep?: () => Promise<void>): void {
   const { clock, location } = app.services;
   const gps = createGpsSwitch(app.services);
 
@@ -30,6 +33,7 @@ export function startRecorder(app: App): void {
     const { active } = account;
     await changeRunUnsaved(active, run.id, (latest) => withFixes(latest, fixes, clock.now()));
     await saveRunIfDue(active, clock.now());
+    await beforeSleep?.();
   });
 
   app.whileSignedIn(gps.follow);

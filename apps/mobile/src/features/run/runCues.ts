@@ -1,9 +1,9 @@
-import { isPaused, splitCue, stepCue, type RunCue } from '@plimsoll/training';
+import { clockZero, isPaused, splitCue, stepCue, type RunCue } from '@plimsoll/training';
 
 import type { ActiveRun } from './activeRun';
 import { runView } from './runView';
 
-function cueForStep({ steps, unit, best5kSec }: ActiveRun, index: number): RunCue {
+export function cueForStep({ steps, unit, best5kSec }: ActiveRun, index: number): RunCue {
   return stepCue(steps[index], unit, best5kSec);
 }
 
@@ -30,17 +30,18 @@ export interface UpcomingCue {
 
 /** The changes of step that the clock alone will bring: those up to the first step by distance. */
 export function upcomingCues(run: ActiveRun, now: number): UpcomingCue[] {
-  const { current, stepIndex } = runView(run, now);
+  const { current, stepIndex, seconds } = runView(run, now);
   if (!current || isPaused(run)) return [];
 
   const ahead = [{ ...current.step, amount: current.left }, ...run.steps.slice(stepIndex + 1)];
   const upcoming: UpcomingCue[] = [];
-  let at = now;
+  // Counted from the run's last whole second, so that the instants are the same whenever asked.
+  let at = clockZero(run) + seconds * 1000;
   for (const [offset, { measure, amount }] of ahead.entries()) {
     if (measure !== 'seconds') break;
     at += amount * 1000;
     const next = stepIndex + offset + 1;
-    upcoming.push({ at, stepIndex: next, cue: cueForStep(run, next) });
+    upcoming.push({ at: Math.round(at), stepIndex: next, cue: cueForStep(run, next) });
   }
   return upcoming;
 }

@@ -6,6 +6,7 @@ const DOUBLE_TAP_MS = 500;
 export function wouldBeDoubleTap(
   { setJustLogged, lastActiveAt }: ActiveWorkout,
   now: number,
+  withinMs = DOUBLE_TAP_MS,
 ): boolean {
-  return !!setJustLogged && Math.abs(now - lastActiveAt) < DOUBLE_TAP_MS;
+  return !!setJustLogged && Math.abs(now - lastActiveAt) < withinMs;
 }

@@ -4,7 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { ActiveWorkout } from './activeWorkout';
 
 /** Nobody rests this long between two sets. */
-const FORGOTTEN_AFTER_MS = millisecondsInHour;
+export const FORGOTTEN_AFTER_MS = millisecondsInHour;
 
 export function wasForgotten({ lastActiveAt }: ActiveWorkout, now: number): boolean {
   return now - lastActiveAt > FORGOTTEN_AFTER_MS;
