@@ -1,5 +1,8 @@
-import type { FakeClock } from './clock';
+import type { Clock } from '@plimsoll/mobile/src/services';
 
-export function createLockScreenFakes(_clock: FakeClock) {
-  return {};
+import { createFakeLiveActivity } from './liveActivity';
+import { createFakePush } from './push';
+
+export function createLockScreenFakes(clock: Clock) {
+  return { liveActivity: createFakeLiveActivity(), push: createFakePush(clock) };
 }

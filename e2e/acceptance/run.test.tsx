@@ -29,7 +29,7 @@ function wakeWith({ lat, lng, t, accuracy }) {
 }
 
 describe('Acceptance check 6: Background run', () => {
-  test('distance keeps growing through five minutes of walking with no screen', async () => {
+  test('five minutes of walking with no screen grow the distance and the live activity', async () => {
     const phone = await aSignedInPhone({ entries: aRunner() });
     const app = await launch({ ...phone, location: createLocation() });
     const { active } = await app.account();
@@ -39,16 +39,25 @@ describe('Acceptance check 6: Background run', () => {
     await cleanupAsync();
     phone.device.foreground.setState(false);
 
-    const metresEachMinute = [];
+    const eachMinute = [];
     const walk = fixesOf({ metres: 500, secPerKm: 600, startAt: phone.clock.now() });
     for (const [second, fix] of walk.entries()) {
       phone.clock.set(fix.t);
       await wakeWith(fix);
       const { distanceKm } = runView(active.state.getState().session, fix.t);
-      if (second % 60 === 0) metresEachMinute.push(Math.round(distanceKm * 1000));
+      const { clock, detail } = phone.liveActivity.shown.getState();
+      if (second % 60 === 0)
+        eachMinute.push([Math.round(distanceKm * 1000), clock.reading, detail]);
     }
 
-    expect(metresEachMinute).toEqual([0, 100, 200, 300, 400, 500]);
+    expect(eachMinute).toEqual([
+      [0, '0:00', '0.00 km · – /km'],
+      [100, '1:00', '0.10 km · 10:00 /km'],
+      [200, '2:00', '0.20 km · 10:00 /km'],
+      [300, '3:00', '0.30 km · 10:00 /km'],
+      [400, '4:00', '0.40 km · 10:00 /km'],
+      [500, '5:00', '0.50 km · 10:00 /km'],
+    ]);
   });
 });
 

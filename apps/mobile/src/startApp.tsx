@@ -1,5 +1,6 @@
 import { AppRoot } from './AppRoot';
 import { createApp } from './context/createApp';
+import { startLockScreen } from './features/lockScreen/startLockScreen';
 import { startRecorder } from './features/run/recorder';
 import type { Services } from './services';
 
@@ -9,7 +10,8 @@ import type { Services } from './services';
  */
 export function startApp(services: Services) {
   const app = createApp(services);
-  startRecorder(app);
+  const lockScreen = startLockScreen(app);
+  startRecorder(app, lockScreen.settled);
   void app.auth.launch();
   return { app, Root: () => <AppRoot app={app} /> };
 }

@@ -14,6 +14,7 @@ import { MainTabs } from './MainTabs';
 import { RootStack } from './RootStack';
 import { accountRoutes } from './routes/accountRoutes';
 import { exerciseRoutes } from './routes/exerciseRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { progressRoutes } from './routes/progressRoutes';
 import { runRoutes } from './routes/runRoutes';
@@ -48,6 +49,7 @@ export function RootNavigator() {
             {runRoutes}
             {progressRoutes}
             {profileRoutes}
+            {notificationRoutes}
             {setupRoutes}
           </>
         )}

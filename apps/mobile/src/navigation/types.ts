@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './routes/accountRoutes';
 import type { ExerciseRoutes } from './routes/exerciseRoutes';
 import type { ExtraRoutes } from './routes/extraRoutes';
+import type { NotificationRoutes } from './routes/notificationRoutes';
 import type { ProfileRoutes } from './routes/profileRoutes';
 import type { ProgressRoutes } from './routes/progressRoutes';
 import type { RunRoutes } from './routes/runRoutes';
@@ -25,6 +26,7 @@ export type RootRoutes = {
 } & AccountRoutes &
   ExerciseRoutes &
   ExtraRoutes &
+  NotificationRoutes &
   ProfileRoutes &
   ProgressRoutes &
   RunRoutes &

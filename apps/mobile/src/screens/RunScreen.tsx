@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../context/AppContext';
+import { AlertPermission } from '../features/lockScreen/alerts/AlertPermission';
 import { RunActions } from '../features/run/live/RunActions';
 import { RunClock } from '../features/run/live/RunClock';
 import { RunFigures } from '../features/run/live/RunFigures';
@@ -30,6 +31,7 @@ export function RunScreen({ navigation }: ScreenProps<'Run'>) {
       <RunFigures run={run} />
       <StepCard run={run} />
       <RunActions run={run} />
+      <AlertPermission missed="when a step ends or the run pauses" />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 export type ExtraRoutes = {
-  Notifications: undefined;
   Partners: undefined;
   Import: undefined;
 };

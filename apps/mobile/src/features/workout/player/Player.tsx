@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../../context/AppContext';
 import { Button, EmptyState, Screen } from '../../../ui';
+import { AlertPermission } from '../../lockScreen/alerts/AlertPermission';
 import { totalSetsDone, totalSetsLeft } from '../currentSet';
 import type { SetEntryHandle } from '../sets/SetEntry';
 import { AbandonSheet } from '../sheets/AbandonSheet';
@@ -52,6 +53,7 @@ export function Player() {
               onFinish={finish}
             />
           </View>
+          <AlertPermission missed="when a rest is over" />
           <LiftList onAdd={add} onShownAgain={inView.toTop} />
           <Button
             label="Abandon workout"
