@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -6,21 +5,12 @@ import { chromium } from 'playwright-core';
 import sharp, { type Sharp } from 'sharp';
 
 import type { Shoot } from '../stage/page';
+import { chromiumPath } from './chromiumPath';
 
 export type Photographer = (shoot: Shoot) => Promise<Sharp[]>;
 
 /** Drawn this many times too large and scaled down, which smooths every edge. */
 const OVERSAMPLING = 2;
-
-function chromiumPath() {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const found = ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => folders.map((folder) => path.join(folder, name)))
-    .find((file) => existsSync(file));
-  if (!found) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its program file.');
-  return found;
-}
 
 /** Opens one browser for as long as the work takes. */
 export async function withPhotographer(work: (photographer: Photographer) => Promise<void>) {
