@@ -13,10 +13,19 @@ export const partnerNameSchema = z.object({
     .pipe(textSchema(MAX_PARTNER_NAME).min(1, 'Enter the name that partners will see')),
 });
 
-/** POST /partners/preview, /accept and /decline. Case, spaces and dashes don't matter. */
+/** `CDFG-HJKM`: two halves are easier to read out. */
+export const formatInviteCode = (code: string) => `${code.slice(0, 4)}-${code.slice(4)}`;
+
+const CODE_IN_MESSAGE = /\b[A-Z0-9]{4}-[A-Z0-9]{4}\b/;
+
+/**
+ * POST /partners/preview, /accept and /decline. Case, spaces and dashes don't matter, and the whole
+ * message that carried the code may be pasted.
+ */
 export const inviteCodeSchema = z.object({
   inviteCode: z
     .string()
+    .overwrite((text) => CODE_IN_MESSAGE.exec(text)?.[0] ?? text)
     .overwrite((code) => code.toUpperCase().replace(/[^A-Z0-9]/g, ''))
     .min(1, 'Enter the code that your partner sent')
     .max(100, 'Enter only the code'),
