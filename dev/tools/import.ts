@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { importEntries, previewImport, readImport, sizeRefusal } from '@plimsoll/interchange';
+import { importEntries, previewImport, readImport } from '@plimsoll/interchange';
 import {
   bodiesOf,
   roundTo,
@@ -28,10 +28,8 @@ const ONE_DECIMAL = new Intl.NumberFormat('en', {
 });
 
 async function sessionsIn(path: string, units?: Units): Promise<Session[]> {
-  const tooLarge = sizeRefusal((await stat(path)).size);
-  if (tooLarge) throw new Error(tooLarge);
-
-  const file = { name: path, text: await readFile(path, 'utf8') };
+  const { size } = await stat(path);
+  const file = { name: path, bytes: size, readText: () => readFile(path, 'utf8') };
   const reading = await readImport([file], { now: Date.now(), units });
   if (reading.status !== 'ready') throw new Error(reading.message);
 

@@ -1,8 +1,10 @@
-export type { Findings, ReadOptions } from './found';
+export type { Findings, FoundRun, FoundSession } from './found';
+export type { Contents } from './merge/contents';
 export { importEntries, type ImportChoices } from './merge/entries';
+export { pastImports, type PastImport } from './merge/pastImports';
 export { previewImport, type Held, type Preview, type UnmatchedName } from './merge/preview';
-export { importedKeys } from './merge/undo';
+export { importedBy, redoEntries } from './merge/undo';
 export type { OnProgress } from './progress';
-export { MAX_FILE_MB, readImport, sizeRefusal, type PickedFile, type Reading } from './readImport';
+export { MAX_FILE_MB, readImport, type PickedFile, type Reading } from './readImport';
 export { historyCsv } from './write/historyCsv';
 export { runGpx } from './write/runGpx';

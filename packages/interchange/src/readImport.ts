@@ -7,7 +7,8 @@ export const MAX_FILE_MB = 25;
 
 export interface PickedFile {
   name: string;
-  text: string;
+  bytes: number;
+  readText(): Promise<string>;
 }
 
 export type Reading =
@@ -16,17 +17,24 @@ export type Reading =
   | { status: 'needsUnits'; message: string }
   | { status: 'refused'; message: string };
 
-/** The message for a file that is too large, or null. Ask before loading its text. */
-export function sizeRefusal(bytes: number): string | null {
-  return bytes > MAX_FILE_MB * 1024 * 1024
-    ? `This file is over the limit of ${MAX_FILE_MB} MB. Split it and import each part.`
-    : null;
+async function textOf(file: PickedFile): Promise<string> {
+  if (file.bytes > MAX_FILE_MB * 1024 * 1024) {
+    throw new Refusal(
+      `This file is over the limit of ${MAX_FILE_MB} MB. Split it and import each part.`,
+    );
+  }
+  try {
+    return await file.readText();
+  } catch {
+    throw new Refusal(
+      'This file could not be read as text. Pick a GPX file, or a Strong or Hevy CSV in UTF-8.',
+    );
+  }
 }
 
-async function readFile(text: string, options: ReadOptions): Promise<FileFindings> {
+async function readFile(file: PickedFile, options: ReadOptions): Promise<FileFindings> {
   try {
-    const tooLarge = sizeRefusal(text.length);
-    if (tooLarge) throw new Refusal(tooLarge);
+    const text = await textOf(file);
     if (!/\S/.test(text)) throw new Refusal('This file is empty.');
     const found = await (isGpx(text) ? readGpx(text, options) : readCsv(text, options));
     if (found.sessions.length + found.setAside.length > 0) return found;
@@ -62,16 +70,19 @@ function whyNothing([first]: Findings['setAside'], fileCount: number): string {
   return line === null ? reason : `Nothing in this file can be imported. Line ${line}: ${reason}`;
 }
 
-/** Reads CSV and GPX files. One that is refused among others that are not is listed as set aside. */
+/**
+ * Reads CSV and GPX files, holding one's text at a time. One that is refused among others that are
+ * not is listed as set aside.
+ */
 export async function readImport(
   files: readonly PickedFile[],
   options: ReadOptions,
 ): Promise<Reading> {
   const read = [];
   try {
-    for (const [index, { name, text }] of files.entries()) {
+    for (const [index, file] of files.entries()) {
       const onProgress = (part: number) => options.onProgress?.((index + part) / files.length);
-      read.push({ name, ...(await readFile(text, { ...options, onProgress })) });
+      read.push({ name: file.name, ...(await readFile(file, { ...options, onProgress })) });
       await onProgress(1);
     }
   } catch (error) {

@@ -19,6 +19,7 @@ import { profileRoutes } from './routes/profileRoutes';
 import { progressRoutes } from './routes/progressRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { setupRoutes } from './routes/setupRoutes';
+import { sharingRoutes } from './routes/sharingRoutes';
 import { todayRoutes } from './routes/todayRoutes';
 import { workoutRoutes } from './routes/workoutRoutes';
 
@@ -51,6 +52,7 @@ export function RootNavigator() {
             {profileRoutes}
             {notificationRoutes}
             {setupRoutes}
+            {sharingRoutes}
           </>
         )}
         {accountRoutes}

@@ -1,8 +1,6 @@
-export interface PickedFile {
-  name: string;
-  bytes: number;
-  readText(): Promise<string>;
-}
+import type { PickedFile } from '@plimsoll/interchange';
+
+export type { PickedFile };
 
 export interface OutgoingFile {
   name: string;

@@ -55,13 +55,26 @@ export function startSyncSchedule(
   });
 
   const request = () => void observer.refetch();
+  let batchesUnderWay = 0;
   const stopFollowingEdits = records.state.subscribe((now, before) => {
-    if (now.edits !== before.edits) request();
+    if (now.edits !== before.edits && batchesUnderWay === 0) request();
   });
 
   return {
     state,
     request,
+
+    /** For many edits in a row: one sync follows them all. */
+    async afterAll(edits: () => Promise<void>): Promise<void> {
+      batchesUnderWay += 1;
+      try {
+        await edits();
+      } finally {
+        batchesUnderWay -= 1;
+        request();
+      }
+    },
+
     stop() {
       stopFollowingEdits();
       stopObserving();

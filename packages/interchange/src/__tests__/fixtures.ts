@@ -66,8 +66,14 @@ export function gpx(...tracks) {
   return `<?xml version="1.0"?><gpx xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
 }
 
+export const aFile = (text, name = 'picked') => ({
+  name,
+  bytes: text.length,
+  readText: async () => text,
+});
+
 export function read(text, options = {}) {
-  return readImport([{ name: 'picked', text }], { now: NOW, units: METRIC, ...options });
+  return readImport([aFile(text)], { now: NOW, units: METRIC, ...options });
 }
 
 let lastId = 0;

@@ -1,7 +1,7 @@
 import { BODY_SCHEMAS } from '@plimsoll/training';
 
 import { readImport } from '..';
-import { gpx, imported, NOW, read, RUN_START, segment } from './fixtures';
+import { aFile, gpx, imported, NOW, read, RUN_START, segment } from './fixtures';
 
 const AFTER_A_BREAK = segment({ fromSec: 580, fromM: 1300 });
 
@@ -69,10 +69,10 @@ test.each([
 });
 
 describe('several files', () => {
-  const run = { name: 'run.gpx', text: gpx(segment()) };
+  const run = aFile(gpx(segment()), 'run.gpx');
 
   test('a ride among runs is set aside by name', async () => {
-    const ride = { name: 'ride.gpx', text: gpx(`<type>cycling</type>${segment()}`) };
+    const ride = aFile(gpx(`<type>cycling</type>${segment()}`), 'ride.gpx');
     const { findings } = await readImport([ride, run], { now: NOW });
     expect(findings.setAside).toEqual([
       { file: 'ride.gpx', line: null, reason: 'This is a ride, not a run.' },

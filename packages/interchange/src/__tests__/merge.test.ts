@@ -1,7 +1,7 @@
 import { BODY_SCHEMAS, keyOf } from '@plimsoll/training';
 import fc from 'fast-check';
 
-import { importedKeys } from '..';
+import { importedBy, redoEntries } from '..';
 import { gpx, hevyCsv, imported, segment, strongCsv } from './fixtures';
 
 const TWO_DAYS = strongCsv(
@@ -57,23 +57,38 @@ test('a watch’s file of a run that the phone recorded is a repeat', async () =
   expect((await imported(text, { held })).entries).toEqual([]);
 });
 
-test.each([
-  ['workouts', TWO_DAYS],
-  ['a run', gpx(segment())],
-])('undoing an import of %s deletes all that it wrote', async (_, text) => {
-  const first = await imported(text);
-  expect(new Set(importedKeys(first.importId, first))).toEqual(new Set(first.entries.map(keyOf)));
+test('undoing an import takes its sessions and own exercises', async () => {
+  const { importId, sessions, ownExercises } = await imported(TWO_DAYS);
+  expect(importedBy(importId, { sessions, ownExercises })).toEqual({ sessions, ownExercises });
+});
+
+test('undo spares an own exercise that has been swapped into the plan', async () => {
+  const first = await imported(TWO_DAYS);
+  expect(importedBy(first.importId, first, [first.ownExercises[0].id]).ownExercises).toEqual([]);
+});
+
+test('a redo gives new ids, and its lifts follow their exercise’s', async () => {
+  const ids = ['a', 'b', 'c'];
+  const redone = redoEntries((await imported(TWO_DAYS)).entries, () => ids.shift());
+  expect(redone.map(({ body }) => body)).toMatchObject([
+    { id: 'a', name: 'Zercher Squat' },
+    { id: 'b', lifts: [{ exerciseId: 'a' }] },
+    { id: 'c', lifts: [{ exerciseId: 'a' }] },
+  ]);
+});
+
+test('a redone run keeps its route', async () => {
+  const redone = redoEntries((await imported(gpx(segment()))).entries, () => 'new');
+  expect(redone).toMatchObject([{ body: { sessionId: 'new' } }, { body: { id: 'new' } }]);
 });
 
 test('undo spares a session logged since, and the own exercise that it uses', async () => {
   const { importId, sessions, ownExercises } = await imported(TWO_DAYS);
   const held = { sessions: [sessions[0], { ...sessions[1], importId: undefined }], ownExercises };
-  expect(importedKeys(importId, held)).toEqual([
-    { kind: 'session', id: sessions[0].id, day: '2024-03-15' },
-  ]);
+  expect(importedBy(importId, held)).toEqual({ sessions: [sessions[0]], ownExercises: [] });
 });
 
-test('a redone import uses no id that the undo deleted', async () => {
+test('importing a file again uses no id that the undo deleted', async () => {
   const entries = [...(await imported(TWO_DAYS)).entries, ...(await imported(TWO_DAYS)).entries];
   expect(new Set(entries.map((entry) => keyOf(entry).id)).size).toBe(6);
 });

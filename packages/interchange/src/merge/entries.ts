@@ -1,4 +1,4 @@
-import type { Entry, LiftLog, OwnExercise } from '@plimsoll/training';
+import { assistedId, type Entry, type LiftLog, type OwnExercise } from '@plimsoll/training';
 
 import type { FoundLift, FoundRun } from '../found';
 import { traitsOf } from '../names/traits';
@@ -13,12 +13,14 @@ export interface ImportChoices {
 }
 
 function ownExerciseFor(
-  { name, measure, loaded }: UnmatchedName,
+  { name, measure, loaded, assisted }: UnmatchedName,
   id: string,
   importId: string,
 ): OwnExercise {
   const { pattern, resistance = loaded ? 'stack' : 'bodyweight' } = traitsOf(name);
-  return { id, name, pattern, resistance, measure, perSide: false, importId };
+  const exercise = { id, name, pattern, resistance, measure, perSide: false, importId };
+  if (!assisted) return exercise;
+  return { ...exercise, id: assistedId(id), resistance: loaded ? 'stack' : resistance };
 }
 
 function runEntries({ stretches, ...run }: FoundRun, id: string, importId: string): Entry[] {
@@ -39,10 +41,13 @@ export function importEntries(
   const newExercises: Entry[] = [];
   const idsByName = new Map<string, string>();
   for (const unmatched of preview.unmatched) {
-    const knownId = matches?.get(unmatched.name) ?? unmatched.ownExerciseId;
-    const id = knownId ?? newId();
-    if (!knownId)
-      newExercises.push({ kind: 'ownExercise', body: ownExerciseFor(unmatched, id, importId) });
+    const matchedId = unmatched.assisted ? undefined : matches?.get(unmatched.name);
+    let id = matchedId ?? unmatched.ownExerciseId;
+    if (!id) {
+      const body = ownExerciseFor(unmatched, newId(), importId);
+      newExercises.push({ kind: 'ownExercise', body });
+      id = body.id;
+    }
     idsByName.set(traitsOf(unmatched.name).key, id);
   }
 

@@ -1,7 +1,8 @@
-import { groupBy, sum, type Day, type OwnExercise, type Session } from '@plimsoll/training';
+import { groupBy, isAssisted, type OwnExercise, type Session } from '@plimsoll/training';
 
 import type { Findings, FoundLift, FoundSession } from '../found';
 import { traitsOf } from '../names/traits';
+import { contentsOf, type Contents } from './contents';
 import { withoutRepeats } from './repeats';
 
 /** What the trainee has now: every live session, of every month, and their own exercises. */
@@ -17,19 +18,15 @@ export interface UnmatchedName {
   measure: OwnExercise['measure'];
   /** Some set of it has a weight. */
   loaded: boolean;
+  /** Its weights are help and not load, so it cannot be matched to another exercise. */
+  assisted: boolean;
   /** The own exercise that already has this name. */
   ownExerciseId?: string;
 }
 
 /** What confirming would add. Repeats count in nothing but `repeats`. */
-export interface Preview {
+export interface Preview extends Contents {
   sessions: FoundSession[];
-  /** Null when there is nothing new. */
-  days: { first: Day; last: Day } | null;
-  workouts: number;
-  sets: number;
-  runs: number;
-  distanceKm: number;
   repeats: number;
   /** Most sets first. */
   unmatched: UnmatchedName[];
@@ -44,12 +41,17 @@ function unmatchedIn(lifts: FoundLift[], ownExercises: Held['ownExercises']): Un
     .map(([key, named]): UnmatchedName => {
       const sets = named.flatMap((lift) => lift.sets);
       const timed = sets.filter(({ seconds }) => seconds !== undefined);
+      const name = named.at(-1)?.name ?? key;
+      const loaded = sets.some(({ loadKg }) => loadKg > 0);
+      const ownId = ownIds.get(key);
+      const { assisted } = traitsOf(name);
       return {
-        name: named.at(-1)?.name ?? key,
+        name,
         sets: sets.length,
         measure: timed.length > sets.length / 2 ? 'seconds' : 'reps',
-        loaded: sets.some(({ loadKg }) => loadKg > 0),
-        ownExerciseId: ownIds.get(key),
+        loaded,
+        assisted,
+        ownExerciseId: ownId && assisted && !isAssisted(ownId) ? undefined : ownId,
       };
     })
     .sort((a, b) => b.sets - a.sets);
@@ -57,18 +59,10 @@ function unmatchedIn(lifts: FoundLift[], ownExercises: Held['ownExercises']): Un
 
 export function previewImport(findings: Findings, held: Held): Preview {
   const sessions = withoutRepeats(findings.sessions, held.sessions);
-  const workouts = sessions.filter((session) => session.type === 'strength');
-  const runs = sessions.filter((session) => session.type === 'run');
-  const lifts = workouts.flatMap((workout) => workout.lifts);
-  const [first, last] = [sessions[0], sessions.at(-1)];
-
+  const lifts = sessions.flatMap((session) => (session.type === 'strength' ? session.lifts : []));
   return {
+    ...contentsOf(sessions),
     sessions,
-    days: first && last ? { first: first.day, last: last.day } : null,
-    workouts: workouts.length,
-    sets: sum(lifts.map(({ sets }) => sets.length)),
-    runs: runs.length,
-    distanceKm: sum(runs.map(({ run }) => run.distanceKm)),
     repeats: findings.sessions.length - sessions.length,
     unmatched: unmatchedIn(lifts, held.ownExercises),
     setAside: findings.setAside,

@@ -27,6 +27,15 @@ export const ownExerciseSchema = z.strictObject({
 });
 export type OwnExercise = z.infer<typeof ownExerciseSchema>;
 
+const ASSISTED = 'assisted:';
+
+/**
+ * An assisted lift's weight is help, so more of it is easier. The mark is in the exercise's id
+ * because records are worked out from sessions alone.
+ */
+export const assistedId = (id: string) => ASSISTED + id;
+export const isAssisted = (exerciseId: string) => exerciseId.startsWith(ASSISTED);
+
 export type Muscle =
   | 'chest'
   | 'shoulders'

@@ -1,7 +1,8 @@
 import { isLoaded } from '../../loads/loadable';
-import type { Exercise } from '../../model/exercise';
+import { isAssisted, type Exercise } from '../../model/exercise';
 import type { Situation } from '../situation';
 import { isNormal, type Verdict } from '../verdict';
+import { assistedLift } from './assistedLift';
 import { firstOuting, fromRecentBest } from './firstOuting';
 import { heldLift } from './heldLift';
 import { afterMiss, isTestOf } from './misses';
@@ -19,13 +20,15 @@ export interface LiftStep {
   change?: string;
   /** Whether it goes up, where that had to be judged. */
   verdict?: Verdict;
-  /** It repeats a Conservative outing, whose load is not cut again. */
+  /** A Conservative day does not cut its load: it is help, or has had that cut. */
   alreadyEased?: boolean;
 }
 
 export function nextStep(exercise: Exercise, planned: number, situation: Situation): LiftStep {
   const { trainee, stance } = situation;
   const outings = outingsOf(trainee.sessions, exercise.id);
+  if (isAssisted(exercise.id)) return assistedLift(outings[0], planned);
+
   const lastNormal = outings.find(({ session }) => isNormal(session));
   const baseline = lastNormal ?? outings[0];
 

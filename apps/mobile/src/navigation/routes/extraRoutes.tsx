@@ -1,4 +1,0 @@
-export type ExtraRoutes = {
-  Partners: undefined;
-  Import: undefined;
-};
