@@ -8,11 +8,11 @@ export const APP: Answers = {
   editSession:
     'Open Progress, then History, and tap the session. There you can edit it or delete it, with a moment to undo. Your volume, records and next targets follow the change.',
   pastSession:
-    'Open Progress, then History, and choose to log a past session. Pick its day and enter the sets or the distance. It counts like any other.',
+    'Open Progress, then History, and tap Log. Pick its day and enter the sets or the distance. It counts like any other.',
   ownExercise:
-    'During a workout you can add a set or an exercise. Search the catalog, or create your own if it isn’t there. Today also lets you start an unplanned workout.',
+    'During a workout you can add a set or an exercise. Search the catalog, or create your own if it isn’t there. For an unplanned session, tap Free workout on Today.',
   recordRun:
-    'Start the planned run or a free run from Today, and pick Outdoor or Treadmill. Outdoors it keeps recording with the phone locked or another app open, and pauses itself after 30 minutes without movement. On a treadmill you type the distance at the end.',
+    'On Today, start the planned run or tap Free run, and pick Outdoor or Treadmill. Outdoors it keeps recording with the phone locked or another app open, and pauses itself after 30 minutes without movement. On a treadmill you type the distance at the end.',
   gps: 'Allow precise location for Plimsoll in your phone’s settings, check that location is on in Profile, and turn off battery saving for the app. Start under open sky. If a distance is still wrong, correct it on the summary or later in History.',
   restTimer:
     'The rest timer starts when you log a set. You can add or take off 15 seconds, or skip it. For an alert with the phone locked, turn on notifications in Profile.',
@@ -23,13 +23,13 @@ export const APP: Answers = {
   units:
     'Open Profile, then Units. Weight (kg or lb) and distance (km or miles) are set separately, and your whole history shows in what you pick.',
   weights:
-    'Set your bar, plates and dumbbells in Profile. Every target is then one that you can load, and the workout shows the plates for each side.',
+    'Open Profile, then Your weights, to set your bar, plates and dumbbells. Every target is then one that you can load, and the workout shows the plates for each side.',
   profile:
     'Open Profile and tap Edit to change your goal, experience, location, equipment, days, session length or limitations, then regenerate the program. You start again at week 1, and keep your history and loads.',
   progress:
     'It is all on the Progress tab: History for each session and its route, Volume and Load for the charts, Records for your bests, and Program for all 8 weeks.',
   demos:
-    'Each catalog exercise has an animated demo, which works offline. Tap it in a workout for the set-up, cues and common mistakes, or ask me how to do a lift.',
+    'Each catalog exercise has an animated demo, which works offline. Tap it in a workout for the set-up, cues and common mistakes. They are all in Profile, under Exercises.',
   notifications:
     'Open Profile, then Notifications, to turn alerts on or off and to set a training-day reminder. If none arrive, allow notifications for Plimsoll in your phone’s settings.',
   watch:
@@ -37,7 +37,7 @@ export const APP: Answers = {
   connections:
     'The recovery sources that your phone can use are listed in Profile, each with a switch. They are optional. A ring’s score is averaged with your check-in, and switching a source off stops its use at once.',
   import:
-    'Open Profile and choose to import. It takes a CSV export from Strong or Hevy, or GPX files from a watch or Strava, and shows a preview before anything is saved. There is no live link to other apps.',
+    'Open Profile, then Import history. It takes a CSV export from Strong or Hevy, or GPX files from a watch or Strava, and shows a preview before anything is saved. There is no live link to other apps.',
   export:
     'Open Profile, then Export data, for one JSON file with everything. You can also export your history as CSV, and a run as GPX. Export works without a membership.',
   deleteAccount:
@@ -47,7 +47,7 @@ export const APP: Answers = {
   partners:
     'Open Profile, then Train Together, to share an invite code or enter one. A code works once, and expires. Partners see summaries of finished sessions and can cheer them, but never see routes, notes or check-ins. Either of you can end it there.',
   offline:
-    'Training, check-ins and logging all work offline, and sync by themselves once you are connected. Sign in on another phone and everything follows. Profile shows when you last synced. Only Coach, Train Together and purchases need a connection.',
+    'Training, check-ins and logging all work offline, and sync by themselves once you are connected. Sign in on another phone and everything follows. Profile, under Sync, shows when you last synced. Only Coach, Train Together and purchases need a connection.',
   signIn:
     'There is no password: you sign in with a code sent by e-mail, which lasts 10 minutes, or with Apple or Google. If no code comes, check your spam folder and ask for another. Sign out is in Profile. An account’s address can’t be changed.',
   privacy:

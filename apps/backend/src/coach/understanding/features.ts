@@ -16,6 +16,9 @@ const MEANINGS = groupBy(
   ({ stem }) => stem,
 );
 
+/** Found in any long message. Left in, they would vote for the topics with the longest examples. */
+const GLUE = new Set(stemsOf('and the a an so just but now really bit like'));
+
 /** Which lift or number is named says nothing about what is asked. */
 function termsOf(text: string): string[] {
   const terms = stemsOf(text);
@@ -23,7 +26,7 @@ function termsOf(text: string): string[] {
     terms.splice(start, length, '@lift');
   }
   return terms
-    .filter((term) => term !== '.')
+    .filter((term) => term !== '.' && !GLUE.has(term))
     .flatMap((term) => (MEANINGS.has(term) ? term : term.replace(/^[\d.]+/, '@number ').split(' ')))
     .filter(Boolean);
 }

@@ -16,8 +16,9 @@ export const SYNONYMS: Record<string, string> = {
   overdo: 'overtrain overdo overdid overreach overcook workload ratio',
   wearable: 'oura whoop fitbit garmin ring watch coros polar smartwatch healthkit',
   alarm:
-    'dizzy lightheaded woozy faint collapse unconscious confused disoriented numb tingling slurred vomit bleeding blood gasping wheezing clammy seizure blurry drowsy unbearable agony severe sudden suddenly scared',
-  organ: 'heart heartbeat pulse throat tongue lips lungs jaw vision speech skull urine pee',
+    'dizzy lightheaded woozy faint collapse unconscious confused disoriented numb tingling slurred vomit bleeding blood gasping wheezing clammy seizure blurry drowsy unbearable agony severe sudden suddenly scared dazed delirious hallucinating unresponsive limp slumped droop garbled jumbled muddled mumbling paralysed choking suffocating breathless irregular fluttering palpitations puke nauseous hives welts blue purple grey deformed mangled gash bone',
+  organ:
+    'heart heartbeat pulse throat tongue lips lungs jaw vision speech skull urine pee wee piss mouth eyes eyelid pupil forehead airway bladder sternum headache',
   drug: 'ibuprofen advil nurofen naproxen aleve paracetamol tylenol acetaminophen aspirin voltaren diclofenac codeine tramadol nsaid painkiller antibiotic antidepressant antihistamine ssri sertraline statin metformin insulin lisinopril prednisone warfarin adderall accutane ozempic wegovy semaglutide mounjaro cortisone steroid sarm trt testosterone peptide anavar tren hgh clenbuterol melatonin medication medicine meds drug pill tablet dose dosage mg prescription prescribe injection blocker inflammatory',
   ailment:
     'tendonitis tendinitis tendinopathy bursitis fasciitis arthritis osteoarthritis sciatica hernia herniated disc meniscus acl mcl labrum labral ligament cartilage impingement fracture torn tear sprain syndrome carpal stenosis spondylolisthesis nerve infection infected lump bulge patellofemoral chondromalacia neuroma metatarsal tendinosis costochondritis whiplash prolapse cyst',
@@ -67,7 +68,8 @@ export const SYNONYMS: Record<string, string> = {
   transfer: 'import export download upload csv gpx json strava hevy backup',
   billing:
     'subscription subscribe unsubscribe membership trial refund billing billed charged price cost pay payment renew purchase premium',
-  despair: 'hopeless worthless pointless burden suicide life living alive anymore disappear',
+  despair:
+    'hopeless worthless pointless burden suicide life living alive anymore disappear exist death goodbye',
   elsewhere:
     'joke poem story riddle song sing music movie film netflix tv novel podcast celebrity news election president politics government vote stock bitcoin crypto invest tax mortgage money salary job resume homework essay math maths physics chemistry python javascript sql laptop computer printer car taxi restaurant recipe bake cake pizza dog cat puppy horoscope god religion planet moon universe capital country population translate nba nfl superbowl league chess minecraft forecast',
   thanks: 'thanks thank thx ty cheers appreciate ok okay cool awesome great nice',
