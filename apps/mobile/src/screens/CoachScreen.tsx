@@ -1,5 +1,20 @@
-import { Screen, ScreenHeader } from '../ui';
+import { CoachHeader } from '../features/coach/CoachHeader';
+import { Composer } from '../features/coach/Composer';
+import { Thread } from '../features/coach/Thread';
+import { useConversation } from '../features/coach/useConversation';
+import { Screen } from '../ui';
 
 export function CoachScreen() {
-  return <Screen header={<ScreenHeader title="Coach" />}>{null}</Screen>;
+  const conversation = useConversation();
+  return (
+    <Screen
+      aboveTabBar
+      scroll={false}
+      padded={false}
+      header={<CoachHeader allowance={conversation.allowance} />}
+      pinned={<Composer conversation={conversation} />}
+    >
+      <Thread conversation={conversation} />
+    </Screen>
+  );
 }
