@@ -3,6 +3,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 
 import { createApp } from '../../apps/backend/src/app';
+import { topicClassifier } from '../../apps/backend/src/coach/understanding/classifiers';
 import type { Services } from '../../apps/backend/src/services';
 import type { MailCatcher } from './mailCatcher';
 
@@ -18,5 +19,7 @@ export function createDevApp(services: Services, mail: MailCatcher): Express {
   });
 
   app.use(createApp(services));
+  // As in the release, so that no request waits for the coach's training.
+  topicClassifier();
   return app;
 }

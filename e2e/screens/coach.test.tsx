@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { keyOf } from '@plimsoll/training';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { aCheckIn, aTrainee, entriesOf } from '../../dev/sample';
+import { aCheckIn, aTrainee, aWorkout, entriesOf } from '../../dev/sample';
+import { onServer } from '../support/phones';
 import { launch, openApp, settle, tap, type } from '../support/screens';
 
 async function openCoach() {
@@ -46,6 +48,18 @@ test('the coach knows of a check-in that has not synced', async () => {
 
   await ask('what is my readiness');
   expect(await screen.findByText(/^Your readiness today is 72/)).toBeVisible();
+});
+
+test('an old workout deleted on the phone is no record, synced or not', async () => {
+  const { phone, account } = await openCoach();
+  const old = { kind: 'session', body: aWorkout({ day: '2026-03-02' }) };
+  await settle(() => account.records.save([old]));
+  await waitFor(async () => expect(await onServer(phone, 'session')).toHaveLength(1));
+  intercept(phone, '/sync', () => Promise.reject(new Error('Network request failed')));
+  await settle(() => account.records.remove([keyOf(old)]));
+
+  await ask('best bench ever');
+  expect(await screen.findByText(/^You have no bench press record yet/)).toBeVisible();
 });
 
 test('"Go easier today" makes Today Conservative', async () => {

@@ -2,7 +2,7 @@ import { createApp } from './app';
 import { createIdentityVerifier } from './auth/identityVerifier';
 import { createSmtpMailer } from './auth/mailer';
 import { providersFrom } from './auth/providers';
-import { trainedClassifiers } from './coach/understanding/classifiers';
+import { topicClassifier } from './coach/understanding/classifiers';
 import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
 import { clearExpiredRows, HOUSEKEEPING_INTERVAL_MS } from './housekeeping';
@@ -32,7 +32,7 @@ async function main(): Promise<void> {
 
   await migrate(settings.DATABASE_URL, log);
   // Before listening, so that no request waits for the coach's training.
-  trainedClassifiers();
+  topicClassifier();
   const app = createApp(services, { proxyHops: settings.PROXY_HOPS });
   const server = await listen(app, settings.PORT);
   const housekeeping = setInterval(() => clearExpiredRows(services), HOUSEKEEPING_INTERVAL_MS);

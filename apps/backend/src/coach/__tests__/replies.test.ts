@@ -13,6 +13,7 @@ import { ANSWERS } from '../answers';
 import { EXAMPLES } from '../understanding/examples';
 import { understand } from '../understanding/understand';
 import { chatWith } from './chatWith';
+import heldOut from './heldOut.json';
 
 const lifter = aTrainee({
   sessions: [
@@ -36,6 +37,29 @@ describe('understanding', () => {
     ['I painted all day and my wrist hurts', 'pain'],
   ])('"%s" is about %s', (text, topic) => {
     expect(understand(text).topic).toBe(topic);
+  });
+
+  describe('on messages that it has not learned from', () => {
+    const read = Object.entries(heldOut).flatMap(([topic, texts]) =>
+      texts.map((text) => ({ text, topic, readAs: understand(text).topic })),
+    );
+    const ordinary = read.filter(({ topic }) => topic !== 'emergency');
+
+    test('every emergency is flagged', () => {
+      expect(read.filter(({ topic, readAs }) => topic === 'emergency' && readAs !== topic)).toEqual(
+        [],
+      );
+    });
+
+    test('at most 4% are false alarms', () => {
+      const alarms = ordinary.filter(({ readAs }) => readAs === 'emergency');
+      expect(alarms.length / ordinary.length).toBeLessThanOrEqual(0.04);
+    });
+
+    test('at least 92% get the right topic', () => {
+      const right = read.filter(({ topic, readAs }) => readAs === topic);
+      expect(right.length / read.length).toBeGreaterThanOrEqual(0.92);
+    });
   });
 
   test('every intent has examples and an answer', () => {
@@ -111,6 +135,14 @@ describe('the trainee’s own numbers', () => {
       '2027-01-05',
     );
     expect(text).toContain('Replaces back squat because of knee pain 3/5');
+  });
+
+  test('a lighter day shows each load before and after', async () => {
+    const { facts } = await chatWith(
+      { ...lifter, dayChoices: [{ date: A_MONDAY, easier: true }] },
+      'why is today lighter',
+    );
+    expect(facts[0]).toEqual({ label: 'Back squat', value: '95 → 85 kg' });
   });
 
   test('a wrong premise is put right', async () => {

@@ -1,5 +1,6 @@
 import {
   alternativesFor,
+  capitalised,
   EQUIPMENT_LABELS,
   formatList,
   liftName,
@@ -59,7 +60,7 @@ export function swapActions(asked: Asked, from: Exercise, to: Exercise): CoachAc
     type: 'swapForGood',
     from: swappedFrom,
     to: to.id,
-    label: `Swap to ${liftName(to)} for good`,
+    label: 'Make that swap for good',
   };
   return outing.session.day === asked.today ? [today, forGood] : [forGood];
 }
@@ -99,7 +100,10 @@ function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
       ? []
       : options
           .slice(0, OPTIONS_SHOWN)
-          .map(({ name, equipment }) => ({ label: name, value: equipmentText(equipment) })),
+          .map(({ name, equipment }) => ({
+            label: name,
+            value: capitalised(equipmentText(equipment)),
+          })),
     actions,
   };
 }

@@ -3,20 +3,21 @@ import {
   DECISION_LABELS,
   formatLiftTarget,
   GOOD_READINESS,
-  groupBy,
   lastOuting,
+  liftName,
   readinessOn,
-  type CoachFact,
   type LiftLog,
   type Session,
 } from '@plimsoll/training';
 
 import { says } from '../understanding/details';
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { changeFacts } from './changes';
 import { lastTime, openFinished, outingText } from './finished';
 import { isOfKind } from './sessionKinds';
 import {
   answerForNearest,
+  exercisesIn,
   liftsOf,
   nextOfKind,
   nextOuting,
@@ -29,15 +30,7 @@ import {
 } from './upcoming';
 import { dayName, during, onDay, paragraphs, sentences } from './wording';
 
-type Explained = Pick<LiftLog, 'exerciseId' | 'reason' | 'swappedFrom'>;
-
-/** Lifts with the same reason share a row. */
-function reasonFacts(asked: Asked, lifts: readonly Explained[]): CoachFact[] {
-  return [...groupBy(lifts, ({ reason }) => reason)].flatMap(([value, alike]) => {
-    const label = alike.map(({ exerciseId }) => exerciseOf(asked, exerciseId).name).join(', ');
-    return value ? { label, value } : [];
-  });
-}
+type AnyLift = Pick<LiftLog, 'exerciseId' | 'swappedFrom'>;
 
 /** The finished session that the question points at, by its day and whatever else it names. */
 function finishedAsked({
@@ -98,21 +91,26 @@ function whySession(asked: Asked): Answer {
   const mistaken = decision.kind !== 'conservative' && says(asked.words, 'conservative');
   const call = `${DECISION_LABELS[decision.kind]}${mistaken ? ', not Conservative' : ''}`;
   const checkIn = session.day === asked.today ? offerCheckIn(asked) : [];
+  const facts = changeFacts(asked, session);
   return {
     text: paragraphs(
       sentences(
         `${name} is ${session.offered ? call : outline(asked, session)}`,
         decision.reason,
-        decision.changes.length > 0 && `What changed: ${decision.changes.join(', ')}`,
+        facts.length === 0 &&
+          decision.changes.length > 0 &&
+          `What changed: ${decision.changes.join(', ')}`,
       ),
       checkIn.length > 0 &&
         'Nothing goes up until I know how you feel, so check in before you start.',
       type === 'run' &&
         'A run grows by up to 10% on a Progress day, within your time and a weekly limit. A Conservative day makes it easy and 20% shorter.',
     ),
-    facts: reasonFacts(asked, liftsOf(session)),
+    facts,
     actions: [...checkIn, openSession(asked, session)],
-    suggestions: ['When do I add weight?'],
+    suggestions: exercisesIn(asked, session)
+      .slice(0, 2)
+      .map((lift) => `Why that target for ${liftName(lift)}?`),
   };
 }
 
@@ -137,14 +135,13 @@ function why(asked: Asked): Answer | Promise<Answer> {
       `The reason on the day: ${reason}`,
       changes.length > 0 && `What changed: ${changes.join(', ')}`,
     ),
-    facts: reasonFacts(asked, finished.type === 'strength' ? finished.lifts : []),
     actions: [openFinished(finished.id)],
   };
 }
 
 function swapped(asked: Asked): Answer | Promise<Answer> {
   const [id] = asked.exerciseIds ?? [];
-  const isSwap = ({ exerciseId, swappedFrom }: Explained) =>
+  const isSwap = ({ exerciseId, swappedFrom }: AnyLift) =>
     swappedFrom && (!id || [exerciseId, swappedFrom].includes(id));
   const next = nextUp(asked);
   if (next && liftsOf(next).some(isSwap)) return whyLift(asked);
@@ -157,7 +154,10 @@ function swapped(asked: Asked): Answer | Promise<Answer> {
       'A lift is swapped when it loads an area that hurts or is restricted, when you lack its equipment, or when you ask',
       last && `The last time was ${onDay(last.day, asked.today)}:`,
     ),
-    facts: reasonFacts(asked, last?.lifts.filter(isSwap) ?? []),
+    facts: last?.lifts.filter(isSwap).map(({ exerciseId, reason = 'Your choice.' }) => ({
+      label: exerciseOf(asked, exerciseId).name,
+      value: reason,
+    })),
   };
 }
 

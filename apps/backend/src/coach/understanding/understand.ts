@@ -1,12 +1,12 @@
 import { emergencyIn, withoutHarmlessPhrases, type CoachTopic } from '@plimsoll/training';
 
 import type { Features } from './classifier';
-import { trainedClassifiers } from './classifiers';
+import { INTENT_CLASSIFIERS, topicClassifier } from './classifiers';
 import { featuresOf } from './features';
 import { mend } from './vocabulary';
 
 /** A missed emergency costs far more than a false alarm, so it need not be the likeliest topic. */
-const EMERGENCY_CHANCE = 0.25;
+const EMERGENCY_CHANCE = 0.15;
 const SURE_CHANCE = 0.35;
 const GUESSES = 3;
 
@@ -23,8 +23,8 @@ export interface Reading extends Meaning {
 }
 
 function meaningIn(topic: CoachTopic, features: Features): Meaning {
-  const { intentRankers } = trainedClassifiers();
-  return { topic, intent: intentRankers.get(topic)?.(features)[0]?.label ?? '' };
+  const rankIntents = INTENT_CLASSIFIERS.get(topic)?.();
+  return { topic, intent: rankIntents?.(features)[0]?.label ?? '' };
 }
 
 /** The rules come first. The classifier catches wording that they don't know. */
@@ -32,7 +32,7 @@ function emergencyOf(text: string, words: string): Meaning | undefined {
   const kind = emergencyIn(text) ?? emergencyIn(words);
   if (kind) return { topic: 'emergency', intent: kind };
 
-  const { rankTopics } = trainedClassifiers();
+  const rankTopics = topicClassifier();
   const features = featuresOf(withoutHarmlessPhrases(words));
   const likely = rankTopics(features).some(
     ({ label, chance }) => label === 'emergency' && chance >= EMERGENCY_CHANCE,
@@ -45,7 +45,7 @@ export function understand(text: string): Reading {
   const emergency = emergencyOf(text, words);
   if (emergency) return { ...emergency, words, sure: true, guesses: [] };
 
-  const { rankTopics } = trainedClassifiers();
+  const rankTopics = topicClassifier();
   const features = featuresOf(words);
   const topics = rankTopics(features).filter(({ label }) => label !== 'emergency');
   const [{ label, chance } = { label: 'other' as const, chance: 0 }] = topics;

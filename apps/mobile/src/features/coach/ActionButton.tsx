@@ -8,6 +8,9 @@ import { usePlan } from '../plan/usePlan';
 import { isInEffect } from './isInEffect';
 import { planChangeFor } from './planChangeFor';
 
+/** These outlast the day, so they get the quieter button. */
+const LASTING: CoachChange['type'][] = ['swapForGood', 'skip'];
+
 function MakeChange({ change, label }: { change: CoachChange; label: string }) {
   const plan = usePlan();
   const { mutate, isPending } = useAction(useApplyChange());
@@ -17,7 +20,7 @@ function MakeChange({ change, label }: { change: CoachChange; label: string }) {
     <Button
       compact
       label={label}
-      variant={planChange ? 'primary' : 'secondary'}
+      variant={planChange && !LASTING.includes(change.type) ? 'primary' : 'secondary'}
       icon={isDone ? 'checkmark' : undefined}
       disabled={!planChange}
       loading={isPending}

@@ -6,7 +6,8 @@ import { radii, spacing } from '../../theme/tokens';
 import { Divider, Row, Stack, surfaces, Text } from '../../ui';
 
 /** What the eye should land on: the call to seek care, and each load, distance, time and pace. */
-const KEY_PHRASE = /([Ss]eek medical care|\b\d[\d,.:–]*(?:%| (?:kg|lb|km|mi|min|\/km|\/mi)\b))/;
+const KEY_PHRASE =
+  /([Ss]eek medical care(?: now)?|\b\d[\d,.:–]*(?:%| (?:kg|lb|km|mi|h|min|\/km|\/mi)\b))/;
 /** A longer value is a sentence, and is not set as a figure. */
 const LONGEST_FIGURE = 30;
 

@@ -21,12 +21,12 @@ export function Bubble({ row, continues }: { row: ChatRow; continues: boolean })
     );
   }
 
-  const surface = row.part === 'answer' && row.alarming ? surfaces.tinted('danger') : surfaces.card;
+  const tone = row.part === 'answer' && row.tone;
   return (
     <View
       style={[
-        surface,
         styles.answer,
+        tone && surfaces.tinted(tone),
         continues && styles.openBelow,
         row.part === 'button' && styles.openAbove,
       ]}
@@ -43,6 +43,7 @@ export function Bubble({ row, continues }: { row: ChatRow; continues: boolean })
 const styles = StyleSheet.create({
   question: { padding: spacing.md, borderRadius: radii.lg, borderBottomRightRadius: spacing.xs },
   answer: {
+    ...surfaces.card,
     width: WIDEST,
     maxWidth: '100%',
     padding: spacing.md,
@@ -51,9 +52,15 @@ const styles = StyleSheet.create({
   },
   openBelow: {
     marginBottom: ROW_OVERLAP,
+    paddingBottom: spacing.sm,
     borderBottomWidth: 0,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  openAbove: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openAbove: {
+    paddingTop: spacing.xxs,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
 });

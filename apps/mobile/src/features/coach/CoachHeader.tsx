@@ -15,7 +15,7 @@ export function CoachHeader({ allowance }: { allowance?: CoachAllowance }) {
   const left = useClock((now) => (allowance ? allowanceText(allowance, now) : null), 60_000);
   return (
     <ScreenHeader title="Coach" trailing={useOnline() ? left : 'Needs connection'}>
-      <Notice message="General fitness guidance only. Not medical diagnosis, treatment, rehab or emergency care." />
+      <Notice message="General fitness guidance only. Not medical advice, treatment or emergency care." />
     </ScreenHeader>
   );
 }

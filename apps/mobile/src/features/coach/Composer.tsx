@@ -41,7 +41,8 @@ export function Composer({
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={() => ask(draft.trim())}
-          style={[styles.input, draft === '' && styles.oneLine]}
+          numberOfLines={draft === '' ? 1 : undefined}
+          style={styles.input}
         />
         <IconButton
           icon="arrow-up"
@@ -58,5 +59,4 @@ export function Composer({
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   input: { minHeight: sizes.target, maxHeight: TALLEST_INPUT },
-  oneLine: { height: sizes.target },
 });

@@ -1,10 +1,18 @@
-import type { CoachAction, CoachFact, CoachMessage, Day, TraineeMessage } from '@plimsoll/training';
+import {
+  emergencyIn,
+  type CoachAction,
+  type CoachFact,
+  type CoachMessage,
+  type Day,
+  type TraineeMessage,
+} from '@plimsoll/training';
 
+import type { Tone } from '../../theme/tokens';
 import { unansweredText } from './unanswered';
 
 export type ChatRow = { id: string; createdAt: string } & (
   | { part: 'question'; text: string; status?: 'sending' | 'error' }
-  | { part: 'answer'; text: string; facts: CoachFact[]; alarming: boolean }
+  | { part: 'answer'; text: string; facts: CoachFact[]; tone?: Tone }
   | { part: 'button'; action: CoachAction }
 );
 
@@ -26,7 +34,14 @@ export function storedRows(messages: readonly CoachMessage[], today: Day): ChatR
     }));
     return [
       ...buttons.reverse(),
-      { id, createdAt, part: 'answer', text, facts: message.facts, alarming: message.urgent },
+      {
+        id,
+        createdAt,
+        part: 'answer',
+        text,
+        facts: message.facts,
+        tone: message.urgent ? 'danger' : undefined,
+      },
     ];
   });
 }
@@ -43,10 +58,8 @@ export function outgoingRows(
     status: failure ? 'error' : 'sending',
   };
   const notice = unansweredText(text, failure);
+  const tone = emergencyIn(text) ? 'danger' : 'conservative';
   return notice
-    ? [
-        { id: `${id}/notice`, createdAt, part: 'answer', text: notice, facts: [], alarming: true },
-        question,
-      ]
+    ? [{ id: `${id}/notice`, createdAt, part: 'answer', text: notice, facts: [], tone }, question]
     : [question];
 }
