@@ -6,6 +6,7 @@ import {
   formatList,
   formatMinutes,
   isLoaded,
+  liftName,
   pauseOn,
 } from '@plimsoll/training';
 
@@ -100,7 +101,10 @@ export function liftTarget(asked: Asked): Answer | Promise<Answer> {
       lastTime(asked, exerciseId),
     ),
     actions: [openSession(asked, outing.session)],
-    suggestions: ['Why that weight?', 'How do I do it?'],
+    suggestions: [
+      `Why that target for ${liftName(exercise)}?`,
+      `How do I do ${liftName(exercise)}?`,
+    ],
   };
 }
 
