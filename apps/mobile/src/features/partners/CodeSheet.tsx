@@ -27,7 +27,7 @@ export function CodeSheet({ onFound, onClose }: CodeSheetProps) {
   return (
     <FormSheet
       title="Enter a code"
-      subtitle="You see who is asking before anything is shared."
+      subtitle="Nothing is shared until you accept."
       saveLabel="Continue"
       isDirty={formState.isDirty}
       saving={lookUp}

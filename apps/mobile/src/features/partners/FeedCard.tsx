@@ -26,7 +26,10 @@ export const FeedCard = memo(function FeedCard({ item, ownName, today }: FeedCar
         <Avatar name={item.own ? ownName : item.partner.name} own={item.own} />
         <Stack accessible gap="xxs" grow>
           <Text variant="caption" tone="muted">
-            {`${item.own ? 'You' : item.partner.name} · ${pastDayName(session.day, today)}`}
+            <Text variant="caption" weight="semibold">
+              {item.own ? 'You' : item.partner.name}
+            </Text>
+            {` · ${pastDayName(session.day, today)}`}
           </Text>
           <Row gap="xs">
             <Icon name={SESSION_ICONS[session.type]} size={18} tone={session.type} />

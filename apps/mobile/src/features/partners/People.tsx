@@ -61,7 +61,7 @@ export function People({ ownName, partners, invites, onOpenInvite }: PeopleProps
         <EmptyState
           icon="people"
           title="No partners yet"
-          message="Invite a friend, or enter the code that one sent you."
+          message="Invite a friend, or enter their code."
         />
       )}
       {renaming && <NameSheet name={ownName} onClose={() => setRenaming(false)} />}

@@ -6,7 +6,7 @@ export function WhatIsShared() {
       <ListRow
         icon="eye-outline"
         title="Partners see"
-        subtitle="The title, day, time and totals of each session that you finish, past ones too."
+        subtitle="The title, day, length and totals of each session that you finish, past ones too."
       />
       <ListRow
         icon="lock-closed-outline"
