@@ -1,4 +1,4 @@
-import type { Pattern, Resistance } from '@plimsoll/training';
+import { soundsAssisted, type Pattern, type Resistance } from '@plimsoll/training';
 
 import { oncePerText, plainWords } from '../words';
 import { sameLiftAs } from './matchCatalog';
@@ -75,6 +75,6 @@ export const traitsOf = oncePerText((name): Traits => {
     activity: activityOf(words, pattern),
     pattern,
     resistance: listed?.resistance ?? firstFit(RESISTANCE_CLUES, words),
-    assisted: /assist|asistid|unterstutz/.test(words),
+    assisted: soundsAssisted(words),
   };
 });

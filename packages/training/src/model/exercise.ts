@@ -35,6 +35,7 @@ const ASSISTED = 'assisted:';
  */
 export const assistedId = (id: string) => ASSISTED + id;
 export const isAssisted = (exerciseId: string) => exerciseId.startsWith(ASSISTED);
+export const soundsAssisted = (name: string) => /assist|asistid|unterst[uü]tz/i.test(name);
 
 export type Muscle =
   | 'chest'

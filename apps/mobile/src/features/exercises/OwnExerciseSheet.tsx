@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  assistedId,
   ownExerciseSchema,
   PATTERN_LABELS,
   PATTERNS,
   RESISTANCES,
+  soundsAssisted,
   type OwnExercise,
 } from '@plimsoll/training';
 import { useState } from 'react';
@@ -53,7 +55,9 @@ export function OwnExerciseSheet({ initial, onSaved, onClose }: OwnExerciseSheet
   const measure = useController({ control, name: 'measure' }).field;
   const perSide = useController({ control, name: 'perSide' }).field;
 
-  const save = useSheetAction(async (body: OwnExercise) => {
+  const save = useSheetAction(async (typed: OwnExercise) => {
+    const body =
+      isNew && soundsAssisted(typed.name) ? { ...typed, id: assistedId(typed.id) } : typed;
     await records.save([{ kind: 'ownExercise', body }]);
     await onSaved?.(body.id);
   }, onClose);
