@@ -21,12 +21,12 @@ function synced({ sync }) {
   });
 }
 
-/** Runs the app without its screens, until `use` and the sync that follows are done. */
-async function withApp(phone, use) {
+/** Runs the app without its screens, until `task` and the sync that follows are done. */
+async function withApp(phone, task) {
   const app = createApp(phone);
   const account = await app.account();
   try {
-    return await use(account);
+    return await task(account);
   } finally {
     await synced(account);
     await account.close();
@@ -39,7 +39,8 @@ async function importOn(phone, text) {
   const options = { now: phone.clock.now(), units: DEFAULT_SETTINGS };
   const { findings } = await readImport([aFile(text)], options);
   const confirmed = { findings, importId: phone.newId(), newId: phone.newId, plannedRuns: [] };
-  await withApp(phone, (account) => saveImport(account, confirmed));
+  // Waiting between months gives a sync that starts too early the time to run.
+  await withApp(phone, (account) => saveImport(account, confirmed, () => synced(account)));
 }
 
 /** The pages that are read before the first screen can show. */
@@ -98,4 +99,14 @@ test('the first session starts from the imported loads', async () => {
   const { trainee } = await withApp(phone, ({ records }) => records.state.getState());
   const { lifts } = prescribe(trainee, nextSession(trainee, MONDAY).planned, MONDAY);
   expect(lifts[0]).toMatchObject({ exerciseId: 'back-squat', target: { loadKg: 100, reps: 6 } });
+});
+
+test('an import of many months is sent in one go', async () => {
+  const phone = await aSignedInPhone({ entries: entriesOf(aTrainee()) });
+  const fetch = jest.fn(phone.network.fetch);
+  await importOn(
+    { ...phone, network: { ...phone.network, fetch } },
+    strongExport(2500, phone.clock.now() - 1),
+  );
+  expect(fetch.mock.calls.filter(([, { method }]) => method === 'PUT')).toHaveLength(1);
 });

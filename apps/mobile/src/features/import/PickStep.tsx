@@ -42,13 +42,10 @@ export function PickStep({ refusal, onPicked }: PickStepProps) {
         </>
       }
     >
-      <Headline
-        title="Bring your history"
-        subtitle="Start from your real loads, with your records in place."
-      />
+      <Headline title="Bring your history" subtitle="Start from your real loads and records." />
       <Sources />
       <Text variant="caption" tone="muted">
-        {`Up to ${MAX_FILE_MB} MB a file. Nothing is added until you have seen a preview.`}
+        {`Up to ${MAX_FILE_MB} MB a file. You see a preview first.`}
       </Text>
       <PastImports onUndo={undo.start} />
     </Screen>

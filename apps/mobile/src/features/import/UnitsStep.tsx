@@ -31,7 +31,7 @@ export function UnitsStep({ question, onAnswer, onBack }: UnitsStepProps) {
         distanceUnit={{ value: distanceUnit, onChange: setDistanceUnit }}
       />
       <Notice
-        message={`Pick what the other app was set to. Plimsoll still shows everything in ${own.weightUnit} and ${own.distanceUnit}.`}
+        message={`Pick what the other app was set to. Plimsoll will show everything in ${own.weightUnit} and ${own.distanceUnit}.`}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useUser } from '../../context/AppContext';
 import { ListGroup, ListRow } from '../../ui';
+import { ExportCsvRow } from '../import/export/ExportCsvRow';
 import { useMembership } from '../membership/useMembership';
 import { useSyncStatus } from './sync/useSyncStatus';
 
@@ -25,6 +26,7 @@ export function AccountRows() {
       />
       <ListRow icon={sync.icon} title="Sync" value={sync.label} onPress={() => navigate('Sync')} />
       <ListRow icon="download-outline" title="Import history" onPress={() => navigate('Import')} />
+      <ExportCsvRow />
     </ListGroup>
   );
 }

@@ -1,12 +1,14 @@
 import type { Findings, PickedFile, Preview } from '@plimsoll/interchange';
 import { formatCount } from '@plimsoll/training';
+import { useNavigation } from '@react-navigation/native';
 
-import { Button, Notice, Screen, ScreenHeader, Stack, Text } from '../../../ui';
-import { ContentsCard } from '../ContentsCard';
+import { Button, Notice, Screen, ScreenHeader } from '../../../ui';
+import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
 import { DoneStep } from '../DoneStep';
-import { describeDays, describeFiles } from '../importWords';
 import { Working } from '../Working';
+import { FoundSessions } from './FoundSessions';
 import { PlannedRunRows } from './PlannedRunRows';
+import { PreviewSummary } from './PreviewSummary';
 import { SetAsideRows } from './SetAsideRows';
 import { UnmatchedNames } from './UnmatchedNames';
 import { useImport } from './useImport';
@@ -21,6 +23,7 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ files, findings, preview, onBack }: PreviewStepProps) {
+  const navigation = useNavigation();
   const { names, runs, saving, confirm } = useImport(findings, preview);
 
   if (saving.isDone) return <DoneStep contents={preview} onBack={onBack} />;
@@ -30,10 +33,11 @@ export function PreviewStep({ files, findings, preview, onBack }: PreviewStepPro
   }
 
   const hasNew = preview.sessions.length > 0;
+  const hasMatches = names.matches.size > 0;
   const what = saving.wasStopped ? 'the rest' : formatCount(preview.sessions.length, 'session');
   return (
     <Screen
-      header={<ScreenHeader title="Preview" onBack={onBack} />}
+      header={<ScreenHeader title="Preview" onBack={hasMatches ? navigation.goBack : onBack} />}
       footer={
         <>
           {saving.failure && <Notice kind="error" message={saving.failure} />}
@@ -46,21 +50,12 @@ export function PreviewStep({ files, findings, preview, onBack }: PreviewStepPro
         </>
       }
     >
-      <Stack gap="xs">
-        <Text role="heading" variant="h2">
-          {hasNew ? describeDays(preview) : 'Nothing new to add'}
-        </Text>
-        <Text tone="muted">{`From ${describeFiles(files)}`}</Text>
-      </Stack>
-      {hasNew && <ContentsCard contents={preview} />}
-      {preview.repeats > 0 && (
-        <Notice
-          message={`Left out: ${formatCount(preview.repeats, 'session')} that you already have.`}
-        />
-      )}
+      <PreviewSummary files={files} preview={preview} />
       <PlannedRunRows {...runs} />
       <UnmatchedNames {...names} />
       <SetAsideRows rows={preview.setAside} namesFiles={files.length > 1} />
+      <FoundSessions sessions={preview.sessions} />
+      <DiscardEditsDialog hasEdits={hasMatches} />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function UnmatchedNames({ names, matches, onChange }: UnmatchedNamesProps
       />
       {matching && (
         <ExercisePickerSheet
-          title={matching.name}
+          title={`Match ${matching.name}`}
           // Seconds would be taken for reps, or reps for seconds.
           except={exercises
             .filter(({ measure }) => measure !== matching.measure)
