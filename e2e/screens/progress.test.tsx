@@ -1,4 +1,4 @@
-import { instantOn, keyOf } from '@plimsoll/training';
+import { instantOn, keyOf, shiftDay } from '@plimsoll/training';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { aLift, aPlannedRef, aProgram, aRun, aWorkout } from '../../dev/sample';
@@ -37,6 +37,16 @@ describe('History', () => {
     await tap('Runs', 'radio');
     expect(screen.getByText('Easy run')).toBeVisible();
     expect(screen.queryByText('Squats')).toBeNull();
+  });
+
+  test('scrolling to the end brings older weeks', async () => {
+    const sessions = Array.from({ length: 11 }, (_, week) =>
+      aRun({ day: shiftDay(MONDAY, -7 * week) }),
+    );
+    await openProgress({ sessions });
+    expect(screen.getByTestId('history').props.data).toHaveLength(10);
+    await settle(() => fireEvent(screen.getByTestId('history'), 'endReached'));
+    expect(screen.getByTestId('history').props.data).toHaveLength(11);
   });
 
   test('a month ten years back is three taps away', async () => {

@@ -14,6 +14,7 @@ import {
 import { slideTo } from '../support/checkIn';
 import { MONDAY, onServer } from '../support/phones';
 import { launch, lockFor, openApp, settle, tap } from '../support/screens';
+import { travelTo } from '../support/timeZone';
 
 const DAY_SEC = 24 * 3600;
 const SATURDAY = '2027-01-09';
@@ -345,15 +346,8 @@ describe('the week and the plan', () => {
 });
 
 describe('in another time zone', () => {
-  // Jest hands a test a copy of `process`, and only the real one moves the time zone.
-  const { env } = process.getBuiltinModule('process');
-  const homeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  afterEach(() => {
-    env.TZ = homeZone;
-  });
-
   test('an evening in Los Angeles keeps its date and its check-in', async () => {
-    env.TZ = 'America/Los_Angeles';
+    travelTo('America/Los_Angeles');
     const trainee = aTrainee({
       startDate: '2026-04-06',
       checkIns: [aCheckIn({ date: '2026-04-10' })],
@@ -364,7 +358,7 @@ describe('in another time zone', () => {
   });
 
   test('week 2 begins at midnight in Berlin, though the clocks went forward', async () => {
-    env.TZ = 'Europe/Berlin';
+    travelTo('Europe/Berlin');
     const trainee = aTrainee({ startDate: '2026-03-23' });
     await openApp({ entries: entriesOf(trainee), now: Date.parse('2026-03-30T00:10+02:00') });
     expect(await text('Mon 30 Mar · Week 2 of 8')).toBeVisible();

@@ -1,34 +1,31 @@
-import type { RunSize } from '@plimsoll/training';
-import type { Control } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 
 import { useSettings } from '../../context/useRecords';
 import { FormInput, Row } from '../../ui';
 import type { RunSizeFields } from './runSizeFields';
 
-interface RunSizeInputsProps {
-  control: Control<RunSizeFields, unknown, RunSize>;
+interface RunSizeInputsProps<Typed extends RunSizeFields, Parsed> {
+  control: Control<Typed, unknown, Parsed>;
   onEndEditing?: () => void;
 }
 
-export function RunSizeInputs(props: RunSizeInputsProps) {
+/** For any form that has a distance and a time among its fields. */
+export function RunSizeInputs<Typed extends RunSizeFields, Parsed>(
+  props: RunSizeInputsProps<Typed, Parsed>,
+) {
   const unit = useSettings().distanceUnit;
-  const shared = {
+  const field = (name: keyof RunSizeFields) => ({
     ...props,
-    keyboardType: 'decimal-pad',
+    name: name as FieldPath<Typed>,
+    keyboardType: 'decimal-pad' as const,
     maxLength: 9,
     selectTextOnFocus: true,
-  } as const;
+    grow: true,
+  });
   return (
     <Row align="flex-start" gap="md">
-      <FormInput
-        {...shared}
-        name="distance"
-        label="Distance"
-        placeholder="0.00"
-        suffix={unit}
-        grow
-      />
-      <FormInput {...shared} name="time" label="Time" grow />
+      <FormInput {...field('distance')} label="Distance" placeholder="0.00" suffix={unit} />
+      <FormInput {...field('time')} label="Time" placeholder="mm.ss" />
     </Row>
   );
 }

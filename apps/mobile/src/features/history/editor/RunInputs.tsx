@@ -1,9 +1,9 @@
 import { RUN_KIND_LABELS, RUN_KINDS } from '@plimsoll/training';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { useSettings } from '../../../context/useRecords';
-import { Field, FormInput, Row, SegmentedControl } from '../../../ui';
+import { Field, SegmentedControl } from '../../../ui';
 import { EffortPicker } from '../../run/EffortPicker';
+import { RunSizeInputs } from '../../run/RunSizeInputs';
 import { RUN_MODE_LABELS } from '../sessionWords';
 import type { RunFields } from './sessionFields';
 
@@ -17,27 +17,16 @@ interface RunInputsProps {
 }
 
 export function RunInputs({ hasTarget, wasMeasured }: RunInputsProps) {
-  const { distanceUnit } = useSettings();
   const { control } = useFormContext<RunFields>();
   const mode = useController({ control, name: 'mode' }).field;
   const kind = useController({ control, name: 'kind' }).field;
   const rpe = useController({ control, name: 'rpe' }).field;
-  const number = { control, inputMode: 'decimal', selectTextOnFocus: true, grow: true } as const;
   return (
     <>
       <Field
         hint={wasMeasured ? 'Changing either keeps the route, but clears the splits.' : undefined}
       >
-        <Row align="flex-start" gap="md">
-          <FormInput
-            {...number}
-            name="distance"
-            label="Distance"
-            placeholder="0.00"
-            suffix={distanceUnit}
-          />
-          <FormInput {...number} name="time" label="Time" placeholder="mm.ss" />
-        </Row>
+        <RunSizeInputs control={control} />
       </Field>
       <SegmentedControl
         label="Where"

@@ -1,5 +1,5 @@
 import { mondayOf, type HistoryFilter } from '@plimsoll/training';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useToday } from '../../../context/useClock';
@@ -10,15 +10,7 @@ import { WholeHistory } from '../../progress/WholeHistory';
 import { WeekTotals } from '../../today/WeekTotals';
 import { historyPage, SCREENFUL } from './historyPage';
 import { SessionRow } from './SessionRow';
-
-function useHasDrawn(): boolean {
-  const [hasDrawn, setHasDrawn] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDrawn(true));
-    return () => clearTimeout(timer);
-  }, []);
-  return hasDrawn;
-}
+import { useHistoryForRecords } from './useHistoryForRecords';
 
 export function WeekList({ filter }: { filter: HistoryFilter }) {
   const { history, status } = useHistory();
@@ -30,8 +22,7 @@ export function WeekList({ filter }: { filter: HistoryFilter }) {
     [history, filter, today, units, sessions],
   );
   const [firstWeeks] = useState(weeks.length);
-  // A record is measured against all that came before it, so the badges follow the first frame.
-  const wholeHistory = useHasDrawn() && status === 'whole' ? history : null;
+  const wholeHistory = useHistoryForRecords();
   const summedWeek = filter.type || filter.until ? null : mondayOf(today);
 
   return (
