@@ -12,4 +12,4 @@ export {
 } from './records';
 export { totalsOf, weeklyTotals, type Totals, type WeekTotals } from './totals';
 export { liftVolumeKg, sessionVolumeKg } from './volume';
-export { latestWeeks, type HistoryFilter, type TrainingWeek } from './weeks';
+export { latestWeeks, type HistoryFilter } from './weeks';

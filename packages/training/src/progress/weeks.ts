@@ -8,7 +8,7 @@ export interface HistoryFilter {
   until?: Day;
 }
 
-export interface TrainingWeek {
+interface TrainingWeek {
   monday: Day;
   /** The latest first. */
   sessions: Session[];

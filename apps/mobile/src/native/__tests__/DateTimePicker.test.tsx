@@ -19,8 +19,8 @@ test("Android's dialog answers as it is confirmed", () => {
   expect(pickOn('android').mock.calls).toEqual([[2000]]);
 });
 
-test('the picker of iOS answers once, on Done', () => {
+test('the picker of iOS answers once, on Done', async () => {
   const onPick = pickOn('ios');
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
   expect(onPick.mock.calls).toEqual([[2000]]);
 });

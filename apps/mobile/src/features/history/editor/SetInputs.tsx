@@ -66,7 +66,7 @@ export function SetInputs({
         >
           <Cell text={number} variant="caption" tone={warmup ? 'conservative' : 'text'} />
         </Touchable>
-        {cells.map(({ word, field }) => (
+        {cells.map(({ word, field, fieldState }) => (
           <Input
             key={word}
             ref={field.ref}
@@ -78,7 +78,7 @@ export function SetInputs({
             placeholder="–"
             value={field.value}
             onChangeText={field.onChange}
-            style={styles.input}
+            style={[styles.input, fieldState.invalid && surfaces.selected('danger')]}
           />
         ))}
         <Touchable aria-label={`Remove ${label}`} onPress={onRemove} style={styles.end}>
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     marginHorizontal: -spacing.md,
     paddingVertical: 0,
+    borderRadius: radii.md,
     textAlign: 'center',
   },
 });

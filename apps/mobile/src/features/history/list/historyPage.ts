@@ -24,7 +24,6 @@ interface PageOptions extends HistoryFilter {
   sessions?: number;
 }
 
-export type HistoryWeek = ReturnType<typeof historyPage>['weeks'][number];
 export type HistoryRow = ReturnType<typeof rowOf>;
 
 function rowOf(session: Session, { today, units }: PageOptions) {

@@ -23,7 +23,7 @@ function lookOf({ planned: { type }, status, session }: CalendarEntry, units: Un
     case 'upcoming':
       return { surface: surfaces.outlined(), icon, iconInk: 'muted', spoken: 'to come' };
     case 'skipped':
-      return { surface: surfaces.sunken, text: 'Skip', textInk: 'muted', spoken: 'skipped' };
+      return { surface: surfaces.sunken, text: 'Skipped', textInk: 'muted', spoken: 'skipped' };
     case 'next':
       return {
         surface: surfaces.solid(type),
