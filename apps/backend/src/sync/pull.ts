@@ -1,21 +1,19 @@
 import type { PullReply } from '@plimsoll/training';
-import type { Pool } from 'pg';
 
-import { inSnapshot } from '../db/transaction';
+import type { Db } from '../db/pool';
 import { headSince } from './marksRepo';
-import { pageAfter } from './recordsRepo';
+import { pageBetween } from './recordsRepo';
 
-/** One snapshot, so that the reply's mark vouches for every record in it. */
-export function pull(
-  pool: Pool,
+export async function pull(
+  db: Db,
   userId: string,
   { mark, after }: { mark: string | null; after: number },
 ): Promise<PullReply> {
-  return inSnapshot(pool, async (db) => {
-    const head = await headSince(db, userId, mark);
-    if (after >= head.lastSeq) return { mark: head.mark, records: [], cursor: after, more: false };
+  const head = await headSince(db, userId, mark);
+  if (after >= head.lastSeq) return { mark: head.mark, records: [], cursor: after, more: false };
 
-    const { records, cursor } = await pageAfter(db, userId, after);
-    return { mark: head.mark, records, cursor, more: cursor < head.lastSeq };
-  });
+  // The page stops at the head, so that its mark vouches for every record in the reply. What a push
+  // changes meanwhile is numbered after the head, and comes with a later pull.
+  const { records, cursor } = await pageBetween(db, userId, after, head.lastSeq);
+  return { mark: head.mark, records, cursor, more: cursor < head.lastSeq };
 }

@@ -56,21 +56,22 @@ export async function saveRecords(
 }
 
 /** As many of the changes after a cursor as fit in one page, and the cursor that follows them. */
-export async function pageAfter(
+export async function pageBetween(
   db: Db,
   userId: string,
   after: number,
+  lastSeq: number,
 ): Promise<{ records: SyncRecord[]; cursor: number }> {
   const { rows } = await db.query<SyncRecord & { seq: number }>(
     prepared(
-      'pageAfter',
+      'pageBetween',
       `SELECT ${RECORD_COLUMNS}, seq FROM (
          SELECT *, sum(bytes) OVER (ORDER BY seq) AS filled FROM records
-         WHERE user_id = $1 AND seq > $2::bigint ORDER BY seq LIMIT $3
+         WHERE user_id = $1 AND seq > $2 AND seq <= $3 ORDER BY seq LIMIT $4
        ) AS upcoming
-       WHERE filled <= $4 ORDER BY seq`,
+       WHERE filled <= $5 ORDER BY seq`,
     ),
-    [userId, after, SYNC_PAGE_RECORDS, ROOM_FOR_RECORDS],
+    [userId, after, lastSeq, SYNC_PAGE_RECORDS, ROOM_FOR_RECORDS],
   );
   return { records: rows.map(({ seq, ...record }) => record), cursor: rows.at(-1)?.seq ?? after };
 }
