@@ -9,12 +9,12 @@ import { launch, lockFor, tap, type } from '../support/screens';
 const DENIED = 'Notifications are not allowed';
 
 /** Opens the app on a phone that has never asked, and whose owner will give `answer`. */
-async function openUnasked(answer, settings) {
+async function openUnasked(answer, { settings, openExactAlarmSettings } = {}) {
   const trainee = aTrainee({ answers: { goal: 'strength', experience: 'beginner' }, settings });
   const phone = await aSignedInPhone({ entries: entriesOf(trainee) });
   phone.push.permission.setState('unasked');
   phone.push.answer.setState(answer);
-  await launch({ ...phone, DateTimePicker });
+  await launch({ ...phone, push: { ...phone.push, openExactAlarmSettings }, DateTimePicker });
   return phone;
 }
 
@@ -32,9 +32,17 @@ describe('permission', () => {
   });
 
   test('is not asked of a trainee who has switched alerts off', async () => {
-    const { push } = await openUnasked('granted', { notifications: false });
+    const { push } = await openUnasked('granted', { settings: { notifications: false } });
     await tap('Start');
     expect(push.seen.prompts).toBe(0);
+  });
+
+  test('is followed on Android by a link to the page for exact alarms', async () => {
+    const openExactAlarmSettings = jest.fn();
+    await openUnasked('granted', { openExactAlarmSettings });
+    await tap('Start');
+    await tap('Open Alarms & reminders');
+    expect(openExactAlarmSettings).toHaveBeenCalledTimes(1);
   });
 });
 

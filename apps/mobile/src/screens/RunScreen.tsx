@@ -27,11 +27,11 @@ export function RunScreen({ navigation }: ScreenProps<'Run'>) {
   return (
     <Screen header={<RunHeader run={run} />} footer={<RunFooter run={run} />}>
       <RunNotices run={run} />
+      <AlertPermission missed="when a step ends or the run pauses" />
       <RunClock paused={run.paused} />
       <RunFigures run={run} />
       <StepCard run={run} />
       <RunActions run={run} />
-      <AlertPermission missed="when a step ends or the run pauses" />
     </Screen>
   );
 }

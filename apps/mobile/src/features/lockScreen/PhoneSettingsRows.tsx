@@ -1,5 +1,6 @@
 import { useServices } from '../../context/AppContext';
 import { Icon, ListGroup, ListRow } from '../../ui';
+import { EXACT_ALARM_ADVICE } from './alerts/ExactAlarmNotice';
 
 /** The switches that only the phone's own Settings has. */
 export function PhoneSettingsRows() {
@@ -10,7 +11,7 @@ export function PhoneSettingsRows() {
       <ListRow
         icon="watch-outline"
         title="Lock screen and watch"
-        subtitle="The session under way shows there, with buttons to log a set, pause and finish"
+        subtitle="Log a set, pause and finish without opening the app"
         trailing={leavesApp}
         onPress={device.openSettings}
       />
@@ -18,7 +19,7 @@ export function PhoneSettingsRows() {
         <ListRow
           icon="alarm-outline"
           title="Alerts on time"
-          subtitle="Allow Plimsoll under Alarms & reminders, or an alert can come a minute or more late"
+          subtitle={EXACT_ALARM_ADVICE}
           trailing={leavesApp}
           onPress={push.openExactAlarmSettings}
         />

@@ -30,7 +30,7 @@ export function ReminderRows({ time, onChange }: ReminderRowsProps) {
         <ToggleRow
           icon="calendar-outline"
           title="Remind me"
-          subtitle="Once on each day with a session, also after you move it"
+          subtitle="Once on each day that your plan has a session"
           value={time !== null}
           onChange={(on) => onChange(on ? USUAL_TIME : null)}
         />

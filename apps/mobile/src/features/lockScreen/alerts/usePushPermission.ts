@@ -7,9 +7,9 @@ import { permissionQuery } from './permissionQuery';
 export function usePushPermission() {
   const { push } = useServices();
   const { data, refetch } = useQuery(permissionQuery(push));
-  const { mutate: request } = useAction(async () => {
+  const { mutate: request, isSuccess: wasJustAsked } = useAction(async () => {
     await push.requestPermission();
     await refetch();
   });
-  return { permission: data, request };
+  return { permission: data, request, wasJustAsked };
 }
