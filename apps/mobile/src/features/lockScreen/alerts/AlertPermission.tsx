@@ -25,7 +25,7 @@ export function AlertPermission({ missed }: { missed: string }) {
   return (
     <>
       <DeniedNotice missed={missed} />
-      <Button label="Go on without alerts" variant="ghost" compact onPress={switchOff} />
+      <Button label="Go on without alerts" variant="outline" compact onPress={switchOff} />
     </>
   );
 }
