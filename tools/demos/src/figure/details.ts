@@ -29,9 +29,11 @@ function fist(arm: Arm): Gear {
 function openHand(arm: Arm): Gear {
   const at = placesOn(arm);
   const straight = (z: number) => [at(1.2, 8, z), at(1.8, 16.5 - Math.abs(z - 0.6) / 2, z)];
+  const cupped = (z: number) => [at(1.2, 8, z), at(2.8, 12.4, z), at(7.4, 14.4, z)];
+  const finger = arm.pose.open?.cupped ? cupped : straight;
   return [
     slab(at(0.4, -0.5), at(1.4, 10), [8.2, 3.2], 'skin', arm.thumb),
-    FINGER_OFFSETS.map((z) => cord(straight(z), FINGER_RADIUS, 'skin')),
+    FINGER_OFFSETS.map((z) => cord(finger(z), FINGER_RADIUS, 'skin')),
     cord([at(0.8, 1.5, 2), at(1.4, 5, 5.2), at(1.7, 8.6, 6.6)], THUMB_RADIUS, 'skin'),
   ];
 }

@@ -52,4 +52,4 @@ export function kettlebell(top: Vector3, hangs: Vector3, axis = RIGHT): Gear {
 
 /** For presses: the bell rests on the back of the forearm. */
 export const rackedKettlebell = ({ end, fingers, palm, thumb }: Arm) =>
-  kettlebell(end, along(fingers, palm, 1.25).negate(), thumb);
+  kettlebell(end, along(fingers, palm, 0.85).negate(), thumb);

@@ -12,7 +12,7 @@ import { onHeel, onStraightLegs } from './positions';
 const ELBOWS_BACK = v(-1, -0.6, 0.5);
 const LOW_PULLEY = v(118, 62);
 const FOOT_REST = v(80, 16, 13);
-const WAIST_HIGH_BAR = v(-110, 80);
+const WAIST_HIGH_BAR = v(-100, 80);
 const POST_X = 30;
 
 export const ANCHORED_ROWS = {
@@ -79,11 +79,11 @@ export const ANCHORED_ROWS = {
   }),
 
   'inverted-row': demo({
-    view: { turn: 44, tilt: 18 },
+    view: { turn: 50, tilt: 22 },
     still: 0.6,
     keys: [
-      { lean: -84, reach: 2 },
-      { lean: -63.5, reach: -3 },
+      { lean: -81.8, reach: 2 },
+      { lean: -61, reach: -3 },
     ],
     pose: ({ lean, reach }) => ({
       ...onStraightLegs(onHeel(v(0, 0, 9), 58), lean, { reach }),

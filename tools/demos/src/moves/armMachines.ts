@@ -1,5 +1,6 @@
 import { backrest, seatUnder } from '../gear/furniture';
-import { lever, pressArms, weightStack } from '../gear/machines';
+import { cable } from '../gear/lines';
+import { cableTower, lever, pressArms, weightStack } from '../gear/machines';
 import { crossbar, eitherSide, floorRail, pedestal, post, rod, slab, strut } from '../gear/shapes';
 import { bar } from '../gear/weights';
 import { armAlong, bothArms, OVERHAND, UNDERHAND } from '../rig/arms';
@@ -11,6 +12,8 @@ import { seated } from './positions';
 const CHEST_PIVOT = v(28, 168);
 const SHOULDER_PIVOT = v(-58, 127);
 const ROW_PIVOT = v(68, 6);
+const ROW_PULLEY = v(94, 80);
+const CURL_PULLEY = v(70, 14, -31);
 
 export const ARM_MACHINES = {
   'machine-chest-press': demo({
@@ -58,7 +61,7 @@ export const ARM_MACHINES = {
   }),
 
   'machine-row': demo({
-    view: { turn: -28, tilt: 14 },
+    view: { turn: -22, tilt: 14 },
     keys: [
       { swing: 179, reach: 4, lifted: 0 },
       { swing: 214, reach: -3, lifted: 30 },
@@ -75,12 +78,13 @@ export const ARM_MACHINES = {
       slab(trunk.at(20, 16.5), trunk.at(48, 16.5), [24, 8], 'pad'),
       pedestal(trunk.at(38, 23), 20),
       crossbar(ROW_PIVOT, 60),
-      floorRail([0, 100]),
+      floorRail([0, 112]),
       eitherSide(right.pose.hand, (hand) => [
         rod(atZ(ROW_PIVOT, hand.z), along(hand, swung(swing), -10), 2.3, 'iron'),
         bar(hand, 22, swung(swing)),
+        cable(along(hand, swung(swing), -16), ROW_PULLEY),
       ]),
-      weightStack(v(100, 125), lifted),
+      cableTower(v(112, 125), ROW_PULLEY, lifted),
     ],
   }),
 
@@ -102,15 +106,18 @@ export const ARM_MACHINES = {
     gear: (body, { lifted }) => {
       const elbows = atZ(body.arms[0].joint, 0);
       const pad = along(elbows, swung(-38), 8);
+      const leverEnd = atZ(betweenHands(body), CURL_PULLEY.z);
       return [
         seatUnder(body.trunk),
         slab(along(pad, swung(52), -17), along(pad, swung(52), 9), [54, 8], 'pad'),
         pedestal(shift(pad, -2, -2), 20),
-        lever(elbows, atZ(betweenHands(body), -31)),
+        lever(elbows, leverEnd),
         post(atZ(elbows, -36)),
         bar(betweenHands(body), 62),
-        weightStack(v(92, 120, -20), lifted),
-        floorRail([4, 92]),
+        cable(leverEnd, CURL_PULLEY),
+        cableTower(v(102, 120, -17), CURL_PULLEY, lifted),
+        floorRail([4, 102]),
+        floorRail([elbows.x, 102], -36),
       ];
     },
   }),

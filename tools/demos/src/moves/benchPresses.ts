@@ -11,6 +11,7 @@ import { SHOULDERS, type Trunk } from '../rig/trunk';
 import { ARM_ON_FLOOR, FOOT_NEAR_HIPS, onBack, onFlatBench, seated } from './positions';
 
 const LOWERING = [{ lowered: 0 }, { lowered: 1 }];
+const RAISING = [{ lowered: 1 }, { lowered: 0 }];
 
 const FLAT = onFlatBench();
 const INCLINED = seated({ lean: -57, reach: -2 });
@@ -40,7 +41,7 @@ export const BENCH_PRESSES = {
     still: 0.2,
     keys: LOWERING,
     pose: pressing(FLAT, 36, FLAT.trunk.at(36, 15, 36)),
-    gear: (body) => [lightBarbell(body), flatBench(), rack(v(-76, 100), v(-20, 60))],
+    gear: (body) => [lightBarbell(body), flatBench(), rack(v(-76, 100), v(14, 63))],
   }),
 
   'incline-bench-press': demo({
@@ -48,22 +49,22 @@ export const BENCH_PRESSES = {
     still: 0.2,
     keys: LOWERING,
     pose: pressing(INCLINED, 36, INCLINED.trunk.at(44, 14, 36)),
-    gear: (body) => [lightBarbell(body), inclineBench(body), rack(v(-66, 126), v(-18, 76))],
+    gear: (body) => [lightBarbell(body), inclineBench(body), rack(v(-66, 126), v(20, 83))],
   }),
 
   'dumbbell-bench-press': demo({
-    view: { turn: 36, tilt: 24 },
+    view: { turn: 48, tilt: 22 },
     still: 0.3,
     keys: LOWERING,
-    pose: pressing(FLAT, 17, FLAT.trunk.at(38, 18, 40)),
+    pose: pressing(FLAT, 23, FLAT.trunk.at(38, 18, 40)),
     gear: (body) => [dumbbells(body), flatBench()],
   }),
 
   'incline-dumbbell-press': demo({
-    view: { turn: 30, tilt: 12 },
-    still: 0.3,
-    keys: LOWERING,
-    pose: pressing(INCLINED, 17, INCLINED.trunk.at(48, 17, 40)),
+    view: { turn: 46, tilt: 12 },
+    still: 0.7,
+    keys: RAISING,
+    pose: pressing(INCLINED, 23, INCLINED.trunk.at(48, 17, 40)),
     gear: (body) => [dumbbells(body), inclineBench(body)],
   }),
 

@@ -5,7 +5,7 @@ import { bothArms, OVERHAND } from '../rig/arms';
 import { betweenHands } from '../rig/body';
 import { demo } from '../rig/demo';
 import { bothLegs, leftLeg, legAlong, planted } from '../rig/legs';
-import { LEFT, RIGHT, swung, v } from '../rig/space';
+import { DOWN, RIGHT, swung, v } from '../rig/space';
 import { trunkAt, type Landmark } from '../rig/trunk';
 import { ARM_ON_FLOOR, FOOT_NEAR_HIPS, onBack, onHeel } from './positions';
 
@@ -33,15 +33,15 @@ export const BRIDGES = {
   }),
 
   'dumbbell-glute-bridge': demo({
-    view: { turn: -24, tilt: 24 },
+    view: { turn: 24, tilt: 26 },
     keys: [{ bridge: 0 }, { bridge: 25 }],
     pose: ({ bridge }) => {
       const trunk = onBack(bridge);
-      const open = { palm: LEFT, fingers: trunk.aim(v(0.2, -1, -0.1)) };
-      const arm = { hand: trunk.at(19, 12, 17.5), elbow: v(0, -0.5, 1), open };
+      const open = { palm: trunk.aim(DOWN), fingers: trunk.aim(v(0.8, -0.6)), cupped: true };
+      const arm = { hand: trunk.at(20, 16.4, 11.5), elbow: v(0.4, -0.7, 1), open };
       return { trunk, legs: bothLegs(FOOT_NEAR_HIPS), arms: bothArms(arm) };
     },
-    gear: ({ trunk }) => dumbbell(trunk.at(6, 15), RIGHT),
+    gear: ({ trunk }) => dumbbell(trunk.at(8.5, 16.5), RIGHT),
   }),
 
   'glute-bridge': demo({

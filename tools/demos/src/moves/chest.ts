@@ -14,9 +14,9 @@ const FLY_PULLEY = v(-36, 135, 84);
 
 export const CHEST = {
   'dumbbell-fly': demo({
-    view: { turn: 62, tilt: 32 },
+    view: { turn: 48, tilt: 21 },
     still: 0.8,
-    keys: [{ open: 2 }, { open: 96 }],
+    keys: [{ open: 9 }, { open: 96 }],
     pose: ({ open }) => {
       const { trunk, legs } = onFlatBench();
       const arm = armAlong(trunk, swung(174, open), swung(174, open - 23));

@@ -108,7 +108,7 @@ export const CORE = {
       return {
         trunk,
         legs,
-        arms: bothArms({ hand: trunk.at(68, 10, 13), elbow: trunk.aim(v(1, -1, 0.1)) }),
+        arms: bothArms({ hand: trunk.at(64, 11, 17), elbow: trunk.aim(v(1, -1, 0.1)) }),
       };
     },
     gear: (body, { lifted }) => [

@@ -36,10 +36,10 @@ export const HANGING = {
 
   'chin-up': demo({
     hipsUp: true,
-    view: { turn: 52, tilt: 4 },
+    view: { turn: -40, tilt: 4 },
     still: 0.8,
     keys: PULLING_UP.map((key) => ({ ...key, below: key.below + 1.7 })),
-    pose: hangingBy(17, UNDERHAND, v(1, -0.8, 0.1)),
+    pose: hangingBy(19, UNDERHAND, v(1, -0.8, 0.1)),
     gear: () => fixedBar(BAR),
   }),
 

@@ -45,9 +45,9 @@ export const HINGES = {
   'romanian-deadlift': demo({
     view: { turn: -30 },
     keys: [
-      { knees: 8, lean: 0, over: -9, handsX: 3.5 },
-      { knees: 20, lean: 38, over: 5, handsX: 0.5 },
-      { knees: 25, lean: 74, over: 12, handsX: 0 },
+      { knees: 8, lean: 0, curl: 0, reach: 0, over: -9, handsX: 3.5 },
+      { knees: 20, lean: 44, curl: -11, reach: -2, over: 5, handsX: 0.5 },
+      { knees: 25, lean: 83, curl: -18, reach: -2, over: 12, handsX: 0 },
     ],
     pose: slidingDownLegs(25),
     gear: lightBarbell,

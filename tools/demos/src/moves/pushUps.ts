@@ -51,12 +51,12 @@ export const PUSH_UPS = {
     view: { turn: 14 },
     still: 0.3,
     keys: [
-      { legs: 24, lean: 145, shrug: 3 },
-      { legs: 46, lean: 142, shrug: 0 },
+      { legs: 23.5, lean: 135.5, shrug: 3 },
+      { legs: 48.5, lean: 141, shrug: 0 },
     ],
     pose: ({ legs, ...posture }) => ({
       ...onStraightLegs(onToes(0, 45), legs, posture),
-      arms: bothArms(palmOn(v(91, 0, 24), v(-1, 0, 0.5))),
+      arms: bothArms(palmOn(v(80, 0, 24), v(-1, 0.3, 0.4))),
     }),
   }),
 

@@ -3,7 +3,7 @@ import { dumbbells } from '../gear/weights';
 import { bothArms } from '../rig/arms';
 import { demo } from '../rig/demo';
 import { leftLeg, legAlong, planted } from '../rig/legs';
-import { swung, v } from '../rig/space';
+import { DOWN, swung, v } from '../rig/space';
 import { trunkAt } from '../rig/trunk';
 import { handsOnHips, loadedArm, onToes, reaching, squatting } from './positions';
 
@@ -16,15 +16,15 @@ export const SINGLE_LEG = {
     leftRests: true,
     view: { turn: 18 },
     keys: [
-      { hipsX: -27, hipsY: 88, lean: 8, heel: 78 },
-      { hipsX: -39, hipsY: 52, lean: 18, heel: 105 },
+      { hipsX: -27, hipsY: 88, lean: 8, heel: 73 },
+      { hipsX: -39, hipsY: 52, lean: 18, heel: 20 },
     ],
     pose: ({ hipsX, hipsY, lean, heel }) => {
       const trunk = trunkAt(v(hipsX, hipsY), { lean, nod: -lean / 2 });
-      const back = leftLeg(onToes(-101, heel, LOW_BENCH));
-      return { trunk, legs: [FRONT_FOOT, back], arms: bothArms(loadedArm(trunk)) };
+      const lacesDown = leftLeg({ ankle: v(-88, LOW_BENCH + 4.2, 9), knee: DOWN, heel });
+      return { trunk, legs: [FRONT_FOOT, lacesDown], arms: bothArms(loadedArm(trunk)) };
     },
-    gear: (body) => [dumbbells(body), benchAcross(-100, LOW_BENCH)],
+    gear: (body) => [dumbbells(body), benchAcross(-102, LOW_BENCH)],
   }),
 
   'dumbbell-lunge': demo({

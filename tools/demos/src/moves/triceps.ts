@@ -45,22 +45,22 @@ export const TRICEPS = {
 
   'overhead-triceps-extension': demo({
     hipsUp: true,
-    view: { turn: 24, tilt: 6 },
+    view: { turn: -38, tilt: 6 },
     keys: [
       { forearms: 182, tip: 10 },
       { forearms: 300, tip: 8 },
     ],
     pose: ({ forearms, tip }) => {
       const { trunk, legs } = standing({ ...TALL, shrug: 3, nod: 8 });
-      const cupped = { palm: swung(180 + tip), fingers: swung(270 + tip) };
+      const open = { palm: swung(180 + tip), fingers: swung(270 + tip, -8), cupped: true };
       return {
         trunk,
         legs,
-        arms: bothArms(armAlong(trunk, swung(174, -4), swung(forearms, -25), cupped)),
+        arms: bothArms(armAlong(trunk, swung(174, -4), swung(forearms, -26), open)),
       };
     },
     gear: (body, { tip }) => {
-      const palms = along(betweenHands(body), swung(270 + tip), 9);
+      const palms = along(betweenHands(body), swung(270 + tip), 7.5);
       return dumbbell(along(palms, swung(tip), 4), swung(tip));
     },
   }),

@@ -1,9 +1,9 @@
-import { bench, BENCH_HEIGHT } from '../gear/furniture';
+import { BENCH_HEIGHT, box } from '../gear/furniture';
 import { floorRail, pedestal, slab } from '../gear/shapes';
 import { dumbbellIn, dumbbells, kettlebell, lightBarbell } from '../gear/weights';
 import { bothArms, hanging, leftArm, OVERHAND, type ArmPose } from '../rig/arms';
 import { demo } from '../rig/demo';
-import { leftLeg, legAlong, planted } from '../rig/legs';
+import { leftLeg, planted } from '../rig/legs';
 import { BACK, between, DOWN, FORWARD, swung, v } from '../rig/space';
 import { SHOULDERS, trunkAt, type Trunk } from '../rig/trunk';
 import { onStraightLegs, onToes, palmOn, standing } from './positions';
@@ -41,16 +41,15 @@ export const WEIGHT_ROWS = {
     view: { turn: 14, tilt: 16 },
     keys: [{ pulled: 0 }, { pulled: 1 }],
     pose: ({ pulled }) => {
-      const trunk = trunkAt(v(0, 90), { lean: 78, nod: -6 });
-      const onBench = leftLeg(legAlong(trunk, swung(12, -6), BACK, 60));
+      const trunk = trunkAt(v(0, 88), { lean: 76, nod: -6 });
       const prop = leftArm(palmOn(v(52, BENCH_HEIGHT, 9), BACK));
       return {
         trunk,
-        legs: [planted(v(2, 0, 27)), onBench],
+        legs: [planted(v(-10, 0, 18)), leftLeg(planted(v(22, 0, 13)))],
         arms: [rowToRibs(trunk, pulled), prop],
       };
     },
-    gear: ({ arms: [right] }) => [dumbbellIn(right), bench([-36, 78])],
+    gear: ({ arms: [right] }) => [dumbbellIn(right), box([43, 79], BENCH_HEIGHT, 30)],
   }),
 
   'chest-supported-row': demo({
@@ -74,15 +73,16 @@ export const WEIGHT_ROWS = {
 
   'kettlebell-row': demo({
     leftRests: true,
-    view: { turn: 14, tilt: 14 },
+    view: { turn: 32, tilt: 12 },
     keys: [{ pulled: 0 }, { pulled: 1 }],
     pose: ({ pulled }) => {
-      const trunk = trunkAt(v(-36, 73), { lean: 68, nod: -10 });
-      const onThigh = { hand: v(12, 58, -4), elbow: v(-0.6, -1, 0.5), open: { palm: DOWN } };
+      const trunk = trunkAt(v(-36, 73), { lean: 62, nod: -10 });
+      const open = { palm: DOWN, fingers: swung(57), cupped: true };
+      const onKnee = { hand: v(-2, 60.3, 14), elbow: v(-0.6, 0, 1), open };
       return {
         trunk,
         legs: [onToes(-90, 35), leftLeg(planted(v(2, 0, 14)))],
-        arms: [rowToRibs(trunk, pulled), leftArm(onThigh)],
+        arms: [rowToRibs(trunk, pulled), leftArm(onKnee)],
       };
     },
     gear: ({ arms: [right] }) => kettlebell(right.end, DOWN, FORWARD),

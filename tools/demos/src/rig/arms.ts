@@ -18,6 +18,8 @@ interface OpenHand {
   palm: Vector3;
   /** They follow the forearm unless given. */
   fingers?: Vector3;
+  /** The fingers curl round something too thick for a fist. */
+  cupped?: boolean;
 }
 
 export interface ArmPose {
@@ -68,7 +70,7 @@ export const leftArm = ({ hand, elbow, thumb, open }: ArmPose): ArmPose => ({
   hand: mirror(hand),
   elbow: mirror(elbow),
   thumb: thumb && mirror(thumb),
-  open: open && { palm: mirror(open.palm), fingers: open.fingers && mirror(open.fingers) },
+  open: open && { ...open, palm: mirror(open.palm), fingers: open.fingers && mirror(open.fingers) },
 });
 
 export const bothArms = (right: ArmPose): Pair<ArmPose> => [right, leftArm(right)];

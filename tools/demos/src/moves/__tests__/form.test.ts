@@ -126,3 +126,23 @@ test('deadlifts start with the weight on the floor', () => {
   );
   expect(Math.max(...heights)).toBeLessThan(0.5);
 });
+
+test('an inverted row finishes with the bar on the chest', () => {
+  const { body, gear } = demoOf('inverted-row').at(1);
+  const breastbone = body.trunk.at(35, 12);
+  expect(distanceToRod(breastbone, handlesIn(gear)[0])).toBeLessThan(4);
+});
+
+test('a pike push-up keeps the elbows well off the floor', () => {
+  const heights = MOMENTS.get('pike-push-up').map(({ body }) => body.arms[0].joint.y);
+  expect(Math.min(...heights)).toBeGreaterThan(20);
+});
+
+test('a padded bench or seat is shown only where the exercise needs one', () => {
+  const padded = ['bench', 'machines', 'cables'];
+  const needNone = CATALOG.filter(
+    ({ equipment }) => !equipment.some((item) => padded.includes(item)),
+  );
+  const showsOne = (id) => MOMENTS.get(id)[0].gear.some(({ finish }) => finish === 'pad');
+  expect(needNone.map(({ id }) => id).filter(showsOne)).toEqual([]);
+});
