@@ -83,7 +83,7 @@ export const ROWS = exercisesOf('pull', [
     equipment: ['kettlebell'],
     areasStressed: ['elbow'],
     muscles: ['lats', 'upperBack', 'biceps'],
-    setup: 'Stand in a long stride, rest one forearm on your front thigh and let the bell hang.',
+    setup: 'Stand in a long stride, rest one hand on your front knee and let the bell hang.',
     cues: ['Keep your back flat', 'Pull the bell to your hip', 'Lower it all the way'],
     mistakes: ['Twisting your trunk', 'Jerking the bell'],
     alternatives: ['dumbbell-row', 'band-row', 'doorframe-row', 'prone-w-raise'],
