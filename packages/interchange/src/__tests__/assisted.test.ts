@@ -1,4 +1,4 @@
-import { isAssisted, prescribeLift } from '@plimsoll/training';
+import { isAssisted, personalRecords, prescribeLift } from '@plimsoll/training';
 
 import { redoEntries } from '..';
 import { A_MONDAY, aCheckIn, aTrainee } from '../../../../dev/sample';
@@ -13,6 +13,11 @@ async function nextTarget(checkIn) {
   const trainee = aTrainee({ sessions, ownExercises, checkIns: [checkIn] });
   return prescribeLift(trainee, ownExercises[0].id, A_MONDAY).target;
 }
+
+test('an assisted lift sets no record', async () => {
+  const { sessions } = await imported(LESS_HELP);
+  expect(personalRecords([sessions]).lifts).toEqual([]);
+});
 
 test('an assisted lift’s next target is last time’s help and reps', async () => {
   expect(await nextTarget(aCheckIn({ energy: 5 }))).toMatchObject({ loadKg: 30, reps: 5 });

@@ -1,5 +1,6 @@
 import { estimatedOneRepMax } from '../loads/oneRepMax';
 import {
+  isAssisted,
   RECORD_DISTANCES_KM,
   workingSets,
   type Day,
@@ -53,7 +54,8 @@ function scoreOf({ reps, seconds, loadKg }: SetLog): Pick<LiftRecord, 'kind' | '
 }
 
 function liftAttempts({ id: sessionId, day, lifts }: StrengthSession): LiftRecord[] {
-  return lifts.flatMap((lift) =>
+  const unaided = lifts.filter(({ exerciseId }) => !isAssisted(exerciseId));
+  return unaided.flatMap((lift) =>
     workingSets(lift).map((set) => {
       const { exerciseId } = lift;
       const { kind, value } = scoreOf(set);

@@ -1,4 +1,4 @@
-import { exerciseById, workingSets, type LiftLog } from '@plimsoll/training';
+import { exerciseById, isAssisted, workingSets, type LiftLog } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +20,7 @@ export function LiftSets({ lift }: { lift: LiftLog }) {
     target && `Target ${describeTarget(exercise, target, settings.weightUnit)}`,
     swappedFrom && `In place of ${exerciseById(swappedFrom, ownExercises).name}`,
   ];
+  const hasChart = workingSets(lift).length > 0 && !isAssisted(exerciseId);
   const openChart = () => navigation.navigate('LiftRecord', { exerciseId });
 
   return (
@@ -29,7 +30,7 @@ export function LiftSets({ lift }: { lift: LiftLog }) {
         subtitle={about.filter(Boolean).join('\n') || undefined}
         value={sets.length === 0 ? 'Skipped' : undefined}
         leading={<ExerciseDemo exerciseId={exerciseId} />}
-        onPress={workingSets(lift).length > 0 ? openChart : undefined}
+        onPress={hasChart ? openChart : undefined}
       />
       {(sets.length > 0 || note) && (
         <Stack gap="sm" style={styles.sets}>
