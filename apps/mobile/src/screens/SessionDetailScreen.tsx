@@ -8,6 +8,7 @@ import { SessionHeading } from '../features/history/detail/SessionHeading';
 import { useDeleteSession } from '../features/history/detail/useDeleteSession';
 import { SessionGone } from '../features/history/SessionGone';
 import { SESSION_NOUNS } from '../features/history/sessionWords';
+import { ExportGpxButton } from '../features/import/export/ExportGpxButton';
 import { SplitsCard } from '../features/run/SplitsCard';
 import { NewRecords } from '../features/session/NewRecords';
 import { useSavedSession } from '../features/session/savedSession';
@@ -59,6 +60,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
       ) : (
         session.lifts.map((lift, index) => <LiftSets key={index} lift={lift} />)
       )}
+      <ExportGpxButton session={session} />
     </Screen>
   );
 }
