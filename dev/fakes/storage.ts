@@ -1,6 +1,6 @@
 import type { TokenStore } from '@plimsoll/mobile/src/services';
 
-const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
+export const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 
 /** AsyncStorage in memory, with Android's row limit and faults that can be switched on. */
 export function createFakeStorage(values = new Map<string, string>()) {

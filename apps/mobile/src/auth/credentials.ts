@@ -1,7 +1,7 @@
 import type { SignedIn, User } from '@plimsoll/training';
 
 import type { Services } from '../services';
-import { readJson, writeJson } from '../store/jsonStorage';
+import { readJson, removeKeys, writeJson } from '../store/jsonStorage';
 
 const ACCOUNT_KEY = 'account';
 
@@ -24,13 +24,13 @@ export function createCredentials({
 
     /** A stored user must never be paired with another user's token, even after a crash. */
     async save({ token, user }: SignedIn): Promise<void> {
-      await storage.multiRemove([ACCOUNT_KEY]);
+      await removeKeys(storage, [ACCOUNT_KEY]);
       await tokenStore.write(token);
       await saveUser(user);
     },
 
     async clear(): Promise<void> {
-      await storage.multiRemove([ACCOUNT_KEY]);
+      await removeKeys(storage, [ACCOUNT_KEY]);
       await tokenStore.clear();
     },
   };

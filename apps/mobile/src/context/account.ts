@@ -1,6 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ApiError } from '../api/errors';
 import { membershipServer } from '../api/membershipServer';
 import { createSignedInApi } from '../api/signedInApi';
 import type { ActiveSession } from '../features/session/activeSession';
@@ -10,6 +9,7 @@ import { createDrafts } from '../store/drafts';
 import { openRecordStore } from '../store/recordStore';
 import { createUserStorage } from '../store/userStorage';
 import { startSyncSchedule } from '../sync/syncSchedule';
+import { watchRefusals, type Refusal } from './refusals';
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 
@@ -18,12 +18,13 @@ export async function openAccount(
   userId: string,
   services: Services,
   queryClient: QueryClient,
-  onUnauthorized: (error: ApiError) => void,
+  onRefused: (refusal: Refusal) => void,
 ) {
   const storage = createUserStorage(services.storage, userId);
   const records = await openRecordStore(storage, services.newId);
   const active = await openActiveStore<ActiveSession>(storage, records);
-  const api = createSignedInApi(services, onUnauthorized);
+  const refusals = watchRefusals(active, { onRefused, askAgain: (): void => sync.request() });
+  const api = createSignedInApi(services, refusals.hear);
   const sync = startSyncSchedule(queryClient, records, api.call, services.clock);
 
   return {
@@ -34,6 +35,10 @@ export async function openAccount(
     api: api.call,
     billing: services.createBilling(membershipServer(api.call)),
 
+    setSessionOnScreen: refusals.setSessionOnScreen,
+
+    isDamaged: () => storage.unreadable().length > 0,
+
     /** Whether this phone holds work that the server does not. */
     hasUnsentWork: () =>
       records.replica.index().unsentPages.length > 0 ||
@@ -41,6 +46,7 @@ export async function openAccount(
       active.state.getState().session !== null,
 
     async close(): Promise<void> {
+      refusals.stop();
       sync.stop();
       api.close();
       await storage.close();

@@ -3,38 +3,33 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { createApi } from '../api/client';
-import type { ApiError } from '../api/errors';
 import { createCredentials } from '../auth/credentials';
+import { createLeftovers, type LeftoverChoice } from '../auth/leftovers';
 import type { Services } from '../services';
 import { createQueue } from '../store/queue';
+import { checkStorageWorks, dropUnreadable } from '../store/repair';
+import { createUserStorage } from '../store/userStorage';
 import { openAccount, type Account } from './account';
+import type { Refusal } from './refusals';
 
-export type SignOutCause = 'chosen' | 'expired' | 'deleted';
+export type SignOutCause = 'chosen' | Refusal;
 
 export type AuthState =
   | { status: 'starting' }
   | { status: 'failed'; error: Error }
   | { status: 'signedOut'; cause?: SignOutCause }
+  | { status: 'leftover'; signedIn: SignedIn }
   | { status: 'signedIn'; user: User; account: Account };
 
 export type Auth = ReturnType<typeof createAuth>;
-
-function whenNoSessionIsOpen({ active }: Account): Promise<void> {
-  return new Promise((resolve) => {
-    if (!active.state.getState().session) return resolve();
-    const stop = active.state.subscribe(({ session }) => {
-      if (session) return;
-      stop();
-      resolve();
-    });
-  });
-}
 
 /** Opens and closes the account as the user signs in and out. */
 export function createAuth(services: Services, queryClient: QueryClient) {
   const state = createStore<AuthState>(() => ({ status: 'starting' }));
   const show = (next: AuthState) => state.setState(next, true);
+  const fail = (error: Error) => show({ status: 'failed', error });
   const credentials = createCredentials(services);
+  const leftovers = createLeftovers(services.storage);
   const inTurn = createQueue();
 
   function signedInTo(account: Account): User | null {
@@ -43,17 +38,18 @@ export function createAuth(services: Services, queryClient: QueryClient) {
   }
 
   async function enter(user: User): Promise<void> {
-    const account: Account = await openAccount(user.id, services, queryClient, (error) => {
-      void leaveAfterRefusal(account, error);
+    // A sign-out that failed, or a reply that came after it, can leave the last user's data here.
+    queryClient.removeQueries();
+    const account: Account = await openAccount(user.id, services, queryClient, (refusal) => {
+      void leave(account, refusal);
     });
     show({ status: 'signedIn', user, account });
   }
 
-  async function leaveAfterRefusal(account: Account, error: ApiError): Promise<void> {
-    if (error.body.code === 'account_deleted') return leave(account, 'deleted');
-    account.sync.stop();
-    await whenNoSessionIsOpen(account);
-    await leave(account, 'expired');
+  async function enterStored(): Promise<void> {
+    const user = await credentials.readUser();
+    if (user) await enter(user);
+    else show({ status: 'signedOut' });
   }
 
   function leave(account: Account, cause: SignOutCause): Promise<void> {
@@ -68,7 +64,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
       await credentials.clear();
       show({ status: 'signedOut', cause });
       queryClient.clear();
-    }).catch((error: Error) => show({ status: 'failed', error }));
+    }).catch(fail);
   }
 
   return {
@@ -78,21 +74,39 @@ export function createAuth(services: Services, queryClient: QueryClient) {
     launch: () =>
       inTurn(async () => {
         const { status } = state.getState();
-        if (status === 'signedIn' || status === 'signedOut') return;
-        const user = await credentials.readUser();
-        if (user) await enter(user);
-        else show({ status: 'signedOut' });
-      }).catch((error: Error) => show({ status: 'failed', error })),
+        if (status === 'starting' || status === 'failed') await enterStored();
+      }).catch(fail),
 
-    signIn: (signedIn: SignedIn) =>
+    /** Stops to ask where the phone holds training from this person's earlier account. */
+    signIn: (signedIn: SignedIn, choice?: LeftoverChoice) =>
       inTurn(async () => {
         if (state.getState().status === 'signedIn') return;
+        const { user } = signedIn;
+        if (choice) await leftovers.settle(user, choice);
+        if (await leftovers.existFor(user)) return show({ status: 'leftover', signedIn });
+
+        await leftovers.noteOwner(user);
         await credentials.save(signedIn);
-        await enter(signedIn.user);
+        await enter(user).catch(fail);
       }),
+
+    /** Gives up on whatever cannot be read, and opens the account again. Ask the trainee first. */
+    repair: () =>
+      inTurn(async () => {
+        const before = state.getState();
+        show({ status: 'starting' });
+        if (before.status === 'signedIn') await before.account.close();
+
+        await checkStorageWorks(services.storage);
+        const user = await credentials.readUser().catch(credentials.clear);
+        if (user) await dropUnreadable(createUserStorage(services.storage, user.id));
+        await enterStored();
+      }).catch(fail),
 
     /** Unsent work stays on the phone for this user's next sign-in. */
     async signOut(account: Account): Promise<void> {
+      // The token may by now be the next user's.
+      if (!signedInTo(account)) return;
       const api = createApi(services.network, await services.tokenStore.read());
       await leave(account, 'chosen');
       // Signing out must work offline too. The only copy of the token is gone either way.

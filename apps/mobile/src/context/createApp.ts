@@ -4,6 +4,7 @@ import { createApi } from '../api/client';
 import type { Account } from './account';
 import { createAuth, type AuthState } from './auth';
 import type { Services, Unsubscribe } from '../services';
+import { guardStorage } from '../store/guardStorage';
 
 export type App = ReturnType<typeof createApp>;
 
@@ -22,7 +23,9 @@ export function createApp(services: Services) {
     },
   });
   queryClient.mount();
-  const auth = createAuth(services, queryClient);
+  const auth = createAuth({ ...services, storage: guardStorage(services.storage) }, queryClient);
+  // A launch in the background fails if the phone has not been unlocked since it was switched on.
+  services.device.watchForeground(() => void auth.launch());
 
   return {
     services,

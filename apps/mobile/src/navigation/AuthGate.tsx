@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import { AccountContext, useApp, UserContext } from '../context/AppContext';
-import { EmptyState, Screen } from '../ui';
+import { LaunchFailedScreen } from '../screens/LaunchFailedScreen';
+import { LeftoverScreen } from '../screens/LeftoverScreen';
 import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
 
@@ -15,17 +16,9 @@ export function AuthGate() {
     case 'signedOut':
       return <SignInNavigator />;
     case 'failed':
-      return (
-        <Screen>
-          <EmptyState
-            icon="alert-circle-outline"
-            tone="danger"
-            title="Plimsoll could not open"
-            message={state.error.message}
-            action={{ label: 'Try again', onPress: () => void auth.launch() }}
-          />
-        </Screen>
-      );
+      return <LaunchFailedScreen error={state.error} />;
+    case 'leftover':
+      return <LeftoverScreen signedIn={state.signedIn} />;
     case 'signedIn':
       return (
         <AccountContext value={state.account}>

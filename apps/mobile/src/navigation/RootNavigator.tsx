@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAccount } from '../context/AppContext';
@@ -23,9 +23,15 @@ import { sharingRoutes } from './routes/sharingRoutes';
 import { todayRoutes } from './routes/todayRoutes';
 import { workoutRoutes } from './routes/workoutRoutes';
 
+const SESSION_SCREENS = ['Workout', 'WorkoutSummary', 'Run', 'RunSummary'];
+
+function showsSession(state: NavigationState | undefined): boolean {
+  return state?.routes.some(({ name }) => SESSION_SCREENS.includes(name)) ?? false;
+}
+
 /** The signed-in app: onboarding, then the paywall, then the tabs. */
 export function RootNavigator() {
-  const { records } = useAccount();
+  const { records, setSessionOnScreen } = useAccount();
   const synced = useRecords(({ index }) => index.syncedAt !== null);
   const onboarded = useRecords(({ trainee }) => trainee !== null);
   const hasJoined = useMembership() !== 'none';
@@ -37,7 +43,10 @@ export function RootNavigator() {
 
   if (!synced) return <FirstSyncScreen />;
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onStateChange={(state) => setSessionOnScreen(showsSession(state))}
+    >
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         {!onboarded && <RootStack.Screen name="Onboarding" component={OnboardingScreen} />}
         {onboarded && !hasJoined && <RootStack.Screen name="Paywall" component={PaywallScreen} />}

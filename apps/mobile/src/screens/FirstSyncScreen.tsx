@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { NeedsConnectionError } from '../api/errors';
 import { useAccount, useApp } from '../context/AppContext';
 import { useAction } from '../context/useAction';
+import { RepairButton } from '../features/repair/RepairButton';
 import { Button, EmptyState, Loading, Screen } from '../ui';
 
 /** Until the first pull ends, there is no telling a new trainee from a returning one. */
@@ -32,6 +33,7 @@ export function FirstSyncScreen() {
         }
         action={{ label: 'Try again', onPress: account.sync.request }}
       />
+      {account.isDamaged() && <RepairButton />}
       <Button variant="ghost" label="Sign out" onPress={() => signOut.mutate()} />
     </Screen>
   );

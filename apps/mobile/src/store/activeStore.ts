@@ -31,8 +31,7 @@ export async function openActiveStore<T extends Storable>(
 ) {
   const stored = await storage.read<T>(ACTIVE);
   // A crash while finishing can leave the session both here and in its month.
-  const ended =
-    stored && (await records.holds({ kind: 'session', id: stored.id, day: stored.day }));
+  const ended = stored && (await records.find({ kind: 'session', id: stored.id, day: stored.day }));
   const state = createStore<{ session: T | null }>(() => ({ session: ended ? null : stored }));
   const inTurn = createQueue();
 

@@ -1,4 +1,10 @@
-import { BODY_SCHEMAS, keyOf, type Entry, type SyncRecord } from '@plimsoll/training';
+import {
+  BODY_SCHEMAS,
+  keyOf,
+  type Entry,
+  type RecordKey,
+  type SyncRecord,
+} from '@plimsoll/training';
 
 import { StorageError } from './jsonStorage';
 import type { StoredRecord } from './pages';
@@ -13,6 +19,10 @@ export function checkedEdit(entry: Entry): Edit {
   throw new StorageError(`Not saved. ${issue?.path.join('.')}: ${issue?.message}`);
 }
 
+export const alreadyDeleted = () => new StorageError('Not saved. This has been deleted.');
+
+export const deletionOf = ({ kind, id, day }: RecordKey): Edit => ({ kind, id, day, body: null });
+
 export function applyEdit(
   edit: Edit,
   held: StoredRecord | undefined,
@@ -20,7 +30,7 @@ export function applyEdit(
 ): StoredRecord {
   if (held?.body === null) {
     if (edit.body === null) return held;
-    throw new StorageError('Not saved. This has been deleted.');
+    throw alreadyDeleted();
   }
   return { ...edit, version: (held?.version ?? 0) + 1, editId, unsent: true };
 }

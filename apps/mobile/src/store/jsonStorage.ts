@@ -7,6 +7,19 @@ const MAX_VALUE_BYTES = 1_900_000;
 
 export class StorageError extends Error {}
 
+export class UnreadableError extends StorageError {
+  constructor(options: ErrorOptions) {
+    super(
+      'Your training could not be read from this phone. Try again, or restart the app.',
+      options,
+    );
+  }
+}
+
+function notSaved(cause: unknown): never {
+  throw new StorageError('Not saved. Free some space on this phone, then try again.', { cause });
+}
+
 export function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
@@ -17,9 +30,7 @@ export async function readJson<T>(storage: KeyValueStorage, key: string): Promis
     const text = await storage.getItem(key);
     return text === null ? null : (JSON.parse(text) as T);
   } catch (cause) {
-    throw new StorageError('Your training could not be read from this phone. Try again.', {
-      cause,
-    });
+    throw new UnreadableError({ cause });
   }
 }
 
@@ -28,9 +39,10 @@ export async function writeJson(storage: KeyValueStorage, key: string, value: un
   if (byteLength(text) > MAX_VALUE_BYTES) {
     throw new StorageError('Not saved. That is more training than one month can hold.');
   }
-  try {
-    await storage.setItem(key, text);
-  } catch (cause) {
-    throw new StorageError('Not saved. Free some space on this phone, then try again.', { cause });
-  }
+  await storage.setItem(key, text).catch(notSaved);
+}
+
+export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]) {
+  // AsyncStorage refuses an empty list.
+  if (keys.length > 0) await storage.multiRemove(keys).catch(notSaved);
 }

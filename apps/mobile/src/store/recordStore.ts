@@ -8,8 +8,8 @@ import {
 } from '@plimsoll/training';
 import { createStore } from 'zustand/vanilla';
 
-import { applyEdit, checkedEdit, type Edit } from './edits';
-import { openPageRepo, type StoreIndex } from './pageRepo';
+import { applyEdit, checkedEdit, deletionOf, type Edit } from './edits';
+import { openPageRepo } from './pageRepo';
 import {
   byPage,
   identityOf,
@@ -20,8 +20,10 @@ import {
   type Resolve,
   type StoredRecord,
 } from './pages';
+import { openReplacer } from './replacer';
+import type { StoreIndex } from './storeIndex';
 import type { UserStorage } from './userStorage';
-import { historyInMemory, readTrainee } from './views';
+import { findBestsAhead, historyInMemory, readTrainee } from './views';
 
 export interface RecordsState {
   trainee: Trainee | null;
@@ -39,13 +41,14 @@ export type RecordStore = Awaited<ReturnType<typeof openRecordStore>>;
 export async function openRecordStore(storage: UserStorage, newId: () => string) {
   const pages = await openPageRepo(storage);
 
-  const readViews = async () => ({
-    trainee: await readTrainee(pages),
+  const trainee = await readTrainee(pages);
+  const state = createStore<RecordsState>(() => ({
+    trainee,
     history: historyInMemory(pages),
+    historyStatus: 'loading',
     index: pages.index(),
-  });
-  const views = await readViews();
-  const state = createStore<RecordsState>(() => ({ ...views, historyStatus: 'loading', edits: 0 }));
+    edits: 0,
+  }));
 
   const readPage = (name: string) => storage.inOrder(() => pages.read(name));
   const pageNames = async () => (await storage.inOrder(storage.names)).filter(isPage);
@@ -57,12 +60,37 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
     return read.flat();
   }
 
+  /** What is written is saved, so another page that cannot be read must not make it a failure. */
+  async function showWritten(): Promise<void> {
+    const read = (name: string) => pages.read(name).catch(() => []);
+    const latest = await readTrainee({ ...pages, read });
+    // A profile can be pulled ahead of its program. Until that comes, the last plan stands.
+    state.setState(({ trainee }) => ({
+      trainee: latest ?? trainee,
+      history: historyInMemory(pages),
+      index: pages.index(),
+    }));
+  }
+
   function changePage(name: string, revise: (page: Page) => Page): Promise<void> {
     return storage.inOrder(async () => {
-      const { months } = pages.index();
-      const changed = (await pages.change(name, revise)) || months !== pages.index().months;
-      state.setState(changed ? await readViews() : { index: pages.index() });
+      if (!(await pages.change(name, revise))) return state.setState({ index: pages.index() });
+      findBestsAhead(pages.inMemory(name) ?? []);
+      await showWritten();
     });
+  }
+
+  function changeIndex(fields: Partial<StoreIndex>): Promise<void> {
+    return storage.inOrder(async () => {
+      await pages.changeIndex(fields);
+      state.setState({ index: pages.index() });
+    });
+  }
+
+  /** A deleted record is found too, with a null body. */
+  async function find(key: RecordKey): Promise<StoredRecord | undefined> {
+    const page = await readPage(pageNameOf(key));
+    return page.find((record) => identityOf(record) === identityOf(key));
   }
 
   async function merge<T extends RecordKey>(records: readonly T[], resolve: Resolve<T>) {
@@ -72,24 +100,25 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
   }
 
   async function edit(edits: readonly Edit[]): Promise<void> {
-    await merge(edits, (next, held) => applyEdit(next, held, newId()));
-    state.setState(({ edits }) => ({ edits: edits + 1 }));
+    try {
+      await merge(edits, (next, held) => applyEdit(next, held, newId()));
+    } finally {
+      // An edit that failed may still have written its first pages.
+      state.setState(({ edits }) => ({ edits: edits + 1 }));
+    }
   }
+
+  const replace = await openReplacer({ index: pages.index, changeIndex, find, edit });
 
   return {
     state,
+    find,
+    replace,
 
     save: async (entries: readonly Entry[]) => edit(entries.map(checkedEdit)),
 
     /** Deleting is for good: to bring a record back, save it under a new id. */
-    remove: (keys: readonly RecordKey[]) =>
-      edit(keys.map(({ kind, id, day }) => ({ kind, id, day, body: null }))),
-
-    /** Whether the record was ever saved, even if it has since been deleted. */
-    async holds(key: RecordKey): Promise<boolean> {
-      const page = await readPage(pageNameOf(key));
-      return page.some((record) => identityOf(record) === identityOf(key));
-    },
+    remove: (keys: readonly RecordKey[]) => edit(keys.map(deletionOf)),
 
     async readRoute(sessionId: string): Promise<Route | null> {
       const page = await readPage(pageNameOf({ kind: 'route', id: sessionId, day: null }));
@@ -105,7 +134,8 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
 
     async loadHistory(): Promise<void> {
       try {
-        await readPages(pages.index().months);
+        // The screen gets its turn during each read.
+        for (const name of pages.months()) findBestsAhead(await readPage(name));
         state.setState({ history: historyInMemory(pages), historyStatus: 'whole' });
       } catch {
         state.setState({ historyStatus: 'failed' });
@@ -113,18 +143,7 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
     },
 
     /** What sync works with. */
-    replica: {
-      index: pages.index,
-      pageNames,
-      readPage,
-      changePage,
-      merge,
-      changeIndex: (fields: Partial<StoreIndex>) =>
-        storage.inOrder(async () => {
-          await pages.changeIndex(fields);
-          state.setState({ index: pages.index() });
-        }),
-    },
+    replica: { index: pages.index, pageNames, readPage, changePage, merge, changeIndex },
   };
 }
 

@@ -1,7 +1,10 @@
 import type { KeyValueStorage } from '../services';
-import { readJson, StorageError, writeJson } from './jsonStorage';
+import { readJson, removeKeys, StorageError, writeJson } from './jsonStorage';
 import { INDEX } from './pages';
 import { createQueue } from './queue';
+
+/** Says whose training this is, for as long as any of it is on the phone. */
+export const OWNER = 'owner';
 
 export type UserStorage = ReturnType<typeof createUserStorage>;
 
@@ -10,6 +13,17 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
   const prefix = `${userId}/`;
   const queue = createQueue();
   let closed = false;
+  const unreadable = new Set<string>();
+
+  async function read<T>(name: string): Promise<T | null> {
+    try {
+      unreadable.delete(name);
+      return await readJson<T>(storage, prefix + name);
+    } catch (error) {
+      unreadable.add(name);
+      throw error;
+    }
+  }
 
   async function names(): Promise<string[]> {
     const keys = await storage.getAllKeys();
@@ -17,13 +31,18 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
   }
 
   function remove(unwanted: readonly string[]): Promise<void> {
-    return storage.multiRemove(unwanted.map((name) => prefix + name));
+    return removeKeys(
+      storage,
+      unwanted.map((name) => prefix + name),
+    );
   }
 
   return {
     names,
     remove,
-    read: <T>(name: string) => readJson<T>(storage, prefix + name),
+    read,
+    /** The names whose latest read failed. */
+    unreadable: () => [...unreadable],
     write: (name: string, value: unknown) => writeJson(storage, prefix + name, value),
 
     inOrder<T>(task: () => Promise<T>): Promise<T> {
@@ -39,8 +58,8 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     /** The index goes first: a cursor that outlived its pages would never fetch them again. */
     async wipe(): Promise<void> {
       await remove([INDEX]);
-      const rest = await names();
-      if (rest.length > 0) await remove(rest);
+      await remove((await names()).filter((name) => name !== OWNER));
+      await remove([OWNER]);
     },
   };
 }

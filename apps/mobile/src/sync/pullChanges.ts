@@ -13,6 +13,8 @@ function nextPagePath(replica: Replica): string {
 }
 
 export async function pullChanges(replica: Replica, api: Api, clock: Clock): Promise<void> {
+  if (replica.index().pullAgain) await replica.changeIndex({ pullAgain: false, cursor: null });
+
   let reply: PullReply;
   do {
     reply = await api<PullReply>('GET', nextPagePath(replica));

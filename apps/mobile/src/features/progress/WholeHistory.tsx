@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../context/AppContext';
 import { useHistory } from '../../context/useRecords';
 import { EmptyState, Loading } from '../../ui';
+import { RepairButton } from '../repair/RepairButton';
 
 /** Holds back what would be wrong if it were worked out from the latest months alone. */
 export function WholeHistory({ children }: { children: (history: History) => ReactNode }) {
@@ -12,12 +13,15 @@ export function WholeHistory({ children }: { children: (history: History) => Rea
   if (status === 'whole') return children(history);
   if (status === 'loading') return <Loading label="Reading your older training" />;
   return (
-    <EmptyState
-      icon="alert-circle"
-      tone="danger"
-      title="Older training could not be read"
-      message="Nothing has been changed. If it fails again, restart the app."
-      action={{ label: 'Try again', onPress: () => void records.loadHistory() }}
-    />
+    <>
+      <EmptyState
+        icon="alert-circle"
+        tone="danger"
+        title="Older training could not be read"
+        message="Nothing has been changed. If it fails again, restart the app."
+        action={{ label: 'Try again', onPress: () => void records.loadHistory() }}
+      />
+      <RepairButton />
+    </>
   );
 }
