@@ -2,6 +2,7 @@ import { rack, wall } from '../gear/furniture';
 import { bandUnderFeet } from '../gear/lines';
 import { dumbbell, HALF_KETTLEBELL_HANDLE, heavyBarbell, kettlebell } from '../gear/weights';
 import { armAlong, bothArms, OVERHAND } from '../rig/arms';
+import type { Body } from '../rig/body';
 import { demo } from '../rig/demo';
 import { bothLegs, planted } from '../rig/legs';
 import { atZ, BACK, DOWN, LEFT, swung, UP, v } from '../rig/space';
@@ -16,6 +17,8 @@ const UPRIGHT_SQUAT = [
   { knees: 66, lean: 20, over: -3 },
   { knees: 124, lean: 29, over: -4 },
 ];
+
+const barbellAtRack = (body: Body) => [heavyBarbell(body), rack(v(48, 134), v(-14, 70))];
 
 export const SQUATS = {
   'back-squat': demo({
@@ -32,11 +35,11 @@ export const SQUATS = {
       const elbow = trunk.aim(v(-0.35, -1, 0.2));
       return { trunk, legs, arms: bothArms({ hand, elbow, thumb: OVERHAND }) };
     },
-    gear: (body) => [heavyBarbell(body), rack(v(48, 134), v(-14, 70))],
+    gear: barbellAtRack,
   }),
 
   'front-squat': demo({
-    view: { turn: 40 },
+    view: { turn: 66 },
     keys: [
       { knees: 5, lean: -3 },
       { knees: 66, lean: 13 },
@@ -48,7 +51,7 @@ export const SQUATS = {
       const hand = atZ(trunk.at(...ON_COLLARBONES), 31);
       return { trunk, legs, arms: bothArms({ hand, elbow: v(1, -0.1, 0), thumb: OVERHAND }) };
     },
-    gear: heavyBarbell,
+    gear: barbellAtRack,
   }),
 
   'goblet-squat': demo({
