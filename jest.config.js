@@ -31,10 +31,13 @@ const onPhone = (platform) => ({
 // A `.test.ts` file runs in plain Node, and a `.test.tsx` file under React Native's preset.
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...inNode,
       displayName: 'unit',
+      // three warns when it is required, so tests load the source that its `exports` offer.
+      moduleNameMapper: { '^three$': 'three/src/Three.Core.js' },
       testMatch: ['<rootDir>/{apps/mobile,packages,tools,dev}/**/*.test.ts'],
     },
     { ...inNode, displayName: 'server', testMatch: ['<rootDir>/apps/backend/**/*.test.ts'] },

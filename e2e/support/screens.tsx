@@ -13,6 +13,9 @@ import { aSignedInPhone } from './phones';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React takes a stack trace for every element that it makes, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 let running = null;
 
 /** Lets the work that a press or a change of the fakes has started run as far as it can. */
