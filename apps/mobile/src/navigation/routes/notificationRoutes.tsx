@@ -6,5 +6,5 @@ export type NotificationRoutes = {
 };
 
 export const notificationRoutes = (
-  <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+  <RootStack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
 );

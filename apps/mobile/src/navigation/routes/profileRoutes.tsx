@@ -11,8 +11,8 @@ export type ProfileRoutes = {
 
 export const profileRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="Units" component={UnitsScreen} />
-    <RootStack.Screen name="Weights" component={WeightsScreen} />
-    <RootStack.Screen name="Sync" component={SyncScreen} />
+    <RootStack.Screen name="Units" getComponent={() => UnitsScreen} />
+    <RootStack.Screen name="Weights" getComponent={() => WeightsScreen} />
+    <RootStack.Screen name="Sync" getComponent={() => SyncScreen} />
   </RootStack.Group>
 );

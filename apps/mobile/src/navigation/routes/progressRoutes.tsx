@@ -17,9 +17,9 @@ export type ProgressRoutes = {
 
 export const progressRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
-    <RootStack.Screen name="EditSession" component={EditSessionScreen} />
-    <RootStack.Screen name="LogSession" component={LogSessionScreen} />
-    <RootStack.Screen name="LiftRecord" component={LiftRecordScreen} />
+    <RootStack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
+    <RootStack.Screen name="EditSession" getComponent={() => EditSessionScreen} />
+    <RootStack.Screen name="LogSession" getComponent={() => LogSessionScreen} />
+    <RootStack.Screen name="LiftRecord" getComponent={() => LiftRecordScreen} />
   </RootStack.Group>
 );

@@ -9,7 +9,7 @@ export type SetupRoutes = {
 
 export const setupRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
-    <RootStack.Screen name="Membership" component={MembershipScreen} />
+    <RootStack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+    <RootStack.Screen name="Membership" getComponent={() => MembershipScreen} />
   </RootStack.Group>
 );

@@ -10,7 +10,7 @@ export type SharingRoutes = {
 
 export const sharingRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="Partners" component={PartnersScreen} />
-    <RootStack.Screen name="Import" component={ImportScreen} />
+    <RootStack.Screen name="Partners" getComponent={() => PartnersScreen} />
+    <RootStack.Screen name="Import" getComponent={() => ImportScreen} />
   </RootStack.Group>
 );
