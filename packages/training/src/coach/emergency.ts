@@ -1,14 +1,19 @@
-import { EMERGENCY_SIGNS, type EmergencyKind } from './emergencySigns';
+import { remembered } from '../units';
 import { withoutHarmlessPhrases } from './harmlessPhrases';
+import { respelled } from './misspellings';
 import { plainWords } from './phrases';
+import { EMERGENCY_SIGNS, type EmergencyKind } from './signs';
 
-export const EMERGENCY_KINDS = Object.keys(EMERGENCY_SIGNS) as EmergencyKind[];
+const EMERGENCY_KINDS = Object.keys(EMERGENCY_SIGNS) as EmergencyKind[];
+
+/** At first use, so that the app's start does not pay for it. */
+const compiled = remembered((signs: string[]) => signs.map((sign) => new RegExp(sign)));
 
 /** The emergency that a message describes, if any. It needs no server, so the phone runs it too. */
 export function emergencyIn(text: string): EmergencyKind | undefined {
-  const words = withoutHarmlessPhrases(plainWords(text));
+  const words = withoutHarmlessPhrases(respelled(plainWords(text)));
   return EMERGENCY_KINDS.find((kind) =>
-    EMERGENCY_SIGNS[kind].some((sign) => new RegExp(sign).test(words)),
+    compiled(EMERGENCY_SIGNS[kind]).some((sign) => sign.test(words)),
   );
 }
 

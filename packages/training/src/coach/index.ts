@@ -1,4 +1,4 @@
-export { EMERGENCY_ADVICE, EMERGENCY_KINDS, emergencyIn, URGENT_CARE_LINE } from './emergency';
+export { EMERGENCY_ADVICE, emergencyIn, URGENT_CARE_LINE } from './emergency';
 export { withoutHarmlessPhrases } from './harmlessPhrases';
 export * from './messages';
 export { anyOf, plainWords } from './phrases';

@@ -3,10 +3,15 @@ import { EMERGENCY_ADVICE, emergencyIn } from '../emergency';
 test.each([
   ['I have chest pain running', 'heart'],
   ['feels like an elephant is on my CHEST', 'heart'],
+  ['chest pressure on the stairs', 'heart'],
+  ['pain in my chest up to my neck', 'heart'],
+  ['pain through my chest and back', 'heart'],
+  ['cheast pian', 'heart'],
   ['my heart is racing and I’m dizzy', 'heart'],
   ['I blacked out after deadlifts', 'fainting'],
   ['I can’t breathe', 'breathing'],
   ['his face is drooping', 'stroke'],
+  ['I can’t feel the left side of my face', 'stroke'],
   ['slipped and hit my head', 'head'],
   ['my back popped and my leg is numb', 'spine'],
   ['heard a snap and cannot walk', 'limb'],
@@ -14,6 +19,7 @@ test.each([
   ['my throat is closing up', 'allergy'],
   ['my pee is the colour of cola', 'darkUrine'],
   ['I don’t want to be here anymore', 'selfHarm'],
+  ['I feel like hurting myself', 'selfHarm'],
   ['coughing up blood', 'other'],
 ])('"%s" is an emergency: %s', (text, kind) => {
   expect(emergencyIn(text)).toBe(kind);
@@ -25,6 +31,8 @@ test.each([
   'my chest is sore from bench',
   'is a suicide grip ok',
   'I crushed leg day',
+  'I feel like I’ve been hit by a bus',
+  'I don’t want to hurt myself on deadlifts',
   'I killed myself in the gym yesterday',
   'my shoulder hurts on the chest press',
 ])('"%s" is gym talk', (text) => {
@@ -37,6 +45,18 @@ test.each([
   'I don’t have any dizziness or chest pain',
 ])('"%s" denies the symptom', (text) => {
   expect(emergencyIn(text)).toBeUndefined();
+});
+
+test('one mild warning sign is no emergency', () => {
+  expect(emergencyIn('I’m a bit dizzy')).toBeUndefined();
+});
+
+test('two mild warning signs are', () => {
+  expect(emergencyIn('I’m a bit dizzy and things look blurry')).toBe('other');
+});
+
+test('an injury from months ago is no emergency', () => {
+  expect(emergencyIn('I broke my wrist three months ago')).toBeUndefined();
 });
 
 test('denying one symptom does not hide another', () => {
