@@ -35,7 +35,8 @@ export function heldLift(
     return { ...dose, converted: false, reason: `Same as ${when}.` };
   }
 
-  const before = `${formatDose(exercise, standing, settings.weightUnit)} from ${when}`;
+  const source = missedReps(last.lift) ? 'target from' : 'from';
+  const before = `${formatDose(exercise, standing, settings.weightUnit)} ${source} ${when}`;
   const reps = formatAmount(exercise, dose.amount);
   return sameAmount
     ? { ...dose, converted: true, reason: `${before}, fitted to the weights you own.` }
