@@ -46,7 +46,7 @@ export async function sendMessage(
     const { reply, question = null } = await replyTo(text, {
       today,
       readTrainee: () => readTrainee(db, user.id, records),
-      readHistory: () => readHistory(db, user.id, records),
+      readHistory: (wanted) => readHistory(db, user.id, records, wanted),
       previous: (last?.reply.day === today && last.question) || undefined,
     });
 

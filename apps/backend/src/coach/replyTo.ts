@@ -12,6 +12,8 @@ import {
 import { ANSWERS } from './answers';
 import type { Answer } from './answers/answer';
 import { unsure } from './answers/unsure';
+import { paragraphs } from './answers/wording';
+import type { SessionsWanted } from './trainingRepo';
 import { questionFrom, type Question } from './understanding/question';
 import { understand } from './understanding/understand';
 
@@ -19,13 +21,15 @@ import { understand } from './understanding/understand';
 export interface Sources {
   today: Day;
   readTrainee: () => Promise<Trainee | null>;
-  readHistory: () => Promise<History>;
+  readHistory: (wanted?: SessionsWanted) => Promise<History>;
   /** What the last message asked, for a follow-up to build on. */
   previous?: Question;
 }
 
 const NO_PROGRAM =
   'I can’t see a program for you yet. Once you have finished setting up, ask me again.';
+
+const IF_MISREAD = 'If I have misread you and nothing is wrong, ask again in other words.';
 
 export async function replyTo(
   text: string,
@@ -48,9 +52,9 @@ export async function replyTo(
   const trainee = reading.topic === 'emergency' ? null : await readTrainee();
   if (!trainee) {
     const fixed = ANSWERS[reading.topic][reading.intent];
-    return {
-      reply: asReply(reading.topic, { text: typeof fixed === 'string' ? fixed : NO_PROGRAM }),
-    };
+    const isHunch = reading.topic === 'emergency' && !reading.sure;
+    const text = typeof fixed === 'string' ? paragraphs(fixed, isHunch && IF_MISREAD) : NO_PROGRAM;
+    return { reply: asReply(reading.topic, { text }) };
   }
 
   const question = questionFrom(reading, trainee, today, previous);
@@ -58,14 +62,13 @@ export async function replyTo(
   if (!question || !answerer) return { reply: asReply(reading.topic, unsure(reading.guesses)) };
   if (typeof answerer === 'string') return { reply: asReply(question.topic, { text: answerer }) };
 
-  let history: Promise<History> | undefined;
   const answer = await answerer({
     ...question.details,
     words: reading.words,
     trainee,
     today,
     calendar: planCalendar(trainee, today),
-    wholeHistory: () => (history ??= readHistory()),
+    wholeHistory: readHistory,
   });
   return { reply: asReply(question.topic, answer), question };
 }

@@ -52,15 +52,20 @@ export async function readTrainee(
   return traineeFrom(underneath(fromPhone, rows));
 }
 
+/** The runs, or the workouts with one lift, as the part of a session that they have in common. */
+export type SessionsWanted = { type: 'run' } | { lifts: [{ exerciseId: string }] };
+
+/** At least the sessions wanted, which spares reading ten years of the rest. */
 export async function readHistory(
   db: Db,
   userId: string,
   fromPhone: readonly SyncRecord[],
+  wanted?: SessionsWanted,
 ): Promise<History> {
   const { rows } = await db.query<Stored>(
     `SELECT kind, id, body - 'decision' - 'notes' AS body FROM records
-     WHERE user_id = $1 AND kind = 'session' AND body IS NOT NULL`,
-    [userId],
+     WHERE user_id = $1 AND kind = 'session' AND body @> $2`,
+    [userId, wanted ?? {}],
   );
   return historyOf(bodiesOf('session', underneath(fromPhone, rows)));
 }

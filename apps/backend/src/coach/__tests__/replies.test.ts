@@ -145,6 +145,20 @@ describe('the trainee’s own numbers', () => {
     expect(facts[0]).toEqual({ label: 'Back squat', value: '97.5 → 87.5 kg' });
   });
 
+  test('a muscle’s volume counts only the lifts that work it', async () => {
+    const { text } = await chatWith(lifter, 'how much chest volume did I do last week');
+    expect(text).toBe('Last week you logged 1 chest session: 3 sets and 900 kg lifted.');
+  });
+
+  test('a trend outlasts a month off', async () => {
+    const sessions = [
+      aWorkout({ day: '2026-10-01', lifts: [aLift('back-squat', { loadKg: 100 })] }),
+      aWorkout({ day: '2026-11-01', lifts: [aLift('back-squat', { loadKg: 110 })] }),
+    ];
+    const { text } = await chatWith(aTrainee({ sessions }), 'am I getting stronger');
+    expect(text).toContain('Your back squat is up 10%');
+  });
+
   test('a wrong premise is put right', async () => {
     expect((await chatWith(lifter, 'why is today conservative')).text).toContain(
       'is Hold, not Conservative',
@@ -155,6 +169,21 @@ describe('the trainee’s own numbers', () => {
 test('being busy on a rest day moves nothing', async () => {
   const { text } = await chatWith(lifter, 'can’t get to the gym tomorrow');
   expect(text).toContain('Nothing is waiting tomorrow');
+});
+
+test('asking for a rest day’s workout does not move today’s', async () => {
+  expect((await chatWith(lifter, 'can I do tuesdays workout today')).actions).toEqual([]);
+});
+
+test('a lifter who asks why their run is shorter hears that they have none', async () => {
+  expect((await chatWith(lifter, 'why is my run shorter')).text).toBe('Your program has no runs.');
+});
+
+test('a finished program has no week to show', async () => {
+  const skipped = runner.program.sessions.map(({ id }) => id);
+  const finished = { ...runner, schedule: { ...runner.schedule, skipped } };
+  const { text } = await chatWith(finished, 'what does my week look like');
+  expect(text).toContain('You have reached the end of this program');
 });
 
 test('a hurt muscle gets no swap, since a stand-in would work it too', async () => {
@@ -190,6 +219,8 @@ describe('buttons', () => {
     ['I’m exhausted', { type: 'goEasier' }],
     ['can I do leg press instead of squats', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
     ['the squat rack is taken', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
+    ['can I use dumbbells for bench', { type: 'swap', to: 'dumbbell-bench-press' }],
+    ['make today easier', { type: 'goEasier' }],
     ['I only have dumbbells today', { type: 'useEquipment', equipment: ['dumbbells'] }],
     ['can I move today to tomorrow', { type: 'move', to: '2027-01-05' }],
     ['I can’t train on friday', { type: 'move', to: '2027-01-09' }],

@@ -8,6 +8,7 @@ import {
   type Trainee,
 } from '@plimsoll/training';
 
+import type { SessionsWanted } from '../trainingRepo';
 import type { Details } from '../understanding/details';
 
 /** One question, with all that its answer may draw on. */
@@ -16,8 +17,8 @@ export interface Asked extends Details {
   trainee: Trainee;
   today: Day;
   calendar: readonly CalendarEntry[];
-  /** Reads every session there is. The trainee's recent months are enough for most answers. */
-  wholeHistory: () => Promise<History>;
+  /** Reads back to the first session. The trainee's recent months are enough for most answers. */
+  wholeHistory: (wanted?: SessionsWanted) => Promise<History>;
 }
 
 export type Answer = Pick<CoachReply, 'text'> &

@@ -6,11 +6,11 @@ export const APP: Answers = {
   logSet:
     'Tap Start on Today. Each set comes filled in with its target: change the load or reps if they differed, then tap an RPE to log it. Tap a logged set to edit or undo it. Finish takes you to the summary, where you save.',
   editSession:
-    'Open Progress, then History, and tap the session. There you can edit it or delete it, with a moment to undo. Your volume, records and next targets follow the change.',
+    'During a workout, tap a logged set to change it. Afterwards, open Progress, then History, and tap the session. There you can edit it or delete it, with a moment to undo. Your volume, records and next targets follow the change.',
   pastSession:
-    'Open Progress, then History, and tap Log. Pick its day and enter the sets or the distance. It counts like any other.',
+    'Open Progress, then History, and tap Log. Pick a planned session or an extra one, then enter its day and the sets or the distance. It counts like any other.',
   ownExercise:
-    'During a workout you can add a set or an exercise. Search the catalog, or create your own if it isn’t there. For an unplanned session, tap Free workout on Today.',
+    'During a workout you can add a set or an exercise. Search the catalog, or create your own, there or in Profile under Exercises. For an unplanned session, tap Free workout on Today.',
   recordRun:
     'On Today, start the planned run or tap Free run, and pick Outdoor or Treadmill. Outdoors it keeps recording with the phone locked or another app open, and pauses itself after 30 minutes without movement. On a treadmill you type the distance at the end.',
   gps: 'Allow precise location for Plimsoll in your phone’s settings, check that location is on in Profile, and turn off battery saving for the app. Start under open sky. If a distance is still wrong, correct it on the summary or later in History.',
@@ -43,7 +43,7 @@ export const APP: Answers = {
   deleteAccount:
     'Open Profile, choose Delete account and type DELETE. That erases your data on the server and your phones for good, so export first if you want a copy. Cancel your subscription in the app store too, or its billing goes on.',
   membership:
-    'Profile, under Membership, shows your status and renewal date. Plans, prices and any free trial are shown before you buy, beside a button to restore a purchase. Cancelling, plan changes and refunds go through your app store. If it lapses, Today and Coach lock, and you keep Progress and export.',
+    'Open Profile, then Membership, to see your status or restore a purchase. “Change plan or cancel” opens your app store, which also shows what you pay and handles refunds. If it lapses, Today and Coach lock, and you keep Progress and export.',
   partners:
     'Open Profile, then Train Together, to share an invite code or enter one. A code works once, and expires. Partners see summaries of finished sessions and can cheer them, but never see routes, notes or check-ins. Either of you can end it there.',
   offline:

@@ -19,7 +19,7 @@ const LIFTING: Answers = {
   overload:
     'Progressive overload is asking a little more over time, in weight, reps or distance, so that your body keeps adapting. I do it for you: hit your targets with effort to spare, check in fresh, and the next session steps up.',
   failure:
-    'You don’t need to train to failure, where no further rep is possible. Stopping one to three reps short gives nearly the same gains with less fatigue. If you miss a rep, log what you did and the next target allows for it.',
+    'You don’t need to train to failure, where no further rep is possible. Stopping one to three reps short gives nearly the same gains with less fatigue. An AMRAP set (as many reps as possible) goes all the way. If you miss a rep, log what you did and the next target allows for it.',
   deload:
     'A deload, or light week, is a planned week of less work. Fatigue fades faster than fitness, so you come out of it fresher. One every four to eight weeks is usual, and each of your programs has one built in.',
   muscle:
@@ -50,6 +50,8 @@ const RUNNING: Answers = {
     'Comfort is the best guide: try several pairs, and leave a thumb’s width at the toe. Most last 500 to 800 km (300 to 500 miles). Carbon plates help a little in races, and aren’t needed for training.',
   hybrid:
     'Running and lifting go well together: moderate running costs little strength or muscle, and lifting makes you a more economical runner. If they share a day, do the one that matters more first, ideally six hours apart. Keep heavy legs away from the day before a hard run.',
+  crossTraining:
+    'Cycling, swimming, rowing and other sports build fitness with less impact than running. I can’t log them, so they don’t count toward your load. Keep them easy on the day before a hard session, and let your check-in say how you feel.',
   easyRuns:
     'An easy run, roughly zone 2, is slow enough to talk in full sentences: about 3 or 4 out of 10. It builds your aerobic base at little cost in recovery, which is why about 80% of your running should be easy.',
   intervals:

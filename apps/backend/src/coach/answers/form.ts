@@ -24,7 +24,7 @@ function showing(lift: Exercise, ...text: string[]): Answer {
 function whichLift(asked: Asked): Answer {
   const workout = nextOfKind(asked, 'strength');
   return {
-    text: 'Which exercise do you mean? I have the set-up and cues for everything in the catalog. On any lift, brace first, move under control and end the set when your form slips.',
+    text: 'Which exercise do you mean? I know those in the catalog, which is in Profile under Exercises. On any lift, brace first, move under control and end the set when your form slips.',
     suggestions: exercisesIn(asked, workout).map((lift) => `How do I do ${liftName(lift)}?`),
   };
 }

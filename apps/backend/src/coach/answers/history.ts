@@ -14,12 +14,13 @@ import {
   totalsOf,
   workingSets,
   type CoachFact,
+  type LiftLog,
   type Session,
 } from '@plimsoll/training';
 
 import { says } from '../understanding/details';
 import { allTime, lastDays, monthBefore, weekOf, type Period } from '../understanding/periods';
-import { liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
 import {
   latestSession,
   liftsDone,
@@ -37,15 +38,26 @@ import { during, onDay, paragraphs, sentences } from './wording';
 const ROWS_SHOWN = 8;
 const LATELY_DAYS = 14;
 
-/** The sessions that the question is about: those with its lift, or of its kind. */
-function isAsked({ exerciseIds: [id] = [], sessionKind }: Asked) {
+/** A session's lifts that the question is about: the one it names, those for its muscle, or all. */
+function liftsAsked(asked: Asked, session: Session): LiftLog[] {
+  const { exerciseIds: [id] = [], muscle } = asked;
+  const lifts = liftsDone(session, id);
+  if (id || !muscle) return lifts;
+  return lifts.filter(({ exerciseId }) => exerciseOf(asked, exerciseId).muscles.includes(muscle));
+}
+
+/** The sessions that the question is about: those with its lifts, or of its kind. */
+function isAsked(asked: Asked) {
   return (session: Session) =>
-    id ? liftsDone(session, id).length > 0 : isOfKind(session, sessionKind);
+    asked.exerciseIds || asked.muscle
+      ? liftsAsked(asked, session).length > 0
+      : isOfKind(session, asked.sessionKind);
 }
 
 function nounOf(asked: Asked): string {
   const lift = liftAsked(asked);
   if (lift) return `${liftName(lift)} session`;
+  if (asked.muscle) return `${asked.muscle} session`;
   return asked.sessionKind ? SESSION_NOUNS[asked.sessionKind] : 'session';
 }
 
@@ -53,7 +65,7 @@ function nounOf(asked: Asked): string {
 function workText(asked: Asked, sessions: readonly Session[]): string {
   const { weightUnit, distanceUnit } = asked.trainee.settings;
   const [id] = asked.exerciseIds ?? [];
-  const lifts = sessions.flatMap((session) => liftsDone(session, id));
+  const lifts = sessions.flatMap((session) => liftsAsked(asked, session));
   const sets = lifts.flatMap(workingSets);
   const reps = id ? sum(sets.map((set) => set.reps)) : 0;
   const volumeKg = sum(lifts.map(liftVolumeKg));
@@ -76,6 +88,9 @@ function summary(asked: Asked, period: Period, sessions: readonly Session[]): st
 }
 
 function rowOf(asked: Asked, session: Session): CoachFact {
+  if (asked.muscle && !asked.exerciseIds)
+    return { label: formatDay(session.day), value: workText(asked, [session]) };
+
   const { weightUnit, distanceUnit } = asked.trainee.settings;
   const { volumeKg, distanceKm, sets } = totalsOf([session]);
   const [lift] = asked.exerciseIds ? liftsDone(session, asked.exerciseIds[0]) : [];
@@ -99,7 +114,7 @@ function oneSession(asked: Asked, session: Session, whose: 'Your' | 'Your last')
         suggestions: [`What’s my best ${liftName(exercise)}?`],
       }
     : {
-        text: `${whose} ${session.type === 'run' ? nounOf(asked) : `${nounOf(asked)}, ${session.title},`} was ${when}: ${recap(asked, session)}.`,
+        text: `${whose} ${session.type === 'run' && asked.sessionKind ? nounOf(asked) : `${nounOf(asked)}, ${session.title},`} was ${when}: ${recap(asked, session)}.`,
         facts: setFacts(asked, session),
         actions,
       };
@@ -115,7 +130,7 @@ async function within(asked: Asked, period: Period): Promise<Answer> {
   }
   return {
     text: sentences(
-      `${summary(asked, period, sessions)}${liftAsked(asked) ? '' : `, in ${formatMinutes(totalsOf(sessions).durationSec)}`}`,
+      `${summary(asked, period, sessions)}${asked.exerciseIds || asked.muscle ? '' : `, in ${formatMinutes(totalsOf(sessions).durationSec)}`}`,
       sessions.length > ROWS_SHOWN && `The latest ${ROWS_SHOWN}:`,
     ),
     facts: sessions.slice(-ROWS_SHOWN).map((session) => rowOf(asked, session)),

@@ -67,7 +67,9 @@ export function aboutSessionNamed(answer: (asked: Asked, entry: CalendarEntry) =
     const lift = liftAsked(asked);
     const isNamedByDay = days.length === 1 ? isDayToClear(asked) : !lift && !sessionKind;
     if (days[0] && isNamedByDay) {
-      const [due] = days.flatMap((day) => waiting(asked).filter((entry) => entry.day === day));
+      // "Friday's workout" is Friday's or none, whatever other day is named.
+      const from = says(asked.words, '(?:\\w+day|tomorrow)s') ? [days[0]] : days;
+      const [due] = from.flatMap((day) => waiting(asked).filter((entry) => entry.day === day));
       if (due) return answer(asked, due);
       return {
         text: `Nothing is waiting ${onDay(days[0], today)}, so your plan needs no change. Next is ${next.planned.title}, ${onDay(next.day, today)}.`,

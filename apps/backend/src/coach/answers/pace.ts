@@ -32,10 +32,21 @@ function best5k({ trainee, today }: Asked): number | null {
   return recentBest5kSec(trainee, today);
 }
 
-/** `6:06–6:54 /km`, with the speed too for someone on a treadmill. */
+/** Says so where it is the trainee's own word, since Records may show a slower 5 km. */
+function fitnessText({ trainee }: Asked, best: number): string {
+  return best === trainee.profile.recent5kSec
+    ? `the 5 km time in your profile, ${formatClock(best)}`
+    : `your 5 km fitness of ${formatClock(best)}`;
+}
+
+/** `6:06–6:54 /km`, with the time for a repeat that is named, or the speed on a treadmill. */
 function rangeText(asked: Asked, { fastest, slowest }: PaceRange): string {
   const unit = asked.trainee.settings.distanceUnit;
   const range = `${formatPace(fastest, unit)}–${paceText(asked, slowest)}`;
+  const metres = Number(/\b([2468]00)(?: ?m|s)/.exec(asked.words)?.[1]);
+  const split = (secondsPerKm: number) => formatClock(Math.round((secondsPerKm * metres) / 1000));
+  if (metres) return `${range} (${split(fastest)}–${split(slowest)} for ${metres} m)`;
+
   const speed = (secondsPerKm: number) => formatNumber(fromKm(3600 / secondsPerKm, unit), 1);
   return says(asked.words, 'treadmill, mph, kph, km h')
     ? `${range} (${speed(slowest)}–${speed(fastest)} ${unit === 'km' ? 'km/h' : 'mph'})`
@@ -82,9 +93,7 @@ function target(asked: Asked): Answer {
           run?.target ?? { kind: sessionKind === 'interval' ? 'interval' : 'easy' },
         ),
       ),
-      best
-        ? sentences(`These come from your 5 km fitness of ${formatClock(best)}`, TALK_TEST)
-        : NO_PACES,
+      best ? sentences(`These come from ${fitnessText(asked, best)}`, TALK_TEST) : NO_PACES,
     ),
     facts: [
       row('Easy and long', 'easy'),
@@ -197,7 +206,7 @@ function race(asked: Asked): Answer {
               : undefined,
           )
         : 'These are your race estimates:',
-      `This rests on your 5 km fitness of ${formatClock(best)}, and assumes that you have trained for the distance.`,
+      `This rests on ${fitnessText(asked, best)}, and assumes that you have trained for the distance.`,
     ),
     facts: estimate
       ? []

@@ -30,12 +30,15 @@ const LOG_PAIN: CoachAction = { type: 'openCheckIn', label: 'Add it to my check-
 function effectOn(asked: Asked, session: Upcoming, area: BodyArea, loading: Exercise[]): string {
   const name = sessionName(asked, session);
   const areaName = STRESS_LABELS[area].toLowerCase();
-  if (session.planned.type === 'run' && RUNNING_STRESSES.includes(area)) {
-    return `Keep ${name} easy, and walk or rest if the pain changes your stride`;
-  }
-  return loading.length > 0
-    ? `In ${name}, the ${areaName} area is loaded by ${formatList(loading.map(liftName))}`
-    : `${capitalised(name)} asks little of the ${areaName} area`;
+  const run = session.planned.type === 'run' ? session : nextOfKind(asked, 'run');
+  const effects = sentences(
+    run &&
+      RUNNING_STRESSES.includes(area) &&
+      `Keep ${sessionName(asked, run)} easy, and walk or rest if the pain changes your stride`,
+    loading.length > 0 &&
+      `In ${name}, the ${areaName} area is loaded by ${formatList(loading.map(liftName))}`,
+  );
+  return effects || `${capitalised(name)} asks little of the ${areaName} area`;
 }
 
 const RUNNING_MUSCLES: Muscle[] = ['hamstrings', 'quads', 'calves', 'glutes'];

@@ -22,10 +22,11 @@ import { liftTarget } from './today';
 import {
   liftFacts,
   nextOfKind,
+  NO_RUNS,
   openSession,
   outline,
-  PROGRAM_FINISHED,
   waiting,
+  whileUnfinished,
   withNumbers,
   type Upcoming,
 } from './upcoming';
@@ -155,7 +156,7 @@ function overview(asked: Asked): Answer {
     text: paragraphs(
       `You are in week ${currentWeek(asked)} of an ${PROGRAM_WEEKS}-week ${profile.goal} program, with ${mixOf(week)} a week and the other ${formatCount(7 - week.length, 'day')} for rest.`,
       sentences(
-        `Hard days are spaced so that one doesn’t spoil the next. The work goes up as you earn it, and week ${program.lightWeek} is a light one`,
+        `Hard days are spaced so that one doesn’t spoil the next. The work goes up as you earn it, and week ${program.lightWeek} ${program.lightWeek < currentWeek(asked) ? 'was' : 'is'} a light one`,
         ...program.notes,
       ),
     ),
@@ -170,7 +171,6 @@ function endOfProgram({ calendar, today }: Asked): string {
 function position(asked: Asked): Answer {
   const { calendar, trainee, today } = asked;
   const left = waiting(asked).length;
-  if (left === 0) return PROGRAM_FINISHED;
   return {
     text: sentences(
       `You are in week ${currentWeek(asked)} of ${PROGRAM_WEEKS}, with ${formatCount(PROGRAM_WEEKS - currentWeek(asked), 'week')} after this one`,
@@ -208,6 +208,7 @@ function goal(asked: Asked): Answer {
   };
   const distance = (km: number) => formatDistance(km, settings.distanceUnit);
   const lastWeek = programWeek(asked, PROGRAM_WEEKS);
+  const hasRuns = lastWeek.some(({ planned }) => planned.type === 'run');
   const longestKm = Math.max(...lastWeek.map(kmOf));
   return {
     text: paragraphs(
@@ -215,7 +216,9 @@ function goal(asked: Asked): Answer {
         `Your program is built for a ${profile.goal} goal at ${profile.experience} level, with ${mixOf(lastWeek)} a week`,
         longestKm > 0 &&
           `It builds to about ${distance(sum(lastWeek.map(kmOf)))} a week, with a longest run of ${distance(longestKm)}`,
-        asked.raceKm !== undefined &&
+        !hasRuns && NO_RUNS,
+        hasRuns &&
+          asked.raceKm !== undefined &&
           (longestKm >= asked.raceKm
             ? `That covers a ${distance(asked.raceKm)} race, though there is no taper for a set date`
             : `Your runs stay short of ${distance(asked.raceKm)}, so allow more time to build up to it`),
@@ -226,17 +229,17 @@ function goal(asked: Asked): Answer {
 }
 
 export const PLAN: Answers = {
-  overview,
-  week: span,
-  day: span,
-  next,
-  position,
-  lightWeek,
+  overview: whileUnfinished(overview),
+  week: whileUnfinished(span),
+  day: whileUnfinished(span),
+  next: whileUnfinished(next),
+  position: whileUnfinished(position),
+  lightWeek: whileUnfinished(lightWeek),
   goal,
-  after: (asked) => ({
+  after: whileUnfinished((asked) => ({
     text: sentences(
       endOfProgram(asked),
       `Today then shows a review of what improved, and one tap starts the next ${PROGRAM_WEEKS} weeks. Your loads and running distance carry over`,
     ),
-  }),
+  })),
 };

@@ -51,7 +51,7 @@ async function best(asked: Asked): Promise<Answer> {
   const lift = liftAsked(asked);
   if (!lift) return allBests(asked);
 
-  const history = await asked.wholeHistory();
+  const history = await asked.wholeHistory({ lifts: [{ exerciseId: lift.id }] });
   const record = personalRecords(history).lifts.find(({ exerciseId }) => exerciseId === lift.id);
   if (!record)
     return answerForNearest(asked, lift, `You have no ${liftName(lift)} record yet`, best);
@@ -77,7 +77,7 @@ async function best(asked: Asked): Promise<Answer> {
 }
 
 async function runBest(asked: Asked): Promise<Answer> {
-  const history = await asked.wholeHistory();
+  const history = await asked.wholeHistory({ type: 'run' });
   const [longest] = history
     .flat()
     .filter((session) => session.type === 'run')
@@ -135,19 +135,22 @@ async function recent(asked: Asked): Promise<Answer> {
     .sort((a, b) => b.day.localeCompare(a.day));
   const inPeriod = broken.filter(({ day }) => day >= period.from && day <= period.to);
   const latest = inPeriod[0] ?? broken[0];
-  const unit = trainee.settings.weightUnit;
+  if (!latest)
+    return {
+      text: 'You haven’t broken a record yet. The first outing of each lift or distance sets the mark to beat.',
+    };
 
+  const unit = trainee.settings.weightUnit;
   return {
     text: sentences(
       `${capitalised(during(period, today))} you set ${inPeriod.length > 0 ? formatCount(inPeriod.length, 'new record') : 'none of your current records'}`,
-      latest &&
-        `The latest is ${nameOf(asked, latest)} ${onDay(latest.day, today)}: ${latest.kind === 'oneRepMax' ? 'an estimated max of ' : ''}${formatRecord(latest, unit)}, ${formatRecordGain(latest, unit)}`,
+      `The latest is ${nameOf(asked, latest)} ${onDay(latest.day, today)}: ${latest.kind === 'oneRepMax' ? 'an estimated max of ' : ''}${formatRecord(latest, unit)}, ${formatRecordGain(latest, unit)}`,
     ),
     facts:
       inPeriod.length > 1
         ? inPeriod.slice(0, ROWS_SHOWN).map((record) => rowOf(asked, record))
         : [],
-    actions: latest && [openFinished(latest.sessionId)],
+    actions: [openFinished(latest.sessionId)],
   };
 }
 

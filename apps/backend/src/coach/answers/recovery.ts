@@ -14,9 +14,11 @@ import {
   type LoadTrend,
 } from '@plimsoll/training';
 
+import { says } from '../understanding/details';
 import { lastDays } from '../understanding/periods';
 import type { Answer, Answers, Asked } from './answer';
-import { nextUp, offerCheckIn, offerEasier } from './upcoming';
+import { changeFacts } from './changes';
+import { nextUp, offerCheckIn, offerEasier, supposing } from './upcoming';
 import { during, onDay, paragraphs, sentences } from './wording';
 
 /** A week this much heavier than usual is worth a word of caution. */
@@ -75,6 +77,7 @@ function advice(text: string, measures: Measure[] = []) {
     const noData =
       measures.length > 0 &&
       facts.length === 0 &&
+      says(asked.words, 'how, what, ring, oura, watch, score, hrv, heart') &&
       'I have no readings from a ring or health store today';
     return {
       text: paragraphs(text, sentences(noData, whereTodayStands(asked))),
@@ -164,9 +167,27 @@ async function load(asked: Asked): Promise<Answer> {
   };
 }
 
+function easier(asked: Asked): Answer {
+  const actions = offerEasier(asked);
+  const eased = supposing(asked, { easier: true });
+  const session = nextUp(eased);
+  if (session?.day !== asked.today) return { text: whereTodayStands(asked) };
+
+  const { title } = session.prescription;
+  return {
+    text:
+      actions.length > 0
+        ? `Of course. Going easier makes today’s ${title} Conservative.`
+        : `Today’s ${title} is already Conservative. If that is still too much, rest, and it will wait for you.`,
+    facts: changeFacts(eased, session),
+    actions,
+  };
+}
+
 export const RECOVERY: Answers = {
   readiness,
   load,
+  easier,
   tired: advice(
     'When you are simply tired, an easier session usually beats none: warm up, then decide. If you feel unwell, or have been drained for days, take the day off and put sleep and food first.',
   ),

@@ -14,6 +14,7 @@ import {
   secondsFor,
   supposing,
   waiting,
+  whileUnfinished,
   withNumbers,
   type Upcoming,
 } from './upcoming';
@@ -21,6 +22,7 @@ import { during, onDay, paragraphs, sentences } from './wording';
 
 const SHORT_SESSION_MINUTES = 20;
 const FEWEST_MINUTES = 10;
+const SESSIONS_SHOWN = 3;
 
 function withNext(answer: (asked: Asked, next: Upcoming) => Answer) {
   return (asked: Asked): Answer => {
@@ -137,7 +139,25 @@ const double = withNext((asked) => ({
     'The plan keeps to one session a day, with the hard ones apart, so moving a session usually beats doubling up. Coming up:',
     'If you do add one, keep it easy, do the one that matters more first, and leave about six hours between. An extra workout or run from Today counts toward your history and load.',
   ),
-  facts: calendarFacts(asked, waiting(asked).slice(0, 3)),
+  facts: calendarFacts(asked, waiting(asked).slice(0, SESSIONS_SHOWN)),
 }));
 
-export const SCHEDULE: Answers = { missed, shortTime, travel, move, skip, comeback, double };
+const fewerDays = withNext((asked, next) => ({
+  text: paragraphs(
+    'Take the sessions in order, on whichever days you have. Any that you don’t reach wait their turn, so nothing is lost. Coming up:',
+    'If it will be like this for a while, pick fewer days in Profile and regenerate the program.',
+  ),
+  facts: calendarFacts(asked, waiting(asked).slice(0, SESSIONS_SHOWN)),
+  actions: [openSession(asked, next)],
+}));
+
+export const SCHEDULE: Answers = {
+  missed,
+  fewerDays,
+  shortTime,
+  travel: whileUnfinished(travel),
+  move,
+  skip,
+  comeback,
+  double,
+};

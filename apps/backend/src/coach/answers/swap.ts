@@ -72,8 +72,16 @@ export function optionsFor(asked: Asked, lift: Exercise, equipment?: Equipment[]
   return alternativesFor(trainee, lift.id, { day: today, avoid: area && [area], inSession });
 }
 
+/** "Can I use dumbbells?" asks for a stand-in with them, and rules nothing else out. */
+function optionsWithEquipment(asked: Asked, from: Exercise): Exercise[] {
+  const { words, equipment: [named] = [] } = asked;
+  return named && !says(words, `only, just, ${NOT_TO_HAND}`) && !from.equipment.includes(named)
+    ? optionsFor(asked, from).filter(({ equipment }) => equipment.includes(named))
+    : optionsFor(asked, from, equipmentToHand(asked));
+}
+
 function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
-  const toHand = optionsFor(asked, from, wanted ? undefined : equipmentToHand(asked));
+  const toHand = wanted ? [] : optionsWithEquipment(asked, from);
   const options = toHand.length > 0 ? toHand : optionsFor(asked, from);
   const choice = options.find(({ id }) => id === wanted?.id) ?? options[0];
   if (!choice) {
@@ -98,12 +106,10 @@ function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
     ),
     facts: isWanted
       ? []
-      : options
-          .slice(0, OPTIONS_SHOWN)
-          .map(({ name, equipment }) => ({
-            label: name,
-            value: capitalised(equipmentText(equipment)),
-          })),
+      : options.slice(0, OPTIONS_SHOWN).map(({ name, equipment }) => ({
+          label: name,
+          value: capitalised(equipmentText(equipment)),
+        })),
     actions,
   };
 }

@@ -50,10 +50,12 @@ function session(asked: Asked): Answer | Promise<Answer> {
   const { prescription } = next;
   const notDue = nothingDue(asked, next);
   const checkIn = notDue ? [] : offerCheckIn(asked);
-  const named = isOfKind(next.planned, sessionKind) ? undefined : nextOfKind(asked);
+  const isOther = !isOfKind(next.planned, sessionKind);
+  const named = isOther && nextOfKind(asked);
   return {
     text: paragraphs(
       sentences(
+        sessionKind && isOther && !named && `You have no ${SESSION_NOUNS[sessionKind]} planned`,
         notDue,
         `${notDue ? `Next, ${onDay(next.day, today)},` : 'Today'} is ${prescription.title}: ${outline(asked, next)}`,
         prescription.type === 'run' &&

@@ -4,6 +4,7 @@ import {
   formatRecord,
   liftName,
   liftProgression,
+  sessionsBetween,
   shiftDay,
   totalsOf,
   type CoachFact,
@@ -35,11 +36,15 @@ interface LiftTrend {
 const bestOf = (outings: LiftRecord[]) =>
   outings.reduce((best, outing) => (outing.value > best.value ? outing : best));
 
-/** The lift that is named, or else each one trained lately, most improved first. */
+const hasLoad = ({ now }: LiftTrend) => now.kind === 'oneRepMax';
+
+/** The lift that is named, or else each one trained lately: by gain, with loaded lifts first. */
 async function liftTrends(asked: Asked): Promise<LiftTrend[]> {
-  const history = await asked.wholeHistory();
+  const named = liftAsked(asked);
+  const history = await asked.wholeHistory(named && { lifts: [{ exerciseId: named.id }] });
   const [period] = asked.periods ?? [];
-  const lately = await sessionsDuring(asked, lastDays(asked.today, BLOCK_DAYS));
+  const lastLifted = history.flat().findLast(({ type }) => type === 'strength')?.day ?? asked.today;
+  const lately = sessionsBetween(history, lastDays(lastLifted, BLOCK_DAYS).from, lastLifted);
   const ids =
     asked.exerciseIds?.slice(0, 1) ??
     lately.flatMap((session) => liftsDone(session)).map(({ exerciseId }) => exerciseId);
@@ -54,7 +59,7 @@ async function liftTrends(asked: Asked): Promise<LiftTrend[]> {
       const percent = Math.round((100 * (now.value - first.value)) / first.value);
       return { lift: exerciseOf(asked, id), first, now, best: bestOf(outings), percent };
     })
-    .sort((a, b) => b.percent - a.percent);
+    .sort((a, b) => Number(hasLoad(b)) - Number(hasLoad(a)) || b.percent - a.percent);
 }
 
 function changeText({ percent }: LiftTrend): string {

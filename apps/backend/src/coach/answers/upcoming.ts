@@ -138,10 +138,16 @@ export function offerEasier(asked: Asked): CoachAction[] {
   return couldEase ? [{ type: 'goEasier', label: 'Go easier today' }] : [];
 }
 
+export const NO_RUNS = 'Your program has no runs.';
+
 export const PROGRAM_FINISHED: Answer = {
   text: 'You have reached the end of this program. Today has your review, and starts the next one with your loads and distance carried over.',
   actions: [{ type: 'openToday', label: 'See my review' }],
 };
+
+export function whileUnfinished(answerer: Answerer): Answerer {
+  return (asked) => (waiting(asked).length > 0 ? answerer(asked) : PROGRAM_FINISHED);
+}
 
 /** For a lift that the trainee does not do: says so, and answers for the nearest one that they do. */
 export async function answerForNearest(

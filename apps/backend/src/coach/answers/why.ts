@@ -22,6 +22,7 @@ import {
   nextOfKind,
   nextOuting,
   nextUp,
+  NO_RUNS,
   offerCheckIn,
   openSession,
   outline,
@@ -139,6 +140,14 @@ function why(asked: Asked): Answer | Promise<Answer> {
   };
 }
 
+/** The kind of run that is named may be the very one that is no longer planned. */
+function whyRun(asked: Asked): Answer | Promise<Answer> {
+  const isKnown = asked.sessionKind && (nextOfKind(asked) ?? finishedAsked(asked));
+  if (isKnown) return why(asked);
+  const hasRuns = asked.calendar.some(({ planned }) => planned.type === 'run');
+  return hasRuns ? why({ ...asked, sessionKind: 'run' }) : { text: NO_RUNS };
+}
+
 function swapped(asked: Asked): Answer | Promise<Answer> {
   const [id] = asked.exerciseIds ?? [];
   const isSwap = ({ exerciseId, swappedFrom }: AnyLift) =>
@@ -183,7 +192,7 @@ function earnProgress(asked: Asked): Answer {
 export const WHY: Answers = {
   decision: why,
   load: why,
-  run: (asked) => why({ ...asked, sessionKind: asked.sessionKind ?? 'run' }),
+  run: whyRun,
   swapped,
   earnProgress,
 };

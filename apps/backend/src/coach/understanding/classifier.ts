@@ -1,7 +1,7 @@
 import { groupBy, sum } from '@plimsoll/training';
 
-const PASSES = 12;
-const FIRST_STEP = 2;
+const PASSES = 6;
+const FIRST_STEP = 4;
 /** Each pass hides one feature in this many, so that no label comes to hang on a single word. */
 const HIDE_ONE_IN = 3;
 const NEGLIGIBLE_ERROR = 0.01;
@@ -17,8 +17,8 @@ interface Lesson<Label> {
 /** Every label with its chance, likeliest first. */
 type Classifier<Label> = (features: Features) => { label: Label; chance: number }[];
 
-/** A message's known features, each with its learned vote for every label. */
-type Vector = { weight: number; votes: Float64Array }[];
+/** A message's known features, each with the start of its row of votes. */
+type Vector = { weight: number; row: number }[];
 
 /** Spreads each label's lessons evenly, in the same order every time. */
 function interleaved<Label>(lessons: readonly Lesson<Label>[]): Lesson<Label>[] {
@@ -33,36 +33,36 @@ function interleaved<Label>(lessons: readonly Lesson<Label>[]): Lesson<Label>[] 
 /** Logistic regression by gradient descent. A feature counts for more the fewer labels use it. */
 export function trainClassifier<Label>(lessons: readonly Lesson<Label>[]): Classifier<Label> {
   const labels = [...new Set(lessons.map(({ label }) => label))];
-  const labelsWith = new Map<string, Set<Label>>();
+  const known = new Map<string, { usedBy: Label[]; row: number }>();
   for (const { features, label } of lessons) {
     for (const feature of features.keys()) {
-      labelsWith.set(feature, (labelsWith.get(feature) ?? new Set<Label>()).add(label));
+      const usedBy = known.get(feature)?.usedBy;
+      if (!usedBy) known.set(feature, { usedBy: [label], row: known.size * labels.length });
+      else if (!usedBy.includes(label)) usedBy.push(label);
     }
   }
-  const known = new Map(
-    [...labelsWith].map(([feature, { size }]) => [
-      feature,
-      { rarity: Math.log(1 + labels.length / size), votes: new Float64Array(labels.length) },
-    ]),
-  );
+
+  /** A row for each feature, with its learned vote for every label. */
+  const votes = new Float64Array(known.size * labels.length);
 
   function vectorOf(features: Features): Vector {
-    const vector = [...features].flatMap(([feature, weight]) => {
+    const vector: Vector = [];
+    features.forEach((weight, feature) => {
       const learned = known.get(feature);
-      return learned ? { weight: weight * learned.rarity, votes: learned.votes } : [];
+      if (!learned) return;
+      const rarity = Math.sqrt(Math.log(1 + labels.length / learned.usedBy.length));
+      vector.push({ weight: weight * rarity, row: learned.row });
     });
     const length = Math.hypot(...vector.map(({ weight }) => weight));
-    return vector.map(({ weight, votes }) => ({ weight: weight / length, votes }));
+    return vector.map(({ weight, row }) => ({ weight: weight / length, row }));
   }
 
   function chancesOf(vector: Vector): number[] {
-    const scores = labels.map(() => 0);
-    for (const { weight, votes } of vector) {
-      for (let index = 0; index < scores.length; index++) {
-        scores[index] = (scores[index] ?? 0) + weight * (votes[index] ?? 0);
-      }
-    }
-    const odds = scores.map(Math.exp);
+    const odds = labels.map((_, index) =>
+      Math.exp(
+        vector.reduce((score, { weight, row }) => score + weight * (votes[row + index] ?? 0), 0),
+      ),
+    );
     const total = sum(odds);
     return odds.map((value) => value / total);
   }
@@ -71,8 +71,8 @@ export function trainClassifier<Label>(lessons: readonly Lesson<Label>[]): Class
     chancesOf(vector).forEach((chance, index) => {
       const error = (labels[index] === label ? 1 : 0) - chance;
       if (Math.abs(error) < NEGLIGIBLE_ERROR) return;
-      for (const { weight, votes } of vector)
-        votes[index] = (votes[index] ?? 0) + step * error * weight;
+      for (const { weight, row } of vector)
+        votes[row + index] = (votes[row + index] ?? 0) + step * error * weight;
     });
   }
 

@@ -6,6 +6,7 @@ import { CATALOG, OTHER_NAMES, plainWords, type Exercise } from '@plimsoll/train
 const FAMILIES = {
   squat: 'squat',
   rdl: 'romanian deadlift',
+  rdls: 'romanian deadlift',
   romanian: 'romanian deadlift',
   bench: 'bench press',
   'chest press': 'chest press',

@@ -27,7 +27,9 @@ function termsOf(text: string): string[] {
   }
   return terms
     .filter((term) => term !== '.' && !GLUE.has(term))
-    .flatMap((term) => (MEANINGS.has(term) ? term : term.replace(/^[\d.]+/, '@number ').split(' ')))
+    .map((term) => (MEANINGS.has(term) ? term : term.replace(/^[\d.]+/, '@number ')))
+    .join(' ')
+    .split(' ')
     .filter(Boolean);
 }
 
@@ -48,12 +50,11 @@ export function featuresOf(text: string): Features {
     .flatMap((term) => MEANINGS.get(term)?.map(({ tag }) => tag) ?? term)
     .filter((term) => term.startsWith('@'));
 
-  const weighted = (features: string[], weight: number) =>
-    features.map((feature) => [feature, weight] as const);
+  const pairs = [...neighbours(terms), ...neighbours(meanings), ...everyPair(tags)];
 
-  return new Map([
-    ...weighted(terms, WORD),
-    ...weighted(tags.length > 0 ? tags : ['@none'], MEANING),
-    ...weighted([...neighbours(terms), ...neighbours(meanings), ...everyPair(tags)], PAIR),
-  ]);
+  const features = new Map<string, number>();
+  for (const term of terms) features.set(term, WORD);
+  for (const tag of tags.length > 0 ? tags : ['@none']) features.set(tag, MEANING);
+  for (const pair of pairs) features.set(pair, PAIR);
+  return features;
 }

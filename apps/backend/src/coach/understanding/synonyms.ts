@@ -51,7 +51,7 @@ export const SYNONYMS: Record<string, string> = {
   taken: 'taken occupied broken hogging unavailable queue',
   technique: 'form technique cue posture proper properly correct correctly setup perform execute',
   position: 'grip stance depth deep wide width position placement angle path lockout brace tuck',
-  best: 'pr prs pb pbs record best max 1rm e1rm heaviest fastest quickest longest furthest strongest ever',
+  best: 'pr prs pb pbs record best max maximum 1rm e1rm heaviest fastest quickest longest furthest strongest ever',
   stall: 'plateau stall stuck stagnate stagnant flatline budge',
   improve: 'improve stronger progress gain better',
   total: 'total volume tonnage mileage altogether count',

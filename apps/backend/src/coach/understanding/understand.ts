@@ -6,7 +6,7 @@ import { featuresOf } from './features';
 import { mend } from './vocabulary';
 
 /** A missed emergency costs far more than a false alarm, so it need not be the likeliest topic. */
-const EMERGENCY_CHANCE = 0.15;
+const EMERGENCY_CHANCE = 0.12;
 const SURE_CHANCE = 0.35;
 const GUESSES = 3;
 
@@ -28,22 +28,22 @@ function meaningIn(topic: CoachTopic, features: Features): Meaning {
 }
 
 /** The rules come first. The classifier catches wording that they don't know. */
-function emergencyOf(text: string, words: string): Meaning | undefined {
+function emergencyOf(text: string, words: string): (Meaning & { sure: boolean }) | undefined {
   const kind = emergencyIn(text) ?? emergencyIn(words);
-  if (kind) return { topic: 'emergency', intent: kind };
+  if (kind) return { topic: 'emergency', intent: kind, sure: true };
 
   const rankTopics = topicClassifier();
   const features = featuresOf(withoutHarmlessPhrases(words));
   const likely = rankTopics(features).some(
     ({ label, chance }) => label === 'emergency' && chance >= EMERGENCY_CHANCE,
   );
-  return likely ? meaningIn('emergency', features) : undefined;
+  return likely ? { ...meaningIn('emergency', features), sure: false } : undefined;
 }
 
 export function understand(text: string): Reading {
   const words = mend(text);
   const emergency = emergencyOf(text, words);
-  if (emergency) return { ...emergency, words, sure: true, guesses: [] };
+  if (emergency) return { ...emergency, words, guesses: [] };
 
   const rankTopics = topicClassifier();
   const features = featuresOf(words);
