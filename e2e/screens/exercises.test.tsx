@@ -6,6 +6,15 @@ import { aLift, aWorkout } from '../../dev/sample';
 import { tap, type } from '../support/screens';
 import { openPlayer } from '../support/workouts';
 
+const SLED = {
+  id: 'sled',
+  name: 'Sled push',
+  pattern: 'squat',
+  resistance: 'stack',
+  measure: 'reps',
+  perSide: false,
+};
+
 async function openPageOf(exerciseId, trainee = {}) {
   const opened = await openPlayer([planned(exerciseId)], trainee);
   await tap(/Exercise 1 of 1/);
@@ -104,6 +113,20 @@ describe('searching', () => {
     await type('Name', 'Sled push');
     await tap('Save exercise');
     expect(trainee().ownExercises).toMatchObject([{ name: 'Sled push' }]);
+  });
+
+  test('a deleted exercise leaves the search, and the lift that it replaced returns', async () => {
+    const { trainee } = await openPageOf('back-squat', {
+      ownExercises: [SLED],
+      liftPreferences: [{ exerciseId: 'leg-press', replacedBy: SLED.id }],
+    });
+    await tap('All exercises');
+    await type('Search exercises', 'sled');
+    await tap(/Sled push/);
+    await tap('Delete exercise');
+    await tap('Delete it');
+    expect(await screen.findByText('No exercise found')).toBeOnTheScreen();
+    expect(trainee().liftPreferences).toEqual([{ exerciseId: 'leg-press' }]);
   });
 
   test('an own exercise cannot take the name of another', async () => {

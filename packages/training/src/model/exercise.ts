@@ -24,6 +24,8 @@ export const ownExerciseSchema = z.strictObject({
   perSide: z.boolean(),
   /** The import that made it, so that undoing the import can take it away. */
   importId: idSchema.optional(),
+  /** It is offered no more. The record stays, since a workout on any phone may name it. */
+  deleted: z.literal(true).optional(),
 });
 export type OwnExercise = z.infer<typeof ownExerciseSchema>;
 
@@ -53,7 +55,7 @@ export type Muscle =
   | 'hamstrings'
   | 'calves';
 
-export interface Exercise extends Omit<OwnExercise, 'importId'> {
+export interface Exercise extends Omit<OwnExercise, 'importId' | 'deleted'> {
   /** All of these are needed. */
   equipment: readonly Equipment[];
   areasStressed: readonly Stress[];

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTrainee } from '../../context/useRecords';
 import { ListGroup, ListRow } from '../../ui';
 import { RecentBestSheet, takesRecentBest } from '../workout/sheets/RecentBestSheet';
+import { DeleteExerciseRow } from './DeleteExerciseRow';
 import { preferenceFor } from './liftPreferences';
 import { OwnExerciseSheet } from './OwnExerciseSheet';
 
@@ -33,6 +34,7 @@ export function ExerciseActions({ exercise }: { exercise: Exercise }) {
         {own && (
           <ListRow icon="create-outline" title="Edit exercise" onPress={() => setSheet('edit')} />
         )}
+        {own && <DeleteExerciseRow own={own} />}
       </ListGroup>
       {sheet === 'recentBest' && <RecentBestSheet exercise={exercise} onClose={close} />}
       {sheet === 'edit' && own && <OwnExerciseSheet initial={own} onClose={close} />}

@@ -7,7 +7,9 @@ import { useTrainee } from '../../context/useRecords';
 export function useAllExercises(): Exercise[] {
   const { ownExercises } = useTrainee();
   return useMemo(() => {
-    const own = ownExercises.map(({ id }) => exerciseById(id, ownExercises));
+    const own = ownExercises
+      .filter(({ deleted }) => !deleted)
+      .map(({ id }) => exerciseById(id, ownExercises));
     const collator = new Intl.Collator();
     return [...own, ...CATALOG].sort((a, b) => collator.compare(a.name, b.name));
   }, [ownExercises]);
