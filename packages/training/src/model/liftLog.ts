@@ -22,6 +22,8 @@ export type SetLog = z.infer<typeof setLogSchema>;
 export const liftLogSchema = prescribedLiftSchema.partial({ target: true }).extend({
   sets: z.array(setLogSchema).max(MAX_SETS_PER_LIFT),
   note: textSchema(MAX_LIFT_NOTE).optional(),
+  /** It was stopped for pain. */
+  hurt: z.literal(true).optional(),
 });
 export type LiftLog = z.infer<typeof liftLogSchema>;
 

@@ -21,6 +21,8 @@ export const runLogSchema = z.strictObject({
   hasRoute: z.boolean(),
   /** How long GPS was silent, which leaves the distance short. */
   gapSec: z.int().positive().optional(),
+  /** How long the run had paused itself, which the runner can take back. */
+  autoPausedSec: z.int().positive().optional(),
   /** Taken from the full GPS track. Absent where the distance was typed or corrected. */
   measured: z
     .strictObject({

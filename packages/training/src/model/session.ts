@@ -4,6 +4,7 @@ import { daySchema, idSchema, instantSchema, textSchema } from './fields';
 import { liftLogSchema, MAX_LIFTS } from './liftLog';
 import { decisionSchema, plannedRefSchema } from './prescription';
 import { runLogSchema } from './runLog';
+import { BODY_AREAS } from './vocabulary';
 
 export const MAX_TITLE = 100;
 export const MAX_NOTES = 4000;
@@ -19,6 +20,8 @@ const commonSchema = z.strictObject({
   /** Pauses are left out. */
   durationSec: z.int().min(0),
   notes: textSchema(MAX_NOTES).optional(),
+  /** Where the trainee said that it hurt. */
+  hurts: z.array(z.enum(BODY_AREAS)).max(BODY_AREAS.length).optional(),
   planned: plannedRefSchema.optional(),
   decision: decisionSchema.optional(),
   /** The import that brought it. */

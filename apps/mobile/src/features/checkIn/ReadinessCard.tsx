@@ -1,10 +1,11 @@
-import { NORMAL_CHECK_IN, readinessOn, type Readiness } from '@plimsoll/training';
+import { NORMAL_CHECK_IN, readinessOn, stressNames, type Readiness } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { useToday } from '../../context/useClock';
 import { useTrainee } from '../../context/useRecords';
-import { Button, Card, Mark, Row, Stack, Text } from '../../ui';
+import { Button, Card, Mark, Notice, Row, Stack, Text } from '../../ui';
 import { ReadinessGauge } from './ReadinessGauge';
+import { painToAskAbout } from './recentPain';
 import { RecoveryContext } from './RecoveryContext';
 import { useSaveCheckIn } from './useSaveCheckIn';
 
@@ -16,6 +17,7 @@ export function ReadinessCard() {
   const save = useSaveCheckIn();
   const readiness = readinessOn(trainee, today);
   const checkedIn = readiness?.checkInScore !== undefined;
+  const hurt = stressNames(painToAskAbout(trainee, today));
   const openCheckIn = () => navigation.navigate('CheckIn');
 
   return (
@@ -32,6 +34,17 @@ export function ReadinessCard() {
         </Text>
       )}
       <RecoveryContext samples={trainee.recovery.filter(({ date }) => date === today)} />
+      {hurt !== '' && (
+        <Notice
+          kind="warning"
+          icon="bandage"
+          message={
+            checkedIn
+              ? `Your ${hurt} hurt today. Your next check-in will ask about it.`
+              : `Your ${hurt} hurt in training. Check in if the pain is still there.`
+          }
+        />
+      )}
       {!checkedIn && (
         <Row align="stretch">
           <Button

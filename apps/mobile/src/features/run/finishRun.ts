@@ -12,6 +12,7 @@ import type { Account } from '../../context/account';
 import { closeSession } from '../session/openSession';
 import type { ActiveRun } from './activeRun';
 import { gapUntil, withTimePassed } from './advanceRun';
+import { secondsLostToAutoPause } from './autoPause';
 
 function logOf(run: ActiveRun, summary: TrackSummary, endedAt: number): RunLog {
   const { mode, target } = run;
@@ -32,7 +33,8 @@ export async function finishRun(
   const run = withTimePassed(open, now);
   const endedAt = pausedSince(run) ?? now;
   const summary = summariseRun(run, [...(await active.readPieces<TrackPoint>(run)), ...run.points]);
-  const log = logOf(run, summary, endedAt);
+  const autoPausedSec = secondsLostToAutoPause(run, now);
+  const log = { ...logOf(run, summary, endedAt), ...(autoPausedSec > 0 && { autoPausedSec }) };
 
   const route: Entry = {
     kind: 'route',

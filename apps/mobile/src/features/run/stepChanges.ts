@@ -9,6 +9,7 @@ import {
   type RunStep,
 } from '@plimsoll/training';
 
+import { hurting } from '../session/openSession';
 import type { ActiveRun } from './activeRun';
 import { stepProgressAt } from './runView';
 
@@ -54,7 +55,7 @@ export function withPain(
 ): ActiveRun {
   const note = `${STRESS_LABELS[area]} hurt at ${formatClock(activeSeconds(run, now))}.`;
   const noted: ActiveRun = {
-    ...run,
+    ...hurting(run, area),
     notes: run.notes ? `${run.notes} ${note}` : note,
     planned: run.planned && { ...run.planned, cut: true },
   };

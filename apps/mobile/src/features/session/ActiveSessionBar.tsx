@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../context/useClock';
 import { spacing } from '../../theme/tokens';
 import { Icon, surfaces, Text, Touchable } from '../../ui';
-import { restSecondsLeft } from '../workout/currentSet';
+import { restSecondsLeft, secondsUntil } from '../workout/currentSet';
 import { TimeUpAlert } from '../workout/TimeUpAlert';
 import { elapsedSeconds, type ActiveSession } from './activeSession';
 import { useActiveSession } from './useActiveSession';
@@ -28,16 +28,26 @@ export function ActiveSessionBar() {
         {session.title}
       </Text>
       <Status session={session} />
-      {/* The tabs stay mounted under the player, so this one alert serves both. */}
-      {!isRun && <TimeUpAlert at={session.restEndsAt} />}
+      {/* The tabs stay mounted under the player, so these alerts serve both. */}
+      {!isRun && (
+        <>
+          <TimeUpAlert at={session.restEndsAt} />
+          <TimeUpAlert at={session.hold?.from ?? null} />
+          <TimeUpAlert at={session.hold?.until ?? null} />
+        </>
+      )}
       <Icon name="chevron-up" tone={session.type} />
     </Touchable>
   );
 }
 
 function statusOf(session: ActiveSession, now: number): string {
-  const rest = session.type === 'strength' ? restSecondsLeft(session, now) : 0;
-  if (rest > 0) return `Rest · ${formatClock(rest)}`;
+  if (session.type === 'strength') {
+    const rest = restSecondsLeft(session, now);
+    if (rest > 0) return `Rest · ${formatClock(rest)}`;
+    const toHold = secondsUntil(session.hold?.until ?? null, now);
+    if (toHold > 0) return `Timer · ${formatClock(toHold)}`;
+  }
   const time = formatClock(elapsedSeconds(session, now));
   return isPaused(session) ? `Paused · ${time}` : time;
 }

@@ -1,6 +1,7 @@
 import {
   activeSeconds,
   dayOf,
+  type BodyArea,
   type Day,
   type Decision,
   type PlannedRef,
@@ -21,6 +22,8 @@ export interface OpenSession extends SessionClock, SessionOrigin {
   day: Day;
   /** Goes up with each change by the trainee. A command made for an earlier turn is stale. */
   turn: number;
+  /** Where it has hurt so far. */
+  hurts: BodyArea[];
 }
 
 export function openSession(
@@ -34,10 +37,15 @@ export function openSession(
     startedAt,
     pauses: [],
     turn: 0,
+    hurts: [],
     title,
     planned,
     decision,
   };
+}
+
+export function hurting<T extends OpenSession>(session: T, area: BodyArea): T {
+  return { ...session, hurts: [...new Set([...session.hurts, area])] };
 }
 
 /** The fields that a workout and a run have in common once they are in history. */
@@ -48,5 +56,6 @@ export function closeSession(
 ) {
   const { id, day, title, startedAt, planned, decision } = session;
   const durationSec = activeSeconds(session, endedAt);
-  return { id, day, title, state, startedAt, endedAt, durationSec, planned, decision };
+  const hurts = session.hurts.length > 0 ? session.hurts : undefined;
+  return { id, day, title, state, startedAt, endedAt, durationSec, planned, decision, hurts };
 }

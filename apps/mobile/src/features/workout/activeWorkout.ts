@@ -1,4 +1,4 @@
-import type { BodyArea, PrescribedLift, SetLog, StrengthPrescription } from '@plimsoll/training';
+import type { PrescribedLift, SetLog, StrengthPrescription } from '@plimsoll/training';
 
 import type { Services } from '../../services';
 import { openSession, type OpenSession } from '../session/openSession';
@@ -15,8 +15,17 @@ export interface ActiveLift extends PrescribedLift {
   /** What was typed for the next set, or given back by an undo. */
   draft?: SetAim;
   note?: string;
+  /** It was stopped for pain. */
+  hurt?: true;
   /** The trainee added it, so its target is only a suggestion. */
   extra?: boolean;
+}
+
+/** The countdown of a timed set, which is the next set of the lift at `liftIndex`. */
+export interface Hold {
+  liftIndex: number;
+  from: number;
+  until: number;
 }
 
 export interface ActiveWorkout extends OpenSession {
@@ -30,8 +39,7 @@ export interface ActiveWorkout extends OpenSession {
   restSec: number;
   /** The index of the lift whose set it follows. */
   restAfter?: number;
-  /** Where it has hurt during this workout. */
-  hurts: BodyArea[];
+  hold?: Hold;
   lastActiveAt: number;
   /** Whether the last thing done was to log a set. */
   setJustLogged?: boolean;
@@ -54,7 +62,6 @@ export function openWorkout(
     liftIndex: 0,
     restEndsAt: null,
     restSec: 0,
-    hurts: [],
     lastActiveAt: session.startedAt,
   };
 }

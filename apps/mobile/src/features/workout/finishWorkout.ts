@@ -6,10 +6,10 @@ import { totalSetsDone } from './currentSet';
 import { wasForgotten } from './idleTime';
 
 function closeLift(lift: ActiveLift): LiftLog {
-  const { exerciseId, swappedFrom, note, target, reason } = lift;
+  const { exerciseId, swappedFrom, note, hurt, target, reason } = lift;
   const sets = [...lift.warmups, ...lift.sets].slice(-MAX_SETS_PER_LIFT);
   // Extra work is saved with no target, so that it can never count as missed.
-  return { exerciseId, swappedFrom, note, sets, ...(!lift.extra && { target, reason }) };
+  return { exerciseId, swappedFrom, note, hurt, sets, ...(!lift.extra && { target, reason }) };
 }
 
 /** A workout with no working set leaves nothing behind. */

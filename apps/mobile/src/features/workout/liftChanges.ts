@@ -8,6 +8,7 @@ import {
 
 import { openLift, type ActiveLift, type ActiveWorkout } from './activeWorkout';
 import { setsLeft, unfinishedFrom } from './currentSet';
+import { holdOf, withoutHold } from './hold';
 
 export function changeLift(
   workout: ActiveWorkout,
@@ -31,7 +32,8 @@ export function planSets(workout: ActiveWorkout, liftIndex: number, count: numbe
   const planned = changeLift(workout, liftIndex, ({ sets }) => ({
     setCount: clamp(count, sets.length, MAX_SETS_PER_LIFT),
   }));
-  return moveOn({ ...planned, liftIndex });
+  const endsHold = holdOf(planned, liftIndex) && unfinishedFrom(planned, liftIndex) !== liftIndex;
+  return moveOn({ ...(endsHold ? withoutHold(planned) : planned), liftIndex });
 }
 
 export function addLift(workout: ActiveWorkout, lift: PrescribedLift): ActiveWorkout {
@@ -68,5 +70,5 @@ export function swapLift(
   const kept = wasBegun ? [{ ...old, setCount: old.sets.length }] : [];
   const lifts = workout.lifts.flatMap((lift) => (lift === old ? [...kept, replacement] : [lift]));
   if (lifts.length > MAX_LIFTS) return workout;
-  return { ...workout, lifts, liftIndex: liftIndex + kept.length };
+  return { ...withoutHold(workout), lifts, liftIndex: liftIndex + kept.length };
 }

@@ -9,21 +9,25 @@ import {
   type Trainee,
 } from '@plimsoll/training';
 
+import { hurting } from '../session/openSession';
 import type { ActiveLift, ActiveWorkout } from './activeWorkout';
 import { setsLeft } from './currentSet';
-import { moveOn, planSets, swapContext, swapLift, targetLeft } from './liftChanges';
+import { changeLift, moveOn, planSets, swapContext, swapLift, targetLeft } from './liftChanges';
 
 const MOST_OFFERED = 3;
 
-export interface PainReport {
+export interface Pain {
   liftIndex: number;
   area: BodyArea;
+}
+
+export interface PainReport extends Pain {
   /** Null skips what is left of the lift. */
   to: PrescribedLift | null;
 }
 
-function withPain(workout: ActiveWorkout, area: BodyArea): ActiveWorkout {
-  return { ...workout, hurts: [...new Set([...workout.hurts, area])] };
+export function notePain(workout: ActiveWorkout, { liftIndex, area }: Pain): ActiveWorkout {
+  return changeLift(hurting(workout, area), liftIndex, () => ({ hurt: true }));
 }
 
 /** What could take a lift's place and spare the area, closest first. */
@@ -35,7 +39,7 @@ export function easierOn(
 ): PrescribedLift[] {
   const name = liftName(exerciseById(lift.exerciseId, trainee.ownExercises));
   const cause = `Replaces ${name} because of ${STRESS_LABELS[area].toLowerCase()} pain.`;
-  return alternativesFor(trainee, lift.exerciseId, swapContext(withPain(workout, area)))
+  return alternativesFor(trainee, lift.exerciseId, swapContext(hurting(workout, area)))
     .slice(0, MOST_OFFERED)
     .map(({ id }) => prescribeLift(trainee, id, workout.day, targetLeft(lift)))
     .map((offer) => ({ ...offer, reason: `${cause} ${offer.reason}` }));
@@ -61,7 +65,7 @@ export function stopForPain(
   { liftIndex, area, to }: PainReport,
   trainee: Trainee,
 ): ActiveWorkout {
-  let spared = replace(withPain(workout, area), liftIndex, to);
+  let spared = replace(notePain(workout, { liftIndex, area }), liftIndex, to);
   const resumeAt = spared.lifts[to ? spared.liftIndex : liftIndex];
   for (const lift of alsoStressing(area, liftIndex, workout)) {
     const [closest = null] = easierOn(area, lift, spared, trainee);

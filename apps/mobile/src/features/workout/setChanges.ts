@@ -2,9 +2,17 @@ import { resumed, type SetLog } from '@plimsoll/training';
 
 import type { ActiveWorkout, SetAim } from './activeWorkout';
 import { currentSet, restSecondsLeft, type CurrentSet, type Lifter } from './currentSet';
+import { holdOf, secondsHeld, withoutHold } from './hold';
 import { changeLift, moveOn } from './liftChanges';
 
-function onTarget({ reps, seconds, loadKg }: SetAim): SetLog | undefined {
+/** A timed set whose countdown is still running counts the seconds held so far. */
+function onTarget(
+  { aim, liftIndex }: CurrentSet,
+  workout: ActiveWorkout,
+  now: number,
+): SetLog | undefined {
+  const { reps, loadKg } = aim;
+  const seconds = secondsHeld(holdOf(workout, liftIndex), now) ?? aim.seconds;
   if (loadKg === undefined) return undefined;
   return seconds === undefined ? { reps, loadKg } : { reps, seconds, loadKg };
 }
@@ -17,12 +25,12 @@ export function logSet(
   now: number,
 ): ActiveWorkout {
   const current = currentSet(workout, lifter);
-  const set = current && (typed ?? onTarget(current.aim));
+  const set = current && (typed ?? onTarget(current, workout, now));
   if (!set) return workout;
 
   const { liftIndex } = current;
   const { restSec } = current.lift.target;
-  const logged = changeLift(resumed(workout, now), liftIndex, ({ sets }) => ({
+  const logged = changeLift(resumed(withoutHold(workout), now), liftIndex, ({ sets }) => ({
     sets: [...sets, set],
     draft: undefined,
   }));
@@ -39,7 +47,8 @@ export function undoSet(
   const undone = workout.lifts[liftIndex]?.sets[setIndex];
   if (!undone) return workout;
   const { rpe, ...draft } = undone;
-  return changeLift({ ...workout, liftIndex, restEndsAt: null }, liftIndex, ({ sets }) => ({
+  const rewound = { ...withoutHold(workout), liftIndex, restEndsAt: null };
+  return changeLift(rewound, liftIndex, ({ sets }) => ({
     sets: sets.filter((_, index) => index !== setIndex),
     draft,
   }));

@@ -9,9 +9,10 @@ import {
 
 import type { ActiveWorkout } from './activeWorkout';
 import { restSecondsLeft } from './currentSet';
+import { startHold, withoutHold } from './hold';
 import { withoutIdleTime } from './idleTime';
 import { addLift, changeLift, planSets, swapLift } from './liftChanges';
-import { stopForPain, type PainReport } from './pain';
+import { notePain, stopForPain, type Pain, type PainReport } from './pain';
 import { addRest, logSet, toggleWarmup, undoSet } from './setChanges';
 
 export type WorkoutAction =
@@ -19,6 +20,8 @@ export type WorkoutAction =
   | { type: 'resume' }
   /** Without `set` it is the current set on target, with no RPE, as from the wrist. */
   | { type: 'logSet'; set?: SetLog }
+  | { type: 'startHold'; seconds: number }
+  | { type: 'stopHold' }
   | { type: 'skipRest' }
   | { type: 'addRest'; seconds: number }
   | { type: 'addLift'; lift: PrescribedLift }
@@ -28,6 +31,7 @@ export type WorkoutAction =
   | { type: 'toggleWarmup'; liftIndex: number; set: SetLog }
   | { type: 'planSets'; liftIndex: number; count: number }
   | { type: 'swapLift'; liftIndex: number; to: PrescribedLift }
+  | ({ type: 'notePain' } & Pain)
   | ({ type: 'stopForPain' } & PainReport)
   | { type: 'retarget'; liftIndex: number; to: PrescribedLift }
   | { type: 'noteLift'; liftIndex: number; note: string };
@@ -40,11 +44,17 @@ function change(
 ): ActiveWorkout {
   switch (action.type) {
     case 'pause':
-      return isPaused(workout) ? workout : { ...paused(workout, now), restEndsAt: null };
+      return isPaused(workout)
+        ? workout
+        : { ...paused(withoutHold(workout), now), restEndsAt: null };
     case 'resume':
       return resumed(workout, now);
     case 'logSet':
       return logSet(workout, action.set, trainee, now);
+    case 'startHold':
+      return startHold(workout, action.seconds, now);
+    case 'stopHold':
+      return withoutHold(workout);
     case 'skipRest':
       return addRest(workout, -restSecondsLeft(workout, now), now);
     case 'addRest':
@@ -65,6 +75,8 @@ function change(
       return planSets(workout, action.liftIndex, action.count);
     case 'swapLift':
       return swapLift(workout, action.liftIndex, action.to);
+    case 'notePain':
+      return notePain(workout, action);
     case 'stopForPain':
       return stopForPain(workout, action, trainee);
     case 'retarget':

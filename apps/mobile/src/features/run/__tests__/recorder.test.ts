@@ -1,5 +1,7 @@
 import { block } from '../../../../../../dev/routes';
+import { withAutoPauseUndone } from '../autoPause';
 import { isAutoPaused } from '../runView';
+import { withPain } from '../stepChanges';
 import { launch, startRun } from './runningPhone';
 
 const HOUR = 3600;
@@ -109,6 +111,12 @@ describe('saving', () => {
     expect(saved.run.measured.splits.km).toEqual([300, 300]);
   });
 
+  test('a run is saved with where it hurt', async () => {
+    const { change, finish } = await startRun();
+    await change((run, now) => withPain(run, 'knee', 'stop', now));
+    expect((await finish()).hurts).toEqual(['knee']);
+  });
+
   test('a discarded run leaves no position on the phone', async () => {
     const { phone, runFor, send } = await startRun();
     await runFor(600);
@@ -130,6 +138,47 @@ describe('auto-pause', () => {
     await runFor(300);
     phone.clock.advance(10 * HOUR * 1000);
     expect(Math.round((await launch(phone)).view().seconds / 60)).toBe(5);
+  });
+
+  async function tenMinutesThenNoSignalFor(seconds) {
+    const running = await startRun();
+    await running.runFor(600);
+    await running.wait(seconds);
+    return running;
+  }
+  const minutes = (seconds) => Math.round(seconds / 60);
+
+  test('"I kept running" gives back 40 minutes without GPS, and the clock runs on', async () => {
+    const { change, wait, view } = await tenMinutesThenNoSignalFor(2400);
+    await change(withAutoPauseUndone);
+    await wait(60);
+    expect(view().seconds).toBe(3060);
+  });
+
+  test('the time given back is owned up to as a gap, also where GPS had returned', async () => {
+    const { change, runFor, finish } = await tenMinutesThenNoSignalFor(2400);
+    await runFor(120);
+    await change(withAutoPauseUndone);
+    await runFor(300);
+    const { run } = await finish();
+    expect([run.distanceKm, minutes(run.gapSec), run.autoPausedSec]).toEqual([3, 42, undefined]);
+  });
+
+  test('a runner who never saw the pause can have the time back after the finish', async () => {
+    const { finish } = await tenMinutesThenNoSignalFor(2400);
+    expect(minutes((await finish()).run.autoPausedSec)).toBe(40);
+  });
+
+  test('so can one who only tapped Resume', async () => {
+    const { send, runFor, finish } = await tenMinutesThenNoSignalFor(2400);
+    await send('resume');
+    await runFor(300);
+    expect(minutes((await finish()).run.autoPausedSec)).toBe(40);
+  });
+
+  test('a night is not offered back', async () => {
+    const { finish } = await tenMinutesThenNoSignalFor(10 * HOUR);
+    expect((await finish()).run.autoPausedSec).toBeUndefined();
   });
 
   test('a treadmill run never pauses itself', async () => {

@@ -1,7 +1,9 @@
-import { AUTO_PAUSE_MINUTES } from '@plimsoll/training';
+import { AUTO_PAUSE_MINUTES, formatMinutes } from '@plimsoll/training';
 
 import { useAccount, useServices } from '../../../context/AppContext';
+import { useClock } from '../../../context/useClock';
 import { Button, Notice } from '../../../ui';
+import { secondsLostToAutoPause, withAutoPauseUndone } from '../autoPause';
 import { isObstacle, LocationNotice } from '../LocationNotice';
 import { saveRun } from '../runStore';
 import { withoutGps } from '../stepChanges';
@@ -27,14 +29,26 @@ export function RunNotices({ run }: { run: RunOutline }) {
           action={{ label: 'Save now', onPress: () => void saveRun(active, run.id, clock.now()) }}
         />
       )}
-      {run.autoPaused && (
-        <Notice
-          icon="pause-circle"
-          message={`Paused after ${AUTO_PAUSE_MINUTES} minutes without movement or GPS. The clock went back to when you last moved.`}
-        />
-      )}
+      {run.autoPaused && <AutoPaused run={run} />}
       {hasNoSignal && !run.paused && <NoSignal run={run} />}
     </>
+  );
+}
+
+function AutoPaused({ run }: { run: RunOutline }) {
+  const undo = useRunChange(run, withAutoPauseUndone);
+  const label = useClock((now) => {
+    const lostSec = secondsLostToAutoPause(run, now);
+    return lostSec > 0 ? `I kept running: add ${formatMinutes(lostSec)}` : null;
+  });
+  return (
+    <Notice
+      kind="warning"
+      icon="pause-circle"
+      title={`No GPS or no movement for ${AUTO_PAUSE_MINUTES} minutes`}
+      message="The clock went back to when GPS last saw you move."
+      action={label ? { label, onPress: () => undo.mutate() } : undefined}
+    />
   );
 }
 

@@ -8,6 +8,7 @@ import { Button, Card, Divider, Notice, Stack, Text } from '../../../ui';
 import { RouteCanvas } from '../RouteCanvas';
 import { RunSizeInputs } from '../RunSizeInputs';
 import { RunStats } from '../RunStats';
+import { LostTime } from './LostTime';
 import type { RunSizeForm } from './useRunSize';
 
 interface RunResultProps {
@@ -19,11 +20,18 @@ interface RunResultProps {
 export function MeasuredResult({ session, size }: RunResultProps) {
   const { gapSec } = session.run;
   const [correcting, setCorrecting] = useState(gapSec !== undefined || !session.run.measured);
+
+  function restore(durationSec: number) {
+    size.enterTime(durationSec);
+    setCorrecting(true);
+  }
+
   return (
     <Card>
       <RouteCanvas session={session} />
       <RunStats session={session} />
       <Divider />
+      <LostTime session={session} onRestore={restore} />
       {gapSec !== undefined && (
         <Notice
           kind="warning"
@@ -53,10 +61,12 @@ export function MeasuredResult({ session, size }: RunResultProps) {
 }
 
 /** Asks for the distance of a run that nothing measured. */
-export function TypedResult({ session: { run }, size }: RunResultProps) {
+export function TypedResult({ session, size }: RunResultProps) {
   const unit = useSettings().distanceUnit;
   const source =
-    run.mode === 'treadmill' ? 'Copy it from the treadmill.' : 'Without GPS, a good guess will do.';
+    session.run.mode === 'treadmill'
+      ? 'Copy it from the treadmill.'
+      : 'Without GPS, a good guess will do.';
   const { distanceKm = 0, durationSec = 0 } = size.typed ?? {};
   const pace = `That is a pace of ${formatPace(durationSec / distanceKm, unit)} /${unit}.`;
   return (
@@ -67,6 +77,7 @@ export function TypedResult({ session: { run }, size }: RunResultProps) {
         </Text>
         <Text tone="muted">{distanceKm > 0 ? pace : source}</Text>
       </Stack>
+      <LostTime session={session} onRestore={size.enterTime} />
       <RunSizeInputs control={size.control} onEndEditing={size.saveIfSound} />
     </Card>
   );

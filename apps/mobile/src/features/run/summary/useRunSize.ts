@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   correctRun,
+  formatClock,
   isBelievable,
   type RunSession,
   type RunSize,
@@ -55,6 +56,7 @@ export function useRunSize(session: RunSession, onDone: () => void) {
     control: form.control,
     typed,
     saveIfSound,
+    enterTime: (durationSec: number) => form.setValue('time', formatClock(durationSec)),
     submit: () =>
       void form.handleSubmit((size) =>
         isDoubtful(size) ? setDoubted(size) : saveAndLeave(size),

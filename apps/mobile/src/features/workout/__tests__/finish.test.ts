@@ -62,3 +62,15 @@ test('an added lift has no target to fall short of', () => {
 test('a workout with no working set saves nothing', () => {
   expect(finishWorkout(after(squatThenBench(), warmup), START)).toEqual([]);
 });
+
+test('a workout ended for pain is saved with where it hurt, and on which lift', () => {
+  const workout = after(squatThenBench(), ON_TARGET, {
+    type: 'notePain',
+    liftIndex: 0,
+    area: 'knee',
+  });
+  expect(saved(workout)).toMatchObject({
+    hurts: ['knee'],
+    lifts: [{ hurt: true }, { hurt: undefined }],
+  });
+});

@@ -13,8 +13,8 @@ export function JustDone() {
   const { ownExercises } = useTrainee();
   const { restEndsAt, restAfter: liftIndex = workout.liftIndex } = workout;
   const lift = workout.lifts[liftIndex];
-  if (!lift || restEndsAt === null || liftIndex === workout.liftIndex || setsLeft(lift) > 0)
-    return null;
+  if (!lift || lift.hurt || setsLeft(lift) > 0) return null;
+  if (restEndsAt === null || liftIndex === workout.liftIndex) return null;
 
   const done = lift.sets.length;
   const button = { variant: 'ghost', tone: 'progress', compact: true } as const;

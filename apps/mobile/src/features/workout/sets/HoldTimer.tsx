@@ -4,20 +4,20 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../../context/useClock';
 import { spacing } from '../../../theme/tokens';
 import { Button, Card, Row, Stat } from '../../../ui';
+import type { Hold } from '../activeWorkout';
 import { secondsUntil } from '../currentSet';
-import { TimeUpAlert } from '../TimeUpAlert';
-import type { Hold } from './useHold';
 
 interface HoldTimerProps {
-  hold: Hold;
+  hold: Hold | undefined;
   perSide: boolean;
   onStart: () => void;
+  onStop: () => void;
 }
 
-export function HoldTimer({ hold: { span, stop }, perSide, onStart }: HoldTimerProps) {
-  const toStart = useClock((now) => secondsUntil(span?.from ?? null, now));
-  const toEnd = useClock((now) => secondsUntil(span?.until ?? null, now));
-  if (!span) {
+export function HoldTimer({ hold, perSide, onStart, onStop }: HoldTimerProps) {
+  const toStart = useClock((now) => secondsUntil(hold?.from ?? null, now));
+  const toEnd = useClock((now) => secondsUntil(hold?.until ?? null, now));
+  if (!hold) {
     return (
       <Button label="Start the timer" icon="timer" compact onPress={onStart} style={styles.timer} />
     );
@@ -34,7 +34,7 @@ export function HoldTimer({ hold: { span, stop }, perSide, onStart }: HoldTimerP
           grow
         />
         {toEnd > 0 ? (
-          <Button label="Stop" icon="stop" variant="outline" tone="accent" onPress={stop} />
+          <Button label="Stop" icon="stop" variant="outline" tone="accent" onPress={onStop} />
         ) : (
           <Button
             label={perSide ? 'Other side' : 'Again'}
@@ -45,8 +45,6 @@ export function HoldTimer({ hold: { span, stop }, perSide, onStart }: HoldTimerP
           />
         )}
       </Row>
-      <TimeUpAlert at={span.from} />
-      <TimeUpAlert at={span.until} />
     </Card>
   );
 }

@@ -11,7 +11,6 @@ import { HoldTimer } from './HoldTimer';
 import { Cell, placeCells, rowStyles, SetColumns, type SetPlace } from './SetColumns';
 import { SetInput } from './SetInput';
 import { Tick } from './Tick';
-import { useHold } from './useHold';
 import { useSetEntry } from './useSetEntry';
 
 export interface SetEntryHandle {
@@ -32,13 +31,7 @@ interface SetEntryProps extends EntrySlot {
 /** The current set. It keeps its own form, so that a keystroke renders nothing outside it. */
 export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
   const { weightUnit } = useSettings();
-  const { form, doubted, ...entry } = useSetEntry(current);
-  const hold = useHold((seconds) => form.setValue('amount', String(seconds)));
-
-  function log(rpe?: number) {
-    hold.stop();
-    entry.log(rpe);
-  }
+  const { form, log, doubted, ...entry } = useSetEntry(current);
   useImperativeHandle(ref, () => ({ log }));
 
   const { exercise, number } = current;
@@ -58,13 +51,7 @@ export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
           <Tick label={`Log set ${number} without an RPE`} onPress={log} />
         </Row>
       </Field>
-      {exercise.measure === 'seconds' && (
-        <HoldTimer
-          hold={hold}
-          perSide={exercise.perSide}
-          onStart={form.handleSubmit(({ seconds = 0 }) => hold.start(seconds))}
-        />
-      )}
+      {exercise.measure === 'seconds' && <HoldTimer {...entry.timer} perSide={exercise.perSide} />}
       {doubted && (
         <ConfirmDialog
           visible
@@ -72,6 +59,7 @@ export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
           message="That is far more than expected. A slip here would set a false record and skew your next target."
           confirmLabel="Yes, log it"
           cancelLabel="Change it"
+          destructive
           onConfirm={() => entry.logAsTyped(doubted)}
           onCancel={entry.dropDoubted}
         />

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useAccount, useServices } from '../../../context/AppContext';
 import { useTrainee } from '../../../context/useRecords';
 import { plannedAim, type CurrentSet } from '../currentSet';
+import { holdOf, secondsHeld } from '../hold';
 import { isLikelyTypo } from '../likelyTypo';
 import { usePlayer } from '../player/PlayerContext';
 import { keepDraft } from '../setChanges';
@@ -15,7 +16,7 @@ import { setFieldsOf, setFieldsSchema } from '../setFields';
 export function useSetEntry(current: CurrentSet) {
   const { lift, exercise, aim } = current;
   const { active } = useAccount();
-  const { device } = useServices();
+  const { clock, device } = useServices();
   const { workout, send } = usePlayer();
   const trainee = useTrainee();
   const [doubted, setDoubted] = useState<SetLog | null>(null);
@@ -26,12 +27,20 @@ export function useSetEntry(current: CurrentSet) {
   const isDoubtful = (set: SetLog) =>
     isLikelyTypo(set, plannedAim(lift, trainee), exercise.resistance);
 
+  const hold = holdOf(workout, current.liftIndex);
+
+  function enterSecondsHeld() {
+    const seconds = secondsHeld(hold, clock.now());
+    if (seconds !== undefined) form.setValue('amount', String(seconds));
+  }
+
   function logAsTyped(set: SetLog) {
     setDoubted(null);
     send({ type: 'logSet', set }, () => device.vibrate('tap'));
   }
 
   function log(rpe?: number) {
+    enterSecondsHeld();
     void form.handleSubmit((typed) => {
       const set = rpe ? { ...typed, rpe } : typed;
       if (isDoubtful(set)) setDoubted(set);
@@ -52,5 +61,15 @@ export function useSetEntry(current: CurrentSet) {
       .catch(() => undefined);
   }
 
-  return { form, log, keepTyped, doubted, logAsTyped, dropDoubted: () => setDoubted(null) };
+  const timer = {
+    hold,
+    onStart: form.handleSubmit(({ seconds = 0 }) => send({ type: 'startHold', seconds })),
+    onStop() {
+      enterSecondsHeld();
+      keepTyped();
+      send({ type: 'stopHold' });
+    },
+  };
+
+  return { form, timer, log, keepTyped, doubted, logAsTyped, dropDoubted: () => setDoubted(null) };
 }

@@ -27,6 +27,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
   const offers = area && setsLeft(lift) > 0 ? easierOn(area, lift, workout, trainee) : [];
   const to = offers[choice] ?? null;
   const stop = useSheetAction(attempt, onClose);
+  const noteAndEnd = useSheetAction(attempt, endWorkout);
 
   function pickArea(picked: BodyArea) {
     setArea(picked);
@@ -46,10 +47,16 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {stop.failure}
+          {stop.failure ?? noteAndEnd.failure}
           <PainAdvice />
           <Row>
-            <Button label="End workout" variant="secondary" onPress={endWorkout} />
+            <Button
+              label="End workout"
+              variant="secondary"
+              onPress={() =>
+                area ? noteAndEnd.run({ type: 'notePain', liftIndex, area }) : endWorkout()
+              }
+            />
             <Button
               label={area && !to ? 'Skip exercise' : 'Swap exercise'}
               grow
