@@ -10,7 +10,8 @@ export async function aBusyAccount(backend) {
   await backend.api.post('/auth/email').send({ email: phone.user.email }).expect(200);
   await phone.put('/partners/name').send({ name: 'private name' }).expect(204);
   await phone.post('/partners/invite').expect(200);
-  await phone.post('/coach/messages').send({ text: 'private question' }).expect(200);
+  // An emergency is answered by rule, which saves each test file the coach's seconds of training.
+  await phone.post('/coach/messages').send({ text: 'private chest pain' }).expect(200);
   await phone.save(
     {
       kind: 'session',

@@ -18,7 +18,7 @@ test('an export holds the trainee’s own training, and not their partner’s', 
 
 test('an export holds both sides of the chat with the coach', async () => {
   expect((await phone.get('/export')).body.coachMessages).toMatchObject([
-    { role: 'user', text: 'private question', userId: phone.user.id },
+    { role: 'user', text: 'private chest pain', userId: phone.user.id },
     { role: 'coach' },
   ]);
 });
