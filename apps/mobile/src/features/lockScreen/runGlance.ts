@@ -46,6 +46,7 @@ export function runGlance(run: ActiveRun, now: number) {
         ? { from: stepEndsAt - current.step.amount * 1000, until: stepEndsAt }
         : undefined,
     steps: stepProfile(run, view.stepIndex),
-    buttons: buttonsFor(run, [isPaused(run) ? 'resume' : 'pause', 'finish']),
+    // Finish waits for a pause, so that one stray tap cannot end a run.
+    buttons: buttonsFor(run, isPaused(run) ? ['resume', 'finish'] : ['pause']),
   };
 }

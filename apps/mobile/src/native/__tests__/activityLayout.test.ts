@@ -79,7 +79,7 @@ const STATES = [
     state: 'intervals',
     reach: () => after(aMinuteIntoIntervals()),
     banner: 'Warm up|200 m|to go|counts up|TIME|0.20|KM|5:00|PACE /KM',
-    watchButtons: ['Finish', 'Pause'],
+    watchButtons: ['Pause'],
   },
   {
     state: 'a paused run',
@@ -91,26 +91,26 @@ const STATES = [
     state: 'a free run with no fix yet',
     reach: () => after(startRun()),
     banner: 'Free run|counts up|TIME|0.00|KM|–|PACE /KM',
-    watchButtons: ['Finish', 'Pause'],
+    watchButtons: ['Pause'],
   },
   {
     state: 'a treadmill',
     reach: () => after(treadmill()),
     banner: 'Warm up|counts down|to go|counts up|TIME',
-    watchButtons: ['Finish', 'Pause'],
+    watchButtons: ['Pause'],
   },
   {
     state: 'a treadmill step that ran out while the app slept',
     reach: () => after(treadmill()),
     isStale: true,
     banner: 'Morning run|counts up|TIME',
-    watchButtons: ['Finish', 'Pause'],
+    watchButtons: ['Pause'],
   },
 ];
 
 let render;
-beforeAll(() => {
-  const layout = loadLayout();
+beforeAll(async () => {
+  const layout = await loadLayout();
   render = (glance, isStale = false) =>
     layout({ glance, palette: { ...colors, ...tones[glance.type] } }, { isStale });
 });

@@ -1,21 +1,44 @@
 import { transformFileSync } from '@babel/core';
-import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { createContext, runInContext, runInNewContext } from 'node:vm';
 
 const APP = join(__dirname, '../../..');
 const WIDGETS = dirname(require.resolve('expo-widgets/package.json'));
-const RUNTIME = join(WIDGETS, 'bundle/build/ExpoWidgets.bundle');
+const RUNTIME = join(WIDGETS, 'bundle');
 
-/** Xcode runs the same script. It is slow, so its output is kept until the next install. */
-function runtimeSource() {
-  if (!existsSync(RUNTIME)) {
-    const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1' };
-    const script = join(WIDGETS, 'scripts/build-bundle.mjs');
-    execFileSync(process.execPath, [script], { cwd: APP, env, stdio: 'pipe' });
-  }
-  return readFileSync(RUNTIME, 'utf8');
+const STUBS = {
+  expo: './expo-stub',
+  'expo-modules-core': './expo-modules-core-stub',
+  react: './react-stub',
+  'react/jsx-runtime': './jsx-runtime-stub',
+  'react-native': './react-native-stub',
+};
+
+/** As the package's metro.config.js does: its own stubs, and nothing for other native modules. */
+const packageStubs = {
+  name: 'stubs',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^(expo|react)/ }, ({ path }) => ({ path, namespace: 'stub' }));
+    onLoad({ filter: /./, namespace: 'stub' }, ({ path }) => ({
+      contents: path in STUBS ? `module.exports = require('${STUBS[path]}')` : '',
+      resolveDir: RUNTIME,
+    }));
+  },
+};
+
+/** Xcode bundles this source with Metro, which is too slow for a test. */
+async function runtimeSource() {
+  const { outputFiles } = await build({
+    entryPoints: [join(RUNTIME, 'index.ts')],
+    plugins: [packageStubs],
+    bundle: true,
+    jsx: 'automatic',
+    write: false,
+    logLevel: 'silent',
+  });
+  return outputFiles[0].text;
 }
 
 /** The string that a release build makes of the layout. */
@@ -30,9 +53,9 @@ function layoutSource() {
 }
 
 /** Loads the layout into expo-widgets' own runtime, as the widget extension does. */
-export function loadLayout() {
+export async function loadLayout() {
   const runtime = createContext();
-  runInContext(runtimeSource(), runtime);
+  runInContext(await runtimeSource(), runtime);
   runtime.__expoWidgetLayout = runInContext(`(${layoutSource()})`, runtime);
   return (props, environment) =>
     runtime.__expoWidgetRender(JSON.parse(JSON.stringify(props)), environment);

@@ -97,6 +97,11 @@ describe('a set that cannot be saved', () => {
   });
 });
 
+test('no single tap ends a run that is under way', async () => {
+  const { glance } = await startRun();
+  expect(labels(glance())).toEqual(['Pause']);
+});
+
 test('a run is paused, resumed and finished from the wrist', async () => {
   const { press, runFor, saved } = await startRun();
   await runFor(300);
@@ -104,6 +109,7 @@ test('a run is paused, resumed and finished from the wrist', async () => {
   await runFor(180, 600);
   await press('Resume');
   await runFor(300);
+  await press('Pause');
   await press('Finish');
   expect(saved()).toMatchObject([{ durationSec: 600, run: { distanceKm: expect.closeTo(2) } }]);
 });
