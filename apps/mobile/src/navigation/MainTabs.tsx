@@ -46,6 +46,8 @@ export function MainTabs() {
         tabBarAccessibilityLabel: `${route.name} tab`,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: typography.tiny,
+        // The bar's height is fixed, so a larger label would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarIconStyle: styles.icon,
         tabBarIcon: ({ focused }) => (
           <Icon

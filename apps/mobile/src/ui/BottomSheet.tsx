@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme/tokens';
+import { FormScroll } from './FormScroll';
 import { Overlay } from './Overlay';
 import { closeTopLayer } from './overlayStack';
 import { ScreenHeader } from './ScreenHeader';
@@ -51,14 +52,7 @@ function Sheet({ title, subtitle, onClose, footer, scroll = true, children }: Sh
           ) : null}
         </View>
         {scroll ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}

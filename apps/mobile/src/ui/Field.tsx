@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 
 import { Stack } from './layout';
 import { Text } from './Text';
@@ -10,14 +11,15 @@ interface FieldProps {
   hint?: string;
   error?: string;
   grow?: boolean;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
 /** A label over any control, and its error under it. */
-export function Field({ label, hint, error, grow, children }: FieldProps) {
+export function Field({ label, hint, error, grow, ref, children }: FieldProps) {
   useAnnouncement(error);
   return (
-    <Stack gap="sm" grow={grow}>
+    <Stack ref={ref} gap="sm" grow={grow}>
       {label ? (
         <Text variant="label" tone="muted">
           {label}

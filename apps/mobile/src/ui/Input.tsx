@@ -1,5 +1,5 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useRef, useState, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
 
 import {
   colors,
@@ -12,7 +12,9 @@ import {
   typography,
 } from '../theme/tokens';
 import { Field } from './Field';
+import { FocusedFieldContext } from './FormScroll';
 import { Icon, type IconName } from './Icon';
+import { inputLook } from './inputLook';
 import { Row } from './layout';
 import { surfaces } from './surfaces';
 import { Text } from './Text';
@@ -45,22 +47,24 @@ export function Input({
   ...rest
 }: InputProps) {
   const [focused, setFocused] = useState(false);
+  const field = useRef<View>(null);
+  const keepInSight = useContext(FocusedFieldContext);
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error} grow={grow}>
+    <Field ref={field} label={hideLabel ? undefined : label} hint={hint} error={error} grow={grow}>
       <Row style={[surfaces.card, styles.box, focused && styles.focused, !!error && styles.wrong]}>
         {icon && <Icon name={icon} size={18} tone="muted" />}
         <TextInput
           aria-label={label}
-          keyboardAppearance="dark"
+          {...inputLook}
           maxFontSizeMultiplier={maxTextScale.h3}
-          placeholderTextColor={colors.muted}
-          selectionColor={tones.accent.solid}
           onFocus={(event) => {
             setFocused(true);
+            keepInSight?.(field.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
+            keepInSight?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, rest.multiline && styles.multiline, style]}

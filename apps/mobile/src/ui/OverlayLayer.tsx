@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet } from 'react-native';
 
 import { colors } from '../theme/tokens';
+import { FocusedFieldContext } from './FormScroll';
 import { closeTopLayer } from './overlayStack';
 
 const FADE_IN_MS = 160;
@@ -39,7 +40,8 @@ export function OverlayLayer({ active, children }: OverlayLayerProps) {
         onPress={closeTopLayer}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      {children}
+      {/* The screen underneath must not scroll for a field up here. */}
+      <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
     </Animated.View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme/tokens';
+import { FormScroll } from './FormScroll';
 import { Snackbar } from './Snackbar';
 
 interface ScreenProps {
@@ -53,15 +54,13 @@ export function Screen({
       {header}
       <View style={styles.fill}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
-            onLayout={({ nativeEvent }) => onScrollHeight?.(nativeEvent.layout.height)}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={[styles.scrolled, padded && styles.padded]}
+            onHeight={onScrollHeight}
+            contentStyle={padded && styles.padded}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.fill, padded && styles.padded]}>{children}</View>
         )}
@@ -77,7 +76,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.bg },
   fill: { flex: 1 },
-  scrolled: { flexGrow: 1 },
   padded: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,

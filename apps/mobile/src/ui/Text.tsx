@@ -1,4 +1,10 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import {
   fontFamilies,
@@ -21,6 +27,15 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/**
+ * iOS shrinks text until it fits its box, but leaves the line height as it is. So where rounding
+ * makes the box a hair lower than the line, the text ends up at 4 points. A spare point prevents it.
+ */
+function roomToFit({ lineHeight = 0 }: TextStyle, variant: TextVariant): TextStyle {
+  const scale = Math.min(PixelRatio.getFontScale(), maxTextScale[variant]);
+  return { minHeight: lineHeight * scale + 1 };
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -36,16 +51,17 @@ export function Text({
     fontFamily: weight ? fontFamilies[weight] : typography[variant].fontFamily,
     textAlign: align,
   };
+  const look = [
+    typography[variant],
+    chosen,
+    tabular && styles.tabular,
+    grow ? styles.grow : styles.wrap,
+    style,
+  ];
   return (
     <NativeText
       maxFontSizeMultiplier={maxTextScale[variant]}
-      style={[
-        typography[variant],
-        chosen,
-        tabular && styles.tabular,
-        grow ? styles.grow : styles.wrap,
-        style,
-      ]}
+      style={[look, rest.adjustsFontSizeToFit && roomToFit(StyleSheet.flatten(look), variant)]}
       {...rest}
     />
   );

@@ -16,6 +16,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Input } from './Input';
+export { inputLook } from './inputLook';
 export { LabelledSlider } from './LabelledSlider';
 export { Row, Stack } from './layout';
 export { ListGroup } from './ListGroup';

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
 import { spacing, type Space } from '../theme/tokens';
@@ -8,6 +9,7 @@ interface StackProps extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   /** Takes the room left in its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 /** Children from top to bottom. */

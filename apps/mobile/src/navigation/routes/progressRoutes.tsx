@@ -20,6 +20,11 @@ export const progressRoutes = (
     <RootStack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
     <RootStack.Screen name="EditSession" getComponent={() => EditSessionScreen} />
     <RootStack.Screen name="LogSession" getComponent={() => LogSessionScreen} />
-    <RootStack.Screen name="LiftRecord" getComponent={() => LiftRecordScreen} />
+    {/* From iOS 26 a swipe anywhere goes back, and would take a drag along the chart. */}
+    <RootStack.Screen
+      name="LiftRecord"
+      getComponent={() => LiftRecordScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
   </RootStack.Group>
 );
