@@ -13,8 +13,16 @@ function sentryPlugins() {
   return [['@sentry/react-native/expo', { organization, project }]];
 }
 
+/** Without an address the app cannot start, and a release build on a phone refuses plain HTTP. */
+function checkApiUrl() {
+  const { EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: url = '' } = process.env;
+  if (profile && profile !== 'development' && !/^https:\/\/\S*[^/\s]$/.test(url)) {
+    throw new Error('Set EXPO_PUBLIC_API_URL to an https:// address with no slash at its end.');
+  }
+}
+
 /** Adds to app.json what depends on the build's settings. */
-module.exports = ({ config }) => ({
-  ...config,
-  plugins: [...config.plugins, ...googlePlugins(), ...sentryPlugins()],
-});
+module.exports = ({ config }) => {
+  checkApiUrl();
+  return { ...config, plugins: [...config.plugins, ...googlePlugins(), ...sentryPlugins()] };
+};

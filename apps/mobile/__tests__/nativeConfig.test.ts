@@ -100,6 +100,11 @@ describe('the Android app', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
 
+  test('is not mirrored on a phone that reads from right to left', () => {
+    const strings = android.strings.resources.string;
+    expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
+  });
+
   test('may store a gigabyte, not the default 6 MB', () => {
     const size = android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
     expect(size.value).toBe('1024');

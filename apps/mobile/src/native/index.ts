@@ -1,6 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomValues } from 'expo-crypto';
-import { v4 as uuid } from 'uuid';
 
 import type { Services } from '../services';
 import { nativeAccountServices } from './accountServices';
@@ -10,6 +8,7 @@ import { device } from './device';
 import { files } from './files';
 import { nativeLockScreenServices } from './lockScreenServices';
 import { createNetwork } from './network';
+import { newId } from './newId';
 import { nativeRunServices } from './runServices';
 import { socialSignIns } from './socialSignIns';
 import { tokenStore } from './tokenStore';
@@ -20,8 +19,7 @@ export function nativeServices(apiUrl: string): Services {
     ...nativeLockScreenServices(),
     ...nativeRunServices(),
     clock: { now: Date.now },
-    // Hermes has no global `crypto` for uuid to draw on.
-    newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
+    newId,
     storage: AsyncStorage,
     tokenStore,
     network: createNetwork(apiUrl),
