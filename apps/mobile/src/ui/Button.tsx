@@ -1,6 +1,14 @@
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 
-import { inkColor, radii, sizes, spacing, type Ink, type Tone } from '../theme/tokens';
+import {
+  inkColor,
+  maxTextScale,
+  radii,
+  sizes,
+  spacing,
+  type Ink,
+  type Tone,
+} from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { surfaces } from './surfaces';
 import { Text } from './Text';
@@ -67,7 +75,14 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={inkColor(ink)} />}
       {icon && !loading && <Icon name={icon} size={18} tone={ink} />}
-      <Text variant={prominent ? 'h3' : 'body'} weight="semibold" tone={ink} align="center">
+      <Text
+        variant={prominent ? 'h3' : 'body'}
+        // No quieter button may outgrow the main one.
+        maxFontSizeMultiplier={maxTextScale.h3}
+        weight="semibold"
+        tone={ink}
+        align="center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -37,11 +38,12 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-forward" size={18} tone="muted" />,
   ...accessibility
 }: ListRowProps) {
+  const isStacked = useLargeText();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <Icon name={icon} tone={tone ?? 'muted'} /> : leading}
       <Stack gap="none" grow>
-        <Row>
+        <Row wrap={isStacked}>
           <Text weight="semibold" tone={tone}>
             {title}
           </Text>
@@ -54,8 +56,13 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {value && isStacked ? (
+          <Text variant="caption" tone="muted">
+            {value}
+          </Text>
+        ) : null}
       </Stack>
-      {value ? (
+      {value && !isStacked ? (
         <Text variant="caption" tone="muted" align="right" style={styles.value}>
           {value}
         </Text>

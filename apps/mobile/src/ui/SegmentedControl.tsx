@@ -7,6 +7,7 @@ import { surfaces } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Option } from './types';
+import { useLargeText } from './useLargeText';
 
 interface SegmentedControlProps<T> {
   label: string;
@@ -28,6 +29,7 @@ export function SegmentedControl<T extends string | number>({
   tone = 'accent',
   grow,
 }: SegmentedControlProps<T>) {
+  const wraps = useLargeText();
   return (
     <Field label={hideLabel ? undefined : label} grow={grow}>
       <Row
@@ -35,6 +37,7 @@ export function SegmentedControl<T extends string | number>({
         aria-label={label}
         gap="none"
         align="stretch"
+        wrap={wraps}
         style={[styles.track, surfaces.card]}
       >
         {options.map((option) => {
@@ -45,7 +48,11 @@ export function SegmentedControl<T extends string | number>({
               role="radio"
               aria-checked={selected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, selected ? surfaces.selected(tone) : surfaces.clear]}
+              style={[
+                styles.segment,
+                wraps ? styles.asWideAsWords : styles.equal,
+                selected ? surfaces.selected(tone) : surfaces.clear,
+              ]}
             >
               <Text weight="semibold" tone={selected ? tone : 'muted'} align="center">
                 {option.label}
@@ -60,5 +67,7 @@ export function SegmentedControl<T extends string | number>({
 
 const styles = StyleSheet.create({
   track: { padding: spacing.xxs, borderRadius: radii.md + spacing.xxs },
-  segment: { flex: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.md },
+  equal: { flex: 1 },
+  asWideAsWords: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radii.md },
 });

@@ -38,3 +38,4 @@ export { ToggleRow } from './ToggleRow';
 export { TopTabs } from './TopTabs';
 export { Touchable } from './Touchable';
 export type { Action, Option } from './types';
+export { useLargeText } from './useLargeText';
