@@ -52,10 +52,10 @@ export function activityLayout(
   // Stale means that the countdown ran out while the app slept.
   const ranOut = environment.isStale === true;
   const countdown = ranOut ? undefined : glance.countdown;
-  const rest = isRun ? undefined : countdown;
+  const liftTimer = isRun ? undefined : countdown;
   const title = isRun && ranOut ? glance.sessionTitle : glance.title;
   const buttons = glance.buttons.filter(
-    ({ kind }) => rest || (kind !== 'addRest' && kind !== 'skipRest'),
+    ({ kind }) => liftTimer || (kind !== 'addRest' && kind !== 'skipRest'),
   );
 
   const DAY_MS = 86_400_000;
@@ -95,11 +95,13 @@ export function activityLayout(
     <Image systemName={isRun ? 'figure.run' : 'dumbbell.fill'} size={size} color={palette.solid} />
   );
 
-  const timerColor = rest ? palette.solid : palette.text;
+  const timerColor = liftTimer ? palette.solid : palette.text;
   const timer = (modifiers: ViewModifier[]) => {
     if (clock.paused) return <Text modifiers={modifiers}>{clock.reading}</Text>;
-    const { from, until } = rest ?? { from: clock.zeroAt, until: clock.zeroAt + DAY_MS };
-    return <Text timerInterval={interval(from, until)} countsDown={!!rest} modifiers={modifiers} />;
+    const { from, until } = liftTimer ?? { from: clock.zeroAt, until: clock.zeroAt + DAY_MS };
+    return (
+      <Text timerInterval={interval(from, until)} countsDown={!!liftTimer} modifiers={modifiers} />
+    );
   };
 
   const stat = (value: ReactElement, label: string, width: ViewModifier) => (
@@ -109,8 +111,9 @@ export function activityLayout(
     </VStack>
   );
   const clockLabel = clock.paused ? 'Paused' : 'Time';
+  const countdownLabel = countdown?.isSet ? 'To go' : 'Rest';
   const timerStat = (width: ViewModifier) =>
-    stat(timer(type(26, timerColor)), rest ? 'Rest' : clockLabel, width);
+    stat(timer(type(26, timerColor)), liftTimer ? countdownLabel : clockLabel, width);
 
   const isMain = (button: RemoteButton) => button === buttons[0];
   const inkOf = (button: RemoteButton) => (isMain(button) ? palette.onSolid : palette.text);
@@ -197,9 +200,9 @@ export function activityLayout(
         {timerStat(frame({ width: 80, alignment: 'leading' }))}
         {titleAndDetail()}
       </HStack>
-      {rest && (
+      {liftTimer && (
         <ProgressView
-          timerInterval={interval(rest.from, rest.until)}
+          timerInterval={interval(liftTimer.from, liftTimer.until)}
           countsDown
           modifiers={[labelsHidden(), tint(palette.solid)]}
         />

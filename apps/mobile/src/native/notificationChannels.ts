@@ -19,7 +19,7 @@ const CHANNELS: Record<
   LocalReminder['channel'] | typeof SESSION_CHANNEL,
   NotificationChannelInput
 > = {
-  rest: { ...INTERRUPTS, name: 'End of a rest', sound: null },
+  rest: { ...INTERRUPTS, name: 'End of a rest or a timed set', sound: null },
   run: { ...INTERRUPTS, name: 'Run steps' },
   reminders: { ...INTERRUPTS, name: 'Reminders' },
   // Many phones keep anything of a lower importance off the lock screen.

@@ -13,8 +13,9 @@ const MOST_BUTTONS = 3;
 function wordsOf({ type, sessionTitle, title, detail, clock, countdown, toGo, figures }: Glance) {
   if (clock.paused) return { title: `Paused at ${clock.reading}`, body: `${title} · ${detail}` };
   if (type === 'strength') {
-    const rest = countdown ? ` · Rest ends ${format(countdown.until, 'HH:mm:ss')}` : '';
-    return { title, body: detail + rest };
+    if (!countdown) return { title, body: detail };
+    const ends = `${countdown.isSet ? 'Set' : 'Rest'} ends ${format(countdown.until, 'HH:mm:ss')}`;
+    return { title, body: `${detail} · ${ends}` };
   }
   // Only GPS keeps the app awake to follow a run.
   if (!figures) return { title: sessionTitle, body: `${detail} · The clock is running` };

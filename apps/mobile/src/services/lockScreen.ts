@@ -21,8 +21,8 @@ export interface Glance {
   detail: string;
   /** `zeroAt` is when it would have read 0:00, had there been no pauses. */
   clock: { zeroAt: number; reading: string; paused: boolean };
-  /** A rest, or a step that goes by time. */
-  countdown?: { from: number; until: number };
+  /** A rest, or a set or step that goes by time. */
+  countdown?: { from: number; until: number; isSet?: true };
   /** What is left of the step. */
   toGo?: string;
   /** Distance and pace, where GPS measures them. */

@@ -1,9 +1,10 @@
 import { formatCount, isPaused, type Trainee } from '@plimsoll/training';
 
-import type { ButtonKind } from '../../services';
+import type { ButtonKind, Glance } from '../../services';
 import { describeSets } from '../exercises/exerciseWords';
 import type { ActiveWorkout } from '../workout/activeWorkout';
 import { currentSet, totalSetsDone, type CurrentSet } from '../workout/currentSet';
+import { holdOf } from '../workout/hold';
 import { buttonsFor } from './remoteButtons';
 
 function describeNext({ number, lift, aim }: CurrentSet, { settings }: Trainee): string {
@@ -34,13 +35,24 @@ function kindsFor(workout: ActiveWorkout, next: CurrentSet | null, resting: bool
   return resting ? [...log, 'addRest', 'skipRest', 'pause'] : [...log, 'pause'];
 }
 
+function timedSet(
+  workout: ActiveWorkout,
+  next: CurrentSet | null,
+  now: number,
+): Glance['countdown'] {
+  const hold = next && holdOf(workout, next.liftIndex);
+  return hold && now < hold.until ? { from: hold.from, until: hold.until, isSet: true } : undefined;
+}
+
 export function workoutGlance(workout: ActiveWorkout, trainee: Trainee, now: number) {
   const next = currentSet(workout, trainee);
   const { restEndsAt, restSec } = workout;
   const resting = restEndsAt !== null && now < restEndsAt;
   return {
     ...wordsFor(workout, next, trainee),
-    countdown: resting ? { from: restEndsAt - restSec * 1000, until: restEndsAt } : undefined,
+    countdown: resting
+      ? { from: restEndsAt - restSec * 1000, until: restEndsAt }
+      : timedSet(workout, next, now),
     buttons: buttonsFor(workout, kindsFor(workout, next, resting)),
   };
 }

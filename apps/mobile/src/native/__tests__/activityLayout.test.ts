@@ -1,5 +1,6 @@
 import {
   INTERVALS,
+  startPlank,
   startRun,
   startWorkout,
   TWENTY_MINUTES,
@@ -61,6 +62,12 @@ const STATES = [
     reach: () => after(startWorkout(), 'Log set'),
     isStale: true,
     banner: 'counts up|TIME|Back squat|Set 2 of 3 · 80 kg × 5|Pause|Log set',
+    watchButtons: ['Pause', 'Log set'],
+  },
+  {
+    state: 'a timed set',
+    reach: () => after(startPlank()),
+    banner: 'counts down|TO GO|Plank|Set 1 of 3 · 30 s|Pause|Log set',
     watchButtons: ['Pause', 'Log set'],
   },
   {

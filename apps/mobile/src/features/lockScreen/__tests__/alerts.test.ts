@@ -5,6 +5,7 @@ import {
   INTERVALS,
   launch,
   settled,
+  startPlank,
   startRun,
   startWorkout,
   titles,
@@ -78,6 +79,22 @@ describe('the end of a 90 s rest', () => {
     await settled();
     wait(90);
     expect(titles(push.goneOff())).toEqual(['Rest is over']);
+  });
+});
+
+describe('the end of a timed set', () => {
+  test('is told to a locked phone', async () => {
+    const { push, wait } = await startPlank();
+    wait(35);
+    expect(titles(push.goneOff())).toEqual(['Time is up']);
+  });
+
+  test('is not told once the set has been logged early', async () => {
+    const { push, press, wait } = await startPlank();
+    wait(20);
+    await press('Log set');
+    wait(20);
+    expect(push.goneOff()).toEqual([]);
   });
 });
 

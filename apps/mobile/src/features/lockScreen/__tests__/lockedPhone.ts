@@ -83,6 +83,14 @@ export async function startWorkout({
   return launched;
 }
 
+/** A 30 s plank, whose timer has begun its 5 s lead-in. */
+export async function startPlank() {
+  const lifts = [planned('plank', { reps: 0, seconds: 30, loadKg: 0 })];
+  const launched = await startWorkout({ lifts });
+  await launched.onScreen({ type: 'startHold', seconds: 30 });
+  return launched;
+}
+
 /** With no `target` it is a free run. */
 export async function startRun({ target, mode = 'outdoor', settings } = {}) {
   const answers = { goal: 'running', weeklyRunKm: 30, recent5kSec: 1500 };

@@ -37,7 +37,7 @@ function autoPause(run: ActiveRun): LocalReminder {
     channel: 'run',
     at: 'now',
     title: 'Run paused',
-    body: `There has been no movement for ${AUTO_PAUSE_MINUTES} minutes.`,
+    body: `No GPS or no movement for ${AUTO_PAUSE_MINUTES} minutes. If you kept running, open the run to get the time back.`,
     buttons: buttonsFor(run, ['resume', 'finish']),
   };
 }

@@ -7,12 +7,14 @@ import { FORGOTTEN_AFTER_MS } from '../../workout/idleTime';
 import { buttonsFor } from '../remoteButtons';
 import { workoutGlance } from '../workoutGlance';
 
-function restOver(workout: ActiveWorkout, trainee: Trainee): LocalReminder[] {
-  const at = workout.restEndsAt;
+/** The end of a timed set or of a rest, which never run together. */
+function timerOver(workout: ActiveWorkout, trainee: Trainee): LocalReminder[] {
+  const at = workout.hold?.until ?? workout.restEndsAt;
   if (at === null) return [];
   const { title, detail, buttons } = workoutGlance(workout, trainee, at);
   const body = `${title} · ${detail}`;
-  return [{ id: 'rest', channel: 'rest', at, title: 'Rest is over', body, buttons }];
+  const news = workout.hold ? 'Time is up' : 'Rest is over';
+  return [{ id: 'rest', channel: 'rest', at, title: news, body, buttons }];
 }
 
 function leftOpen(workout: ActiveWorkout): LocalReminder[] {
@@ -31,5 +33,5 @@ function leftOpen(workout: ActiveWorkout): LocalReminder[] {
 }
 
 export function workoutAlerts(workout: ActiveWorkout, trainee: Trainee): LocalReminder[] {
-  return [...restOver(workout, trainee), ...leftOpen(workout)];
+  return [...timerOver(workout, trainee), ...leftOpen(workout)];
 }
