@@ -8,6 +8,7 @@ import {
   type Trainee,
 } from '@plimsoll/training';
 
+import { weightsOf } from './dumbbells';
 import { answersOf, fieldsOf, type ProfileFields } from './profileFields';
 
 interface NewProgram {
@@ -19,8 +20,11 @@ interface NewProgram {
 export function firstEntries(fields: ProfileFields, { id, today }: NewProgram): Entry[] {
   const answers = answersOf(fields);
   const { weightUnit, distanceUnit } = fields;
+  const weights = weightsOf(fields);
+  const ownWeights: Entry[] = weights ? [{ kind: 'weights', body: weights }] : [];
   return [
     { kind: 'program', body: generateProgram(answers, { id, startDate: today }) },
+    ...ownWeights,
     { kind: 'settings', body: { ...DEFAULT_SETTINGS, weightUnit, distanceUnit } },
     { kind: 'profile', body: { ...answers, activeProgramId: id } },
   ];

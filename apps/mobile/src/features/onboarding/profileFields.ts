@@ -26,6 +26,7 @@ const plainAnswersSchema = z.object(others);
 const fieldsSchema = plainAnswersSchema.extend({
   weightUnit: settingsSchema.shape.weightUnit,
   distanceUnit: settingsSchema.shape.distanceUnit,
+  dumbbellSet: z.enum(['light', 'medium', 'heavy', 'full']).optional(),
   runsNow: z.enum(['yes', 'no']).optional(),
   weeklyDistance: z.string(),
   recent5k: z.string(),

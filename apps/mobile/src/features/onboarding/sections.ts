@@ -11,7 +11,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../../ui';
 import { includesRunning, type ProfileFields } from './profileFields';
-import { EquipmentStep } from './steps/EquipmentStep';
+import { EquipmentField } from './steps/EquipmentStep';
 import { LevelField } from './steps/ExperienceStep';
 import { GoalStep } from './steps/GoalStep';
 import { LimitationsStep } from './steps/LimitationsStep';
@@ -76,7 +76,7 @@ const SECTIONS: Section[] = [
     name: 'Equipment',
     icon: 'barbell-outline',
     fields: ['equipment'],
-    Fields: EquipmentStep,
+    Fields: EquipmentField,
     summary: equipmentSummary,
   },
   {

@@ -1,7 +1,7 @@
-import { bodiesOf } from '@plimsoll/training';
+import { bodiesOf, traineeFrom } from '@plimsoll/training';
 
 import { aTrainee } from '../../../../../../dev/sample';
-import { keepsProgram, regeneratedEntries } from '../profileEntries';
+import { firstEntries, keepsProgram, regeneratedEntries } from '../profileEntries';
 import { answersOf, blankFields, fieldsOf, profileFieldsSchema } from '../profileFields';
 
 const runner = fieldsOf(aTrainee({ answers: { goal: 'hybrid', weeklyRunKm: 20 } }));
@@ -62,4 +62,19 @@ test('a weekly distance that was only shown in miles is not changed by regenerat
 test('a note keeps the program, but a limitation with it does not', () => {
   expect(keepsProgram(['limitationNote'])).toBe(true);
   expect(keepsProgram(['limitationNote', 'limitations'])).toBe(false);
+});
+
+describe('dumbbells that go up to 10 lb', () => {
+  function dumbbellsAt(location) {
+    const fields = { ...runner, location, weightUnit: 'lb', dumbbellSet: 'light' };
+    return traineeFrom(firstEntries(fields, { id: 'a', today: '2027-01-04' })).weights.dumbbells;
+  }
+
+  test('are all that a trainee at home is asked to lift', () => {
+    expect(dumbbellsAt('home')).toEqual([3, 5, 8, 10]);
+  });
+
+  test('do not limit one who went back and picked the gym', () => {
+    expect(dumbbellsAt('gym').at(-1)).toBe(100);
+  });
 });

@@ -1,13 +1,23 @@
 import { EQUIPMENT, EQUIPMENT_LABELS } from '@plimsoll/training';
+import type { PropsWithChildren } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../../theme/tokens';
 import { Chip, ChoiceCard, Row } from '../../../ui';
 import type { StepProps } from '../useProfileForm';
+import { DumbbellField } from './DumbbellField';
 import { toggled } from './toggled';
 
-export function EquipmentStep({ form: { control } }: StepProps) {
+export function EquipmentStep({ form }: StepProps) {
+  return (
+    <EquipmentField form={form}>
+      <DumbbellField form={form} />
+    </EquipmentField>
+  );
+}
+
+export function EquipmentField({ form: { control }, children }: PropsWithChildren<StepProps>) {
   const { field } = useController({ control, name: 'equipment' });
   return (
     <>
@@ -22,6 +32,7 @@ export function EquipmentStep({ form: { control } }: StepProps) {
           />
         ))}
       </Row>
+      {children}
       <ChoiceCard
         title="No equipment"
         subtitle="A whole program with body weight alone"
