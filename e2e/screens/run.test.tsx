@@ -134,6 +134,18 @@ describe('after a run', () => {
     ]);
   });
 
+  test('35 minutes that were lost with the signal come back in one tap', async () => {
+    const { phone, account } = await runOutdoors(300);
+    await lockFor(phone, 35 * 60);
+    await holdFinish();
+    await screen.findByText(/The run paused itself/);
+    await tap('I kept running: add 35 min');
+    await type('Distance', '8');
+    await tap('Save run');
+    await screen.findByLabelText('Today tab');
+    expect(savedSessions(account)).toMatchObject([{ durationSec: 2400, run: { distanceKm: 8 } }]);
+  });
+
   test('5 km in 24:58 is a pace of 5:00', async () => {
     await runOnTreadmill(24 * 60 + 58);
     await holdFinish();

@@ -20,6 +20,9 @@ function optionsFor<T extends Stress>(stresses: readonly T[]) {
   return stresses.map((value) => ({ value, label: STRESS_LABELS[value] }));
 }
 
+/** Longest first, which wraps them two and two. */
+const TO_AVOID = optionsFor(RESTRICTIONS).sort((a, b) => b.label.length - a.label.length);
+
 export function CheckInFields({ control }: Pick<CheckInForm, 'control'>) {
   const { field: pain } = useController({ control, name: 'pain' });
   const { field: areas, fieldState: areasState } = useController({ control, name: 'painAreas' });
@@ -70,7 +73,7 @@ export function CheckInFields({ control }: Pick<CheckInForm, 'control'>) {
       <ChipGroup
         multiple
         label="Avoid today"
-        options={optionsFor(RESTRICTIONS)}
+        options={TO_AVOID}
         value={restrictions.value}
         onChange={restrictions.onChange}
       />

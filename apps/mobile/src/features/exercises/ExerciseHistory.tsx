@@ -2,6 +2,7 @@ import {
   formatDay,
   formatRecord,
   formatRecordBasis,
+  isAssisted,
   liftProgression,
   personalRecords,
   workingSets,
@@ -15,6 +16,11 @@ import { useSavedSession } from '../session/savedSession';
 import { describeSets } from './exerciseWords';
 
 const OUTINGS_SHOWN = 5;
+const NOT_LOGGED = {
+  title: 'Not logged yet',
+  subtitle: 'Your sets will show here after a workout.',
+};
+const ASSISTED = { title: 'No records', subtitle: 'Its weight is help. Your sets are in History.' };
 
 export function ExerciseHistory({ exerciseId }: { exerciseId: string }) {
   const navigation = useNavigation();
@@ -36,9 +42,7 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }) {
       {outings.map((outing) => (
         <OutingRow key={outing.sessionId} outing={outing} />
       ))}
-      {outings.length === 0 && (
-        <ListRow title="Not logged yet" subtitle="Your sets will show here after a workout." />
-      )}
+      {outings.length === 0 && <ListRow {...(isAssisted(exerciseId) ? ASSISTED : NOT_LOGGED)} />}
     </ListGroup>
   );
 }

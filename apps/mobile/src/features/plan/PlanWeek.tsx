@@ -1,8 +1,9 @@
-import { formatCount, formatDay, type CalendarEntry } from '@plimsoll/training';
+import { formatCount, formatDay, formatDistance, type CalendarEntry } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { Badge, Icon, ListGroup, ListRow } from '../../ui';
 import { PlanRow } from './PlanRow';
+import { runningKm } from './preview';
 import type { Plan } from './usePlan';
 
 interface PlanWeekProps {
@@ -18,12 +19,15 @@ export function PlanWeek({ plan, week, entries }: PlanWeekProps) {
   const [open, setOpen] = useState(isCurrent);
   const done = entries.filter(({ status }) => status === 'done').length;
   const days = entries.map(({ day }) => formatDay(day, 'd MMM'));
+  const dates = `${days[0]} – ${days.at(-1)}`;
+  const km = runningKm(plan, entries);
+  const distance = formatDistance(km, plan.trainee.settings.distanceUnit, 0);
 
   return (
     <ListGroup>
       <ListRow
         title={`Week ${week}`}
-        subtitle={`${days[0]} – ${days.at(-1)}`}
+        subtitle={km > 0 ? `${dates} · ${distance}` : dates}
         tone={isCurrent ? 'accent' : undefined}
         badge={week === plan.trainee.program.lightWeek && <Badge small label="Light week" />}
         value={

@@ -44,6 +44,7 @@ export function AdjustSheet({ next, onEquipment, onPause, onClose }: AdjustSheet
       {times.length > 1 && (
         <ChipGroup
           label="I only have"
+          inThirds={times.length > SHORTER_MINUTES.length}
           options={times}
           value={minutes}
           onChange={(limit) => change.run(fitInto(plan, limit === NO_LIMIT ? undefined : limit))}

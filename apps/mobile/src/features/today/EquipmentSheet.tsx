@@ -48,6 +48,7 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }) {
       </ListGroup>
       <ChipGroup
         multiple
+        inThirds
         label="Or pick what you have"
         options={OPTIONS}
         value={picked}

@@ -11,10 +11,12 @@ import {
   A_MONDAY,
 } from '../../../../../../dev/sample';
 import { moveOptions } from '../../plan/moveOptions';
+import { runningKm } from '../../plan/preview';
 import { restInstead } from '../../plan/scheduleChanges';
 import { fitInto } from '../dayChanges';
 import { outlookAfter } from '../outlook';
 import { todayState } from '../todayState';
+import { whatWasPutBack, whenNext } from '../waitingWords';
 
 const BENCH = [{ exerciseId: 'bench-press', sets: 3, reps: 5, restSec: 180 }];
 const RUN = { kind: 'easy', distanceKm: 5, minutes: 30 };
@@ -64,4 +66,25 @@ test("a second choice keeps the day's first, and so does its Undo", () => {
   const { save, undo } = fitInto(aPlan({ dayChoices: [{ date: A_MONDAY, easier: true }] }), 20);
   expect(save[0].body).toEqual({ date: A_MONDAY, easier: true, minutes: 20 });
   expect(undo[0].body).toEqual({ date: A_MONDAY, easier: true });
+});
+
+test('the day after a missed session says where it went', () => {
+  const plan = aPlan({}, '2027-01-05');
+  expect(whenNext(plan, plan.calendar[0], 'first')).toMatch(
+    /^Your session from Mon 4 Jan has moved to tomorrow/,
+  );
+});
+
+test('a day taken by a missed session says where its own went', () => {
+  const plan = aPlan({}, '2027-01-06');
+  expect(whatWasPutBack(plan, plan.calendar[0])).toMatch(/has moved to Mon 11 Jan/);
+});
+
+test("a week's running adds what was run to what is to come, and leaves out what was skipped", () => {
+  const program = aProgram({ 1: RUN, 3: RUN, 5: RUN });
+  const run = aRun({ planned: aPlannedRef(1, 1) });
+  const sessions = [{ ...run, run: { ...run.run, distanceKm: 2, target: RUN } }];
+  const schedule = { programId: program.id, moves: [], skipped: ['w1d2'], pauses: [] };
+  const plan = aPlan({ program, sessions, schedule });
+  expect(runningKm(plan, plan.calendar.slice(0, 3))).toBe(7);
 });

@@ -3,6 +3,7 @@ import { exerciseById } from '@plimsoll/training';
 import { A_MONDAY, aLift, aTrainee, aWorkout } from '../../../../../../dev/sample';
 import { extraLift } from '../extraLift';
 import { easierOn } from '../pain';
+import { targetReason } from '../targetReason';
 import {
   after,
   exercisesOf,
@@ -101,4 +102,9 @@ describe('adding and skipping', () => {
       loadKg: 140,
     });
   });
+});
+
+test('a first set of 90 kg that is followed by sets of 80 says why', () => {
+  const workout = after(workoutOf([planned('back-squat', { loadKg: undefined })]), logged(90, 6));
+  expect(targetReason(workout.lifts[0], aTrainee())).toMatch(/^That set puts your max near 108 kg/);
 });

@@ -4,6 +4,7 @@ import { useTrainee } from '../../../context/useRecords';
 import { Button, Row, Stack, Text } from '../../../ui';
 import { RESISTANCE_LABELS } from '../../exercises/exerciseWords';
 import { nextAim, plannedAim, setsLeft, type ShownLift } from '../currentSet';
+import { targetReason } from '../targetReason';
 import { Plates } from './Plates';
 import { usePlayer } from './PlayerContext';
 
@@ -17,6 +18,7 @@ export function LiftTarget({
   const unit = trainee.settings.weightUnit;
   const targetKg = lift.target.loadKg ?? plannedAim(lift, trainee).loadKg;
   const nextKg = setsLeft(lift) > 0 ? nextAim(lift, trainee).loadKg : undefined;
+  const reason = targetReason(lift, trainee);
   return (
     <Stack gap="sm">
       <Row align="flex-start">
@@ -49,12 +51,12 @@ export function LiftTarget({
         </Stack>
         {exercise.resistance === 'barbell' && nextKg ? <Plates loadKg={nextKg} /> : null}
       </Row>
-      {lift.reason ? (
+      {reason ? (
         <Text
           variant="caption"
           tone={workout.decision?.kind === 'conservative' ? 'conservative' : 'muted'}
         >
-          {lift.reason}
+          {reason}
         </Text>
       ) : null}
       {targetKg === undefined && lift.sets.length === 0 && (

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  isAssisted,
   isLoaded,
   liftPreferenceSchema,
   type Exercise,
@@ -20,7 +21,7 @@ import { SetFormFields } from './SetFormFields';
 const bestReps = liftPreferenceSchema.shape.recentBest.unwrap().shape.reps;
 
 export function takesRecentBest(exercise: Exercise): boolean {
-  return isLoaded(exercise) && exercise.measure === 'reps';
+  return isLoaded(exercise) && exercise.measure === 'reps' && !isAssisted(exercise.id);
 }
 
 interface RecentBestSheetProps {

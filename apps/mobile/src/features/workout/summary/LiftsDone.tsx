@@ -9,10 +9,10 @@ import { useMemo } from 'react';
 
 import { useToday } from '../../../context/useClock';
 import { useTrainee } from '../../../context/useRecords';
-import { ListGroup, ListRow, Stack, Text } from '../../../ui';
+import { Badge, ListGroup, ListRow, Stack, Text } from '../../../ui';
 import { ExerciseDemo } from '../../exercises/ExerciseDemo';
 import { describeSets, describeTarget } from '../../exercises/exerciseWords';
-import { comingLifts, type NextTime } from './nextTime';
+import { comingLifts, goesUp, newReason, type NextTime } from './nextTime';
 
 /** Each lift as it was done, and what that makes of its next target. */
 export function LiftsDone({ session }: { session: StrengthSession }) {
@@ -21,12 +21,18 @@ export function LiftsDone({ session }: { session: StrengthSession }) {
   const coming = useMemo(() => comingLifts(trainee, today), [trainee, today]);
   const nextOf = (lift: LiftLog) => coming.find(({ exerciseId }) => exerciseId === lift.exerciseId);
   const done = session.lifts.filter((lift) => workingSets(lift).length > 0);
-  const looksAhead = done.some(nextOf);
+  const nextTimes = done.map(nextOf);
+  const looksAhead = nextTimes.some(Boolean);
   return (
     <Stack gap="sm">
       <ListGroup title={looksAhead ? 'Today and next time' : 'Exercises'}>
         {done.map((lift, index) => (
-          <LiftDone key={index} lift={lift} next={nextOf(lift)} />
+          <LiftDone
+            key={index}
+            lift={lift}
+            next={nextTimes[index]}
+            reason={newReason(nextTimes, index)}
+          />
         ))}
       </ListGroup>
       {looksAhead && (
@@ -38,26 +44,35 @@ export function LiftsDone({ session }: { session: StrengthSession }) {
   );
 }
 
-function LiftDone({ lift, next }: { lift: LiftLog; next?: NextTime }) {
+interface LiftDoneProps {
+  lift: LiftLog;
+  next?: NextTime;
+  reason?: string;
+}
+
+function LiftDone({ lift, next, reason }: LiftDoneProps) {
   const { ownExercises, settings } = useTrainee();
   const exercise = exerciseById(lift.exerciseId, ownExercises);
   return (
     <ListRow
       title={exercise.name}
       leading={<ExerciseDemo exerciseId={exercise.id} />}
+      badge={
+        next?.change && goesUp(next) ? <Badge small label={next.change} tone="progress" /> : null
+      }
       subtitle={
         <Stack gap="xxs">
           <Text variant="caption">{describeSets(workingSets(lift), settings.weightUnit)}</Text>
           {next && (
-            <>
-              <Text variant="caption" weight="semibold" tone="accent">
-                {`${formatDay(next.day)}: ${describeTarget(exercise, next.target, settings.weightUnit)}`}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {next.light ? `Light week. ${next.reason}` : next.reason}
-              </Text>
-            </>
+            <Text variant="caption" weight="semibold" tone="accent">
+              {`${formatDay(next.day)}: ${describeTarget(exercise, next.target, settings.weightUnit)}`}
+            </Text>
           )}
+          {reason ? (
+            <Text variant="caption" tone="muted">
+              {reason}
+            </Text>
+          ) : null}
         </Stack>
       }
     />

@@ -12,12 +12,21 @@ import { Row, StatCard } from '../../../ui';
 
 export function WorkoutStats({ session }: { session: StrengthSession }) {
   const { weightUnit } = useSettings();
-  const volume = formatNumber(fromKg(sessionVolumeKg(session), weightUnit));
+  const volumeKg = sessionVolumeKg(session);
+  const lifts = session.lifts.map(workingSets).filter((sets) => sets.length > 0);
   return (
     <Row>
-      <StatCard label="Volume" value={volume} unit={weightUnit} />
+      {volumeKg > 0 ? (
+        <StatCard
+          label="Volume"
+          value={formatNumber(fromKg(volumeKg, weightUnit))}
+          unit={weightUnit}
+        />
+      ) : (
+        <StatCard label="Exercises" value={lifts.length} />
+      )}
       <StatCard label="Time" value={formatClock(session.durationSec)} />
-      <StatCard label="Sets" value={session.lifts.flatMap(workingSets).length} />
+      <StatCard label="Sets" value={lifts.flat().length} />
     </Row>
   );
 }

@@ -33,3 +33,18 @@ export function comingLifts(trainee: Trainee, today: Day): NextTime[] {
       return next.lifts.map((lift) => ({ ...lift, day, light: next.planned.light }));
     });
 }
+
+export const goesUp = ({ change = '' }: NextTime) => change.startsWith('+');
+
+/** One lift's reason, unless a lift above it has said as much. */
+export function newReason(
+  lifts: readonly (NextTime | undefined)[],
+  index: number,
+): string | undefined {
+  const lift = lifts[index];
+  if (!lift) return undefined;
+  const saysTheSame = (other?: NextTime) =>
+    other && (other.reason === lift.reason || (goesUp(other) && goesUp(lift)));
+  if (lifts.slice(0, index).some(saysTheSame)) return undefined;
+  return lift.light ? `Light week. ${lift.reason}` : lift.reason;
+}
