@@ -2,7 +2,7 @@ import type { Dose } from '../loads/dose';
 import type { Exercise } from '../model/exercise';
 import type { LiftTarget, RunTarget } from '../model/targets';
 import type { DistanceUnit, WeightUnit } from '../model/vocabulary';
-import { MIN_RUN_MINUTES } from '../program';
+import { burstsName, MIN_RUN_MINUTES } from '../program';
 import { formatCount, formatDistance, formatLoad, formatNumber } from '../units/format';
 
 const KM_THAT_FILL_THE_SHORTEST_RUN = 1.9;
@@ -54,7 +54,7 @@ export function formatRunTarget(target: RunTarget, unit: DistanceUnit): string {
   const { intervals, runWalk, minutes, distanceKm = Infinity } = target;
   const size = formatRunSize(target, unit);
   if (intervals) {
-    const effort = target.kind === 'interval' ? 'fast' : 'strides';
+    const effort = target.kind === 'interval' ? 'fast' : burstsName(intervals.fastM);
     return `${size} with ${intervals.count} × ${intervals.fastM} m ${effort}`;
   }
   if (minutes === MIN_RUN_MINUTES && distanceKm < KM_THAT_FILL_THE_SHORTEST_RUN) {

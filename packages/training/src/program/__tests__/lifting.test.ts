@@ -74,6 +74,17 @@ test('two pull days stay in balance with a push day that has one exercise', () =
   expect([setsIn(week, 'push'), setsIn(week, 'pull')]).toEqual([4, 6]);
 });
 
+test("a short workout takes the week's last spare set", () => {
+  const [lowerBody] = firstWeek({
+    experience: 'beginner',
+    equipment: [],
+    weekdays: [4, 5, 7],
+    sessionMinutes: 60,
+    limitations: ['neck', 'shoulder'],
+  }).filter(({ title }) => title === 'Lower body');
+  expect(liftingSeconds(lowerBody.items)).toBeGreaterThanOrEqual(42 * 60);
+});
+
 test('starting on a Thursday puts Friday first, with the work that Fridays always have', () => {
   const [week1] = weeksOf(programFor({}, '2027-01-07'));
   expect(week1.map(({ weekday, title }) => [weekday, title])).toEqual([

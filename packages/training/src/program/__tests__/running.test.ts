@@ -50,6 +50,14 @@ describe('my week', () => {
     ]);
   });
 
+  test('and the strides grow into surges', () => {
+    const hybrid = { goal: 'hybrid', weekdays: [1, 2, 4, 6], sessionMinutes: 60, weeklyRunKm: 20 };
+    const bursts = runsIn(programFor(hybrid).sessions).flatMap(({ intervals }) => intervals ?? []);
+    expect(bursts.map(({ count, fastM }) => `${count}×${fastM}`).join(' ')).toBe(
+      '4×100 6×200 6×200 5×300 5×300 4×400 4×400',
+    );
+  });
+
   test('it has no intervals where even 15 minutes would be over a fifth of my running', () => {
     const fast = { goal: 'running', sessionMinutes: 30, weeklyRunKm: 25, recent5kSec: 867 };
     expect(titlesIn(1, fast)).toEqual(['Easy run with strides', 'Easy run', 'Easy run']);

@@ -215,9 +215,9 @@ describe('7. Sets, reps and order', () => {
 describe('8. Rest', () => {
   test('I rest 180 s after 6 reps or fewer, 120 s after other barbell lifts, and 60 s otherwise', () => {
     const rule = everyLift((item) => {
-      const { resistance, compound } = exerciseOf(item);
+      const { resistance } = exerciseOf(item);
       if (between(item.reps, 1, 6)) return item.restSec >= 180;
-      return item.restSec >= (resistance === 'barbell' && compound ? 120 : 60);
+      return item.restSec >= (resistance === 'barbell' ? 120 : 60);
     });
     expect(breaker(rule)).toBeUndefined();
   });
@@ -258,6 +258,16 @@ describe('11. Easy running', () => {
       const runs = runsIn(week);
       return minutesOf(runs.filter(({ kind }) => kind === 'interval')) * 5 <= minutesOf(runs);
     });
+    expect(breaker(rule)).toBeUndefined();
+  });
+
+  test('strides and surges take at most a fifth of an easy run', () => {
+    const rule = everyRun(
+      ({ kind, intervals, distanceKm }) =>
+        kind !== 'easy' ||
+        !intervals ||
+        (intervals.count * intervals.fastM * 5) / 1000 <= distanceKm,
+    );
     expect(breaker(rule)).toBeUndefined();
   });
 

@@ -51,7 +51,12 @@ const DOSES: Record<Experience, Record<Role, Dose>> = {
   },
 };
 
-const BRIEF = { reps: 8, seconds: 32, barbellRestSec: 120, restSec: 60 };
+const BRIEF = { reps: 8, seconds: 32 };
+const LEAST_REST_SEC = { barbell: 120, other: 60 };
+
+function leastRestSec({ resistance }: Exercise): number {
+  return LEAST_REST_SEC[resistance === 'barbell' ? 'barbell' : 'other'];
+}
 
 function roleOf({ id, measure, compound, pattern, resistance }: Exercise): Role {
   if (HEAVY_LIFTS.includes(id)) return 'heavy';
@@ -62,7 +67,8 @@ function roleOf({ id, measure, compound, pattern, resistance }: Exercise): Role 
 }
 
 export function doseOf(exercise: Exercise, experience: Experience): Dose {
-  const dose = DOSES[experience][roleOf(exercise)];
+  const usual = DOSES[experience][roleOf(exercise)];
+  const dose = { ...usual, restSec: Math.max(usual.restSec, leastRestSec(exercise)) };
   return exercise.id === 'deadlift'
     ? { ...dose, usualSets: MOST_DEADLIFT_SETS, mostSets: MOST_DEADLIFT_SETS }
     : dose;
@@ -73,6 +79,6 @@ export function briefDoseOf(exercise: Exercise, experience: Experience): Dose {
   return {
     ...doseOf(exercise, experience),
     work: work(exercise.measure === 'seconds' ? BRIEF.seconds : BRIEF.reps),
-    restSec: exercise.resistance === 'barbell' ? BRIEF.barbellRestSec : BRIEF.restSec,
+    restSec: leastRestSec(exercise),
   };
 }

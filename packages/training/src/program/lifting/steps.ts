@@ -17,8 +17,10 @@ const addRest = (lift: Lift): Lift => ({
   dose: { ...lift.dose, restSec: lift.dose.restSec + REST_STEP_SEC },
 });
 
-const canRestLonger = ({ exercise, dose }: Lift) =>
-  dose.restSec + REST_STEP_SEC <= LONGEST_REST_SEC[exercise.compound ? 'compound' : 'other'];
+const roomToRest = ({ exercise, dose }: Lift) =>
+  LONGEST_REST_SEC[exercise.compound ? 'compound' : 'other'] - dose.restSec;
+
+const canRestLonger = (lift: Lift) => roomToRest(lift) >= REST_STEP_SEC;
 
 /** The essential lifts reach three sets, and then the template is worked through in order. */
 export const BUILD_UP: Step[] = [
@@ -32,7 +34,10 @@ export const BUILD_UP: Step[] = [
   },
 ];
 
-/** A workout that is still short gets extra sets, then extra lifts, then longer rests. */
+/**
+ * A workout that is still short gets extra sets, then extra lifts, then longer rests. Last comes a
+ * lift of one set, where the week has room for only that.
+ */
 export const TOP_UP: Step[] = [
   {
     candidates: ({ planned }) => planned.filter(({ sets, dose }) => sets < dose.mostSets),
@@ -42,5 +47,15 @@ export const TOP_UP: Step[] = [
     candidates: ({ spare }) => spare.filter(({ sets, dose }) => sets < dose.mostSets),
     change: addSets,
   },
-  { candidates: (workout) => liftsIn(workout).filter(canRestLonger), change: addRest },
+  {
+    candidates: (workout) =>
+      liftsIn(workout)
+        .filter(canRestLonger)
+        .sort((a, b) => roomToRest(b) - roomToRest(a)),
+    change: addRest,
+  },
+  {
+    candidates: ({ planned, spare }) => [...planned, ...spare].filter(({ sets }) => sets === 0),
+    change: (lift) => ({ ...lift, sets: 1 }),
+  },
 ];

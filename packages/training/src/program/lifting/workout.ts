@@ -8,7 +8,7 @@ import type { Dose } from './doses';
 
 export const MAIN_PATTERNS: readonly Pattern[] = ['squat', 'hinge', 'push', 'pull'];
 
-/** One set is not worth setting a lift up for. */
+/** One set is seldom worth setting a lift up for. */
 export const FEWEST_SETS = 2;
 
 export interface Lift {

@@ -13,6 +13,20 @@ const MOST_RUN_WALK_MINUTES = 30;
 
 /** The length of an interval repeat, by week. */
 const FAST_M: Record<number, number> = { 1: 400, 2: 400, 3: 600, 5: 600, 6: 800, 7: 800, 8: 1000 };
+/** Strides grow into surges, for a runner with enough running behind them. */
+const SURGE_M: Record<number, number> = { 2: 200, 3: 200, 5: 300, 6: 300, 7: 400, 8: 400 };
+const LEAST_WEEKLY_KM_FOR_SURGES = 12;
+
+function fastMetresIn(
+  week: number,
+  { kind, strides }: RunDay,
+  { weeklyRunKm }: ProfileAnswers,
+): number | undefined {
+  if (kind === 'interval') return FAST_M[week];
+  if (!strides) return undefined;
+  const surgeM = weeklyRunKm >= LEAST_WEEKLY_KM_FOR_SURGES ? SURGE_M[week] : undefined;
+  return surgeM ?? STRIDES.fastM;
+}
 
 /** The light week is a shorter copy of the week before it. */
 function weeksOfGrowth(week: number): number {
@@ -33,17 +47,17 @@ function runWalkInWeek(week: number, jogsAWeek: number, answers: ProfileAnswers)
 /** The target for one of a week's `runs`. */
 export function runInWeek(
   week: number,
-  { kind, strides }: RunDay,
+  run: RunDay,
   runs: readonly RunDay[],
   answers: ProfileAnswers,
 ): RunTarget {
   if (isNewToRunning(answers)) return runWalkInWeek(week, runs.length, answers);
 
   const pace = easyPaceSecPerKm(answers);
-  const kinds = runs.map((run) => run.kind);
+  const { kind } = run;
+  const kinds = runs.map((each) => each.kind);
   const km = distancesAfter(weeksOfGrowth(week), kinds, answers)[kind];
-  const fastM = strides ? STRIDES.fastM : FAST_M[week];
-  if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, fastM);
+  if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, fastMetresIn(week, run, answers));
 
   // A tenth of a kilometre is too coarse a cut for the shortest runs.
   const lightKm = roundTo(km * LIGHT_WEEK_SHARE, km < 2 ? 2 : 1);
