@@ -1,4 +1,5 @@
 import { clamp } from '../units/numbers';
+import { metresCutOff } from './cutCorners';
 import { secondsBetween, speedBetween, type UsableFix } from './fix';
 import { metresBetween, offsetFrom, type Offset } from './geo';
 
@@ -11,8 +12,10 @@ const MIN_LEG_M = 12;
 const MAX_LEG_M = 24;
 /** A fix that reports a worse accuracy raises both limits in proportion. */
 const USUAL_ACCURACY_M = 10;
-/** A corner that adds less is not worth a point of the route. */
-const MIN_CORNER_M = 0.1;
+/** A corner nearer than this to the straight line is not worth a point of the route. */
+const MIN_CORNER_M = 1;
+/** A corner is believed where it lies this many times as far out as drift would put it. */
+const CORNER_DRIFTS = 1.4;
 /** Jitter is averaged over about this many fixes. */
 const JITTER_FIXES = 30;
 /** In metres a second. */
@@ -28,14 +31,16 @@ export interface Leg {
   velocity: Offset | null;
   /** How much the velocity changes from fix to fix. A runner's hardly does, so this is noise. */
   jitter: number;
+  /** What turns between sparse fixes have hidden. */
+  unseenM: number;
 }
 
 export function firstLeg(fix: UsableFix): Leg {
-  return { start: fix, bend: fix, end: fix, velocity: null, jitter: 0 };
+  return { start: fix, bend: fix, end: fix, velocity: null, jitter: 0, unseenM: 0 };
 }
 
 export function legAfter(leg: Leg): Leg {
-  return { ...leg, start: leg.end, bend: leg.end };
+  return { ...leg, start: leg.end, bend: leg.end, unseenM: 0 };
 }
 
 function metresVia({ start, bend, end }: Leg): number {
@@ -54,8 +59,9 @@ export function extendLeg(leg: Leg, fix: UsableFix): Leg {
   const before = leg.velocity ?? velocity;
   const change = Math.hypot(velocity.x - before.x, velocity.y - before.y);
   const jitter = leg.jitter + (change - leg.jitter) / JITTER_FIXES;
+  const unseenM = leg.unseenM + metresCutOff(before, velocity, secondsBetween(leg.end.t, fix.t));
 
-  const kept = { ...leg, end: fix, velocity, jitter };
+  const kept = { ...leg, end: fix, velocity, jitter, unseenM };
   const moved = { ...kept, bend: leg.end };
   return metresVia(moved) > metresVia(kept) ? moved : kept;
 }
@@ -71,10 +77,11 @@ export function isOnTheMove({ start, end }: Leg): boolean {
   return speedBetween(start, end) >= SLOW_WALK;
 }
 
-/** Where the leg went: its end, after its bend if that adds more than drift would. */
+/** Where the leg went: its end, after its bend if drift cannot explain that. */
 export function waypointsOf(leg: Leg): UsableFix[] {
   const { start, bend, end, jitter } = leg;
-  const detour = metresVia(leg) - metresBetween(start, end);
+  const sideways = Math.sqrt(Math.max(metresVia(leg) ** 2 - metresBetween(start, end) ** 2, 0)) / 2;
   const drift = jitter * Math.sqrt(secondsBetween(start.t, end.t));
-  return isOnTheMove(leg) && detour > Math.max(drift, MIN_CORNER_M) ? [bend, end] : [end];
+  const isCorner = sideways > Math.max(CORNER_DRIFTS * drift, MIN_CORNER_M);
+  return isOnTheMove(leg) && isCorner ? [bend, end] : [end];
 }

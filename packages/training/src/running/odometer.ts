@@ -44,7 +44,7 @@ function startAt({ odometer, marks }: Reading, fix: UsableFix): Reading {
 function countLeg(reading: Reading, leg: Leg): Reading {
   const { odometer } = reading;
   const marks = [...reading.marks];
-  let { metres } = odometer;
+  let metres = odometer.metres + leg.unseenM;
   let from = leg.start;
   for (const fix of waypointsOf(leg)) {
     metres += metresBetween(from, fix);

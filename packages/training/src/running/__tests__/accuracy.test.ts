@@ -40,3 +40,8 @@ test('a receiver that scatters every fix by 2 m still measures 5 km within 1%', 
   const { distanceKm } = measureStretches([withScatter(clean, 1, 2)]);
   expect(Math.abs(distanceKm - 5)).toBeLessThanOrEqual(0.05);
 });
+
+test('5 km round a city block, with a fix every ten seconds, is within 2.5%', () => {
+  const sparse = fixesOf({ metres: 5000, course: block(80, 160), secPerKm: 330, everySec: 10 });
+  expect(Math.abs(measureStretches([sparse]).distanceKm - 5)).toBeLessThanOrEqual(0.125);
+});
