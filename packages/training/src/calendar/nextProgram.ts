@@ -1,17 +1,18 @@
-import { heldRun, plannedRunsIn } from '../decision/runs/heldRun';
-import { hitTarget, kmIn, normalRuns } from '../decision/runs/pastRuns';
 import type { Day } from '../model/fields';
 import type { ProfileAnswers } from '../model/profile';
+import type { Program } from '../model/program';
 import type { Entry } from '../model/records';
+import { untouchedSchedule } from '../model/schedule';
 import type { Trainee } from '../model/trainee';
 import { generateProgram } from '../program';
-import { daysBetween, shiftDay } from '../units/days';
-import { roundTo, sum } from '../units/numbers';
-import { DAYS_OFF_TO_RESTART } from './timeOff';
-
-/** Until then, what the trainee told us counts for more than what a short week had room for. */
-const WEEKS_TO_REPLACE_STATED_BASE = 4;
-const SHARE_KEPT_AFTER_LONG_BREAK = 0.7;
+import { shiftDay } from '../units/days';
+import { roundTo } from '../units/numbers';
+import { clashBetween } from './clashes';
+import { resumeProgram } from './pauses';
+import { planCalendar } from './planCalendar';
+import { plannedDayOf } from './programDays';
+import { weeklyKmReached } from './runningReached';
+import { pauseToComeBackFrom } from './timeOff';
 
 /**
  * The records that start the next program, or a regenerated one. Loads need no carrying, since
@@ -26,33 +27,38 @@ export function nextProgramEntries(
   const carried = restated
     ? answers
     : { ...answers, weeklyRunKm: roundTo(weeklyKmReached(trainee, today), 1) };
-  const trainedToday = trainee.sessions.some(
-    ({ day, state, planned }) => day === today && state === 'finished' && planned,
-  );
-  const startDate = trainedToday ? shiftDay(today, 1) : today;
   // The program goes first, so that no profile ever names one that was not saved.
   return [
-    { kind: 'program', body: generateProgram(carried, { id, startDate }) },
+    { kind: 'program', body: programAfterRecovery(trainee, carried, id, today) },
+    ...carriedPause(trainee, id, today),
     { kind: 'profile', body: { ...carried, activeProgramId: id } },
   ];
 }
 
-function weeklyKmReached(trainee: Trainee, today: Day): number {
-  const { profile, program, sessions } = trainee;
-  const runs = normalRuns(sessions).filter(({ planned }) => planned.programId === program.id);
-  const [last] = runs;
-  if (!last) return profile.weeklyRunKm;
+/** It starts today, unless that would double up with the last session or clash with it. */
+function programAfterRecovery(
+  trainee: Trainee,
+  answers: ProfileAnswers,
+  id: string,
+  today: Day,
+): Program {
+  const last = trainee.sessions.findLast(({ state, planned }) => state === 'finished' && planned);
+  const startDate = last?.day === today ? shiftDay(today, 1) : today;
+  const program = generateProgram(answers, { id, startDate });
 
-  const aWeek = plannedRunsIn(program, 1);
-  const kept = daysBetween(last.day, today) > DAYS_OFF_TO_RESTART ? SHARE_KEPT_AFTER_LONG_BREAK : 1;
+  const dayBefore = planCalendar(trainee, today).findLast(
+    ({ day, status }) => status === 'done' && day === shiftDay(startDate, -1),
+  );
+  const opener = program.sessions.find((planned) => plannedDayOf(program, planned) === startDate);
+  return clashBetween(dayBefore?.planned, opener)
+    ? generateProgram(answers, { id, startDate: shiftDay(startDate, 1) })
+    : program;
+}
 
-  if (last.target.runWalk) {
-    const steadyJog = runs.find((run) => run.target.runWalk?.walkSec === 0 && hitTarget(run));
-    if (!steadyJog) return profile.weeklyRunKm;
-    return kept * aWeek.length * kmIn(steadyJog.target.minutes ?? 0, trainee);
-  }
-
-  const reached = sum(aWeek.map((planned) => heldRun(trainee, planned).target.distanceKm ?? 0));
-  const isProven = last.planned.week > WEEKS_TO_REPLACE_STATED_BASE;
-  return kept * (isProven ? reached : Math.max(reached, profile.weeklyRunKm));
+/** A new program ends a pause, and its first session is still the first one back. */
+function carriedPause(trainee: Trainee, programId: string, today: Day): Entry[] {
+  const schedule = resumeProgram(trainee.schedule, today);
+  const pause = pauseToComeBackFrom({ ...trainee, schedule }, today);
+  if (!pause) return [];
+  return [{ kind: 'schedule', body: { ...untouchedSchedule(programId), pauses: [pause] } }];
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../model/fields';
 import { PROGRAM_WEEKS, type PlannedSession, type Program } from '../model/program';
 import type { Session } from '../model/session';
-import { RECENT_MONTHS, type Trainee } from '../model/trainee';
+import { mayHaveOlderHistory, type Trainee } from '../model/trainee';
 import { daysBetween, monthOf, shiftDay, weekdayOf } from '../units/days';
 import { remembered } from '../units/lists';
 import { clamp } from '../units/numbers';
@@ -37,7 +37,7 @@ export function finishedLongAgo(trainee: Trainee): PlannedSession[] {
   const { program, schedule, sessions } = trainee;
   const [oldest] = sessions;
   if (!oldest || monthOf(oldest.day) <= monthOf(program.startDate)) return [];
-  if (new Set(sessions.map(({ day }) => monthOf(day))).size < RECENT_MONTHS) return [];
+  if (!mayHaveOlderHistory(trainee)) return [];
 
   const finished = finishedSessions(trainee);
   const firstInView = program.sessions.findIndex(({ id }) => finished.has(id));

@@ -5,7 +5,7 @@ import { doseDone } from '../decision/lifts/performance';
 import { isNormal } from '../decision/verdict';
 import type { Dose } from '../loads/dose';
 import { estimatedOneRepMax } from '../loads/oneRepMax';
-import type { Exercise } from '../model/exercise';
+import { isAssisted, type Exercise } from '../model/exercise';
 import type { RunSession, Session } from '../model/session';
 import { oldestFirst, type Trainee } from '../model/trainee';
 import type { DecisionKind, DistanceUnit, WeightUnit } from '../model/vocabulary';
@@ -79,6 +79,7 @@ function liftImprovement(
   sessions: readonly Session[],
   unit: WeightUnit,
 ): Improvement[] {
+  if (isAssisted(exercise.id)) return [];
   const doses = outingsOf(sessions, exercise.id)
     .map(({ lift }) => doseDone(lift))
     .reverse();

@@ -7,6 +7,8 @@ import { daysBetween } from '../units/days';
 const DAYS_OFF_TO_HOLD = 7;
 const DAYS_OFF_TO_EASE = 14;
 export const DAYS_OFF_TO_RESTART = 28;
+/** After twelve weeks away from a lift or from running, the old numbers are no longer safe. */
+export const DAYS_OFF_TO_LOSE_FORM = 84;
 const DAYS_TO_SETTLE_BACK = 7;
 
 export interface TimeOff {
@@ -28,6 +30,14 @@ export function timeOffBefore(sessions: readonly Session[], day: Day): TimeOff |
 
   if (days < DAYS_OFF_TO_HOLD) return null;
   return { days, effect: days < DAYS_OFF_TO_EASE ? 'hold' : 'conservative' };
+}
+
+/** The most days from one run to the next, between a run on `from` and the day `to`. */
+export function longestRunGap(sessions: readonly Session[], from: Day, to: Day): number {
+  const runDays = sessions
+    .filter(({ type, state, day }) => type === 'run' && state === 'finished' && day > from)
+    .map(({ day }) => day);
+  return Math.max(...[...runDays, to].map((day, i) => daysBetween(runDays[i - 1] ?? from, day)));
 }
 
 /** The program has lain untouched for so long that a new one would serve better. */

@@ -3,9 +3,11 @@ import type { Day } from '../model/fields';
 import type { PlannedRef, Prescription } from '../model/prescription';
 import type { PlannedSession } from '../model/program';
 import type { Trainee } from '../model/trainee';
+import { liftStance } from './lifts/liftStance';
 import { prescribeWorkout } from './lifts/prescribeWorkout';
+import { PROGRESS_SHARE } from './runs/limits';
 import { prescribeRun } from './runs/prescribeRun';
-import { asksMore } from './runs/resize';
+import { asksMore, scaled } from './runs/resize';
 import { runStance } from './runs/runStance';
 import { situationOn, type Situation } from './situation';
 import { noIncrease, type Stance } from './stance';
@@ -19,13 +21,13 @@ const PROJECTED_LIGHT = noIncrease(`Light week. ${PROJECTED.reason}`);
 /** A planned session as it should be trained on `day`. */
 export function prescribe(trainee: Trainee, session: PlannedSession, day: Day): Prescription {
   const situation = situationOn(trainee, day, session.week === trainee.program.lightWeek);
-  const stance = session.type === 'run' ? runStance(situation) : situation.stance;
+  const stance = session.type === 'run' ? runStance(situation) : liftStance(situation);
   return prescriptionIn({ ...situation, stance }, session);
 }
 
 /**
  * A later session, with nothing that holds only for today. Loads are as they stand, and a later
- * week's run is the plan's forecast unless the trainee is already past it.
+ * week's run is the plan's forecast unless the trainee is already past it, or too far behind.
  */
 export function project(trainee: Trainee, session: PlannedSession, today: Day): Prescription {
   const { limitations: avoid, equipment } = trainee.profile;
@@ -37,9 +39,12 @@ export function project(trainee: Trainee, session: PlannedSession, today: Day): 
   );
   if (asItStands.type !== 'run' || session.type !== 'run') return asItStands;
 
-  const willGrow =
-    session.week > programWeekOn(trainee, today) && asksMore(session.runTarget, asItStands.target);
-  return willGrow ? { ...asItStands, target: session.runTarget } : asItStands;
+  const weeksAhead = session.week - programWeekOn(trainee, today);
+  if (weeksAhead <= 0 || !asksMore(session.runTarget, asItStands.target)) return asItStands;
+
+  const mostInReach = scaled(asItStands.target, PROGRESS_SHARE ** (weeksAhead + 1), trainee);
+  const isOutOfReach = !mostInReach.runWalk && asksMore(session.runTarget, mostInReach);
+  return { ...asItStands, target: isOutOfReach ? mostInReach : session.runTarget };
 }
 
 function prescriptionIn(situation: Situation, session: PlannedSession): Prescription {

@@ -1,6 +1,7 @@
 import { pauseToComeBackFrom, timeOffBefore } from '../calendar/timeOff';
 import type { CheckIn } from '../model/checkIn';
 import type { Day } from '../model/fields';
+import type { Session } from '../model/session';
 import type { Trainee } from '../model/trainee';
 import type { DecisionKind } from '../model/vocabulary';
 import { formatList } from '../units/format';
@@ -85,6 +86,21 @@ function fromTimeOff({ sessions }: Trainee, day: Day): Stance | undefined {
   return timeOff.effect === 'conservative'
     ? conservative(`${back}, so you ease in.`)
     : noIncrease(`${back}, so nothing goes up until next week.`);
+}
+
+/** Lifting does not keep the legs ready for impact, nor running the body ready for load. */
+export function fromTimeAwayFrom(
+  type: Session['type'],
+  { sessions }: Trainee,
+  day: Day,
+): Stance | undefined {
+  const ofType = sessions.filter((session) => session.type === type);
+  const timeOff = timeOffBefore(ofType, day);
+  if (timeOff?.effect !== 'conservative') return undefined;
+  const missing = type === 'run' ? 'a run' : 'lifting';
+  return conservative(
+    `First week back after ${timeOff.days} days without ${missing}, so you ease in.`,
+  );
 }
 
 function fromPause(trainee: Trainee, day: Day): Stance | undefined {

@@ -42,6 +42,11 @@ function recentSessions(sessions: readonly Session[]): Session[] {
   return oldestFirst(sessions.filter((session) => recent.has(monthOf(session.day))));
 }
 
+/** There may be older sessions than those that the rules are given. */
+export function mayHaveOlderHistory({ sessions }: Pick<Trainee, 'sessions'>): boolean {
+  return new Set(sessions.map(({ day }) => monthOf(day))).size >= RECENT_MONTHS;
+}
+
 /** Null until there is a profile and the program that it names. */
 export function traineeFrom(records: readonly Pick<SyncRecord, 'kind' | 'body'>[]): Trainee | null {
   const [profile] = bodiesOf('profile', records);

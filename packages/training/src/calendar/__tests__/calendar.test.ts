@@ -225,3 +225,10 @@ describe('time away', () => {
     );
   });
 });
+
+test('as a new runner, I am warned before I put two jogs back to back', () => {
+  const trainee = aTrainee({ answers: { goal: 'running', weekdays: [1, 3, 5] } });
+  expect(moveWarning(trainee, 'w1d1', TUE, MON)).toBe(
+    'This puts two jogs back to back. New runners need a day between them.',
+  );
+});

@@ -1,7 +1,7 @@
-import { aLift, aPlannedRef, aProgram, aTrainee, aWorkout } from '../../../../../dev/sample';
+import { aLift, aPlannedRef, aProgram, aRun, aTrainee, aWorkout } from '../../../../../dev/sample';
 import { CONSERVATIVE, dayIn, ran } from '../../decision/__tests__/scenes';
-import { traineeFrom } from '../../model';
-import { nextProgramEntries, reviewProgram } from '..';
+import { assistedId, traineeFrom } from '../../model';
+import { nextProgramEntries, pauseProgram, reviewProgram } from '..';
 
 const easy = (distanceKm) => ({ kind: 'easy', distanceKm });
 const jogs = (jogSec, walkSec) => ({ kind: 'easy', minutes: 30, runWalk: { jogSec, walkSec } });
@@ -47,6 +47,29 @@ describe('the next program', () => {
 
   test('a month without running takes 30% off', () => {
     expect(next(runner(), { today: dayIn(14) }).profile.weeklyRunKm).toBe(8.4);
+  });
+
+  test('a month of only free runs takes nothing off', () => {
+    const trainee = runner();
+    const sessions = [...trainee.sessions, aRun({ day: dayIn(11) })];
+    expect(next({ ...trainee, sessions }, { today: dayIn(14) }).profile.weeklyRunKm).toBe(12);
+  });
+
+  test('a year without running takes half', () => {
+    expect(next(runner(), { today: dayIn(60) }).profile.weeklyRunKm).toBe(6);
+  });
+
+  test("does not open with the muscles of yesterday's workout", () => {
+    const lifter = aTrainee({ sessions: [aWorkout({ planned: aPlannedRef(1, 1) })] });
+    const { program } = next(lifter, { today: dayIn(1, 2), weekdays: [2, 4, 6] });
+    expect(program.sessions[0].weekday).toBe(4);
+  });
+
+  test('remembers that I am coming back from illness', () => {
+    const schedule = pauseProgram(runner().schedule, 'illness', '2027-02-25');
+    expect(next({ ...runner(), schedule }).schedule.pauses).toEqual([
+      { cause: 'illness', from: '2027-02-25', until: '2027-03-01' },
+    ]);
   });
 
   test('someone who jogs the whole way becomes a runner', () => {
@@ -95,6 +118,12 @@ describe('the review', () => {
       { name: 'Back squat', from: '80 kg × 5', to: '100 kg × 5', percent: 25 },
       { name: 'Push-up', from: '8 reps', to: '12 reps', percent: 50 },
     ]);
+  });
+
+  test('more help on an assisted lift is no improvement', () => {
+    const assisted = (loadKg) => aLift(assistedId('pull-up'), { loadKg });
+    const sessions = [lifted(1, assisted(20)), lifted(8, assisted(30))];
+    expect(reviewProgram(aTrainee({ sessions })).lifting).toEqual([]);
   });
 
   test('compares whole weeks of running, easier runs included', () => {

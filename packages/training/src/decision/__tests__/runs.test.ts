@@ -246,3 +246,8 @@ describe('a preview', () => {
     expect(previewOf(3)).toBe('30 min: jog 2 min, walk 90 s');
   });
 });
+
+test('a sore knee takes the fast repeats out of my intervals', () => {
+  const feel = { pain: 2, painAreas: ['knee'] };
+  expect(read(run({ feel, sessions: [] }, INTERVALS))).toBe('6 km at a talking pace');
+});

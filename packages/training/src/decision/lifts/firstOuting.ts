@@ -2,7 +2,7 @@ import { isLoaded } from '../../loads/loadable';
 import { beginnerLoad, loadAfterFirstSet, MAX_STARTING_REPS } from '../../loads/startingLoad';
 import type { Exercise } from '../../model/exercise';
 import type { LiftPreference } from '../../model/liftPreference';
-import type { Trainee } from '../../model/trainee';
+import { mayHaveOlderHistory, type Trainee } from '../../model/trainee';
 import { formatLoad } from '../../units/format';
 import type { LiftStep } from './liftStep';
 
@@ -10,16 +10,14 @@ function startingAmount({ measure }: Exercise, planned: number): number {
   return measure === 'reps' ? Math.min(planned, MAX_STARTING_REPS) : planned;
 }
 
-export function firstOuting(
-  exercise: Exercise,
-  planned: number,
-  { profile, weights }: Trainee,
-): LiftStep {
+export function firstOuting(exercise: Exercise, planned: number, trainee: Trainee): LiftStep {
+  const { profile, weights } = trainee;
+  const opening = mayHaveOlderHistory(trainee) ? 'Not trained in recent months' : 'First time';
   if (!isLoaded(exercise)) {
     return {
       loadKg: 0,
       amount: planned,
-      reason: 'First time: what you do today sets the next target.',
+      reason: `${opening}: what you do today sets the next target.`,
     };
   }
   if (profile.experience === 'beginner') {
@@ -27,12 +25,12 @@ export function firstOuting(
     return {
       loadKg: beginnerLoad(exercise, weights),
       amount: planned,
-      reason: `First time: start ${start} and learn the movement. Next time follows what you lift.`,
+      reason: `${opening}: start ${start} and learn the movement. Next time follows what you lift.`,
     };
   }
   return {
     amount: startingAmount(exercise, planned),
-    reason: 'First time: your first set finds the load for the rest.',
+    reason: `${opening}: your first set finds the load for the rest.`,
   };
 }
 

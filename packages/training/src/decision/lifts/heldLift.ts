@@ -5,13 +5,14 @@ import { stepUp } from '../../loads/steps';
 import type { Exercise } from '../../model/exercise';
 import { workingSets, type LiftLog } from '../../model/liftLog';
 import type { WeightsOwned } from '../../model/weights';
+import { formatLoad } from '../../units/format';
 import { formatAmount, formatDose } from '../format';
 import type { Situation } from '../situation';
 import type { LiftStep } from './liftStep';
 import { lastOuting, type Outing } from './outings';
 import { amountOf, doseDone, madeAnySet, missedReps } from './performance';
 
-/** Last time's effort again. It is `converted` where that takes other reps or another load. */
+/** Last time's effort again. It is `converted` where that is not the target that it had then. */
 export type HeldStep = LiftStep & Dose & { converted: boolean };
 
 export function heldLift(
@@ -32,7 +33,10 @@ export function heldLift(
   const when = last === lastOuting(sessions, exercise.id) ? 'last time' : 'your last full session';
   const sameAmount = dose.amount === standing.amount;
   if (sameAmount && isSameLoad(dose.loadKg, standing.loadKg)) {
-    return { ...dose, converted: false, reason: `Same as ${when}.` };
+    const load = formatLoad(dose.loadKg, settings.weightUnit);
+    return isSameLoad(dose.loadKg, last.lift.target?.loadKg ?? dose.loadKg)
+      ? { ...dose, converted: false, reason: `Same as ${when}.` }
+      : { ...dose, converted: true, reason: `Follows your own choice of ${load} from ${when}.` };
   }
 
   const source = missedReps(last.lift) ? 'target from' : 'from';

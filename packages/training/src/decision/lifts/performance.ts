@@ -1,7 +1,11 @@
 import type { Dose } from '../../loads/dose';
+import { estimatedOneRepMax } from '../../loads/oneRepMax';
 import { workingSets, type LiftLog, type SetLog } from '../../model/liftLog';
+import type { LiftTarget } from '../../model/targets';
 import { groupBy } from '../../units/lists';
 import { sum } from '../../units/numbers';
+
+const LEAST_WORKING_SHARE = 0.8;
 
 /** The reps of a set or a target, or its seconds where it is timed. */
 export function amountOf({ reps, seconds }: Pick<SetLog, 'reps' | 'seconds'>): number {
@@ -12,16 +16,34 @@ export function madeAnySet(lift: LiftLog): boolean {
   return workingSets(lift).some((set) => amountOf(set) > 0);
 }
 
+/**
+ * Other apps seldom mark warm-ups. They are told by the second heaviest set that was made, since
+ * the heaviest may be a slip of the thumb.
+ */
+function withoutRamp(sets: readonly SetLog[]): SetLog[] {
+  const made = sets.filter((set) => amountOf(set) > 0).map(({ loadKg }) => loadKg);
+  const [, secondHeaviestKg = 0] = made.sort((a, b) => b - a);
+  return sets.filter(({ loadKg }) => loadKg >= secondHeaviestKg * LEAST_WORKING_SHARE);
+}
+
 /** The sets that speak for a lift: not extra ones, nor the guess that finds a new lift's load. */
 function judgedSets(lift: LiftLog): SetLog[] {
-  const sets = workingSets(lift).slice(0, lift.target?.sets);
-  const hadToFindLoad = lift.target !== undefined && lift.target.loadKg === undefined;
+  if (!lift.target) return withoutRamp(workingSets(lift));
+  const sets = workingSets(lift).slice(0, lift.target.sets);
+  const hadToFindLoad = lift.target.loadKg === undefined;
   return hadToFindLoad && sets.length > 1 ? sets.slice(1) : sets;
 }
 
+/** Fewer reps with so much more load that the set was the harder of the two. */
+function outweighs({ loadKg, reps }: SetLog, target?: LiftTarget): boolean {
+  if (!target?.loadKg || reps === 0) return false;
+  return estimatedOneRepMax(loadKg, reps) >= estimatedOneRepMax(target.loadKg, target.reps);
+}
+
 export function missedReps(lift: LiftLog): boolean {
-  const asked = lift.target ? amountOf(lift.target) : 1;
-  return judgedSets(lift).some((set) => amountOf(set) < asked);
+  const { target } = lift;
+  const asked = target ? amountOf(target) : 1;
+  return judgedSets(lift).some((set) => amountOf(set) < asked && !outweighs(set, target));
 }
 
 /** A lift that was skipped altogether was not left unfinished. */

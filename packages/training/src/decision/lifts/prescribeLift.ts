@@ -8,6 +8,7 @@ import type { LiftTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
 import { formatList, formatLoad } from '../../units/format';
 import { situationOn, type Situation } from '../situation';
+import { liftStance } from './liftStance';
 import { nextStep, type LiftStep } from './liftStep';
 import { amountOf } from './performance';
 
@@ -103,7 +104,8 @@ export function prescribeLift(
 ): PrescribedLift {
   const exercise = exerciseById(exerciseId, trainee.ownExercises);
   const light = nextSession(trainee, day)?.planned.week === trainee.program.lightWeek;
-  const situation = situationOn(trainee, day, light);
+  const today = situationOn(trainee, day, light);
+  const situation = { ...today, stance: liftStance(today) };
   const { target, reason } = liftOutcome(exercise, schemeFor(exercise, like), situation);
   // `like` has had the day's cut in sets already.
   return { exerciseId, target: { ...target, sets: like?.sets ?? target.sets }, reason };

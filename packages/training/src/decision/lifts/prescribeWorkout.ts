@@ -13,7 +13,10 @@ import { HIT_EVERY_REP } from './workoutVerdict';
 
 type Lift = Slot & LiftOutcome;
 
-const FIRST_TIME = notEarned('these lifts are new, so today sets your baseline', HIT_EVERY_REP);
+const FIRST_TIME = notEarned(
+  'these lifts have no recent sets, so today sets your baseline',
+  HIT_EVERY_REP,
+);
 const OUTGROWN: Verdict = { earned: true, because: 'you are ready for a harder variation' };
 
 export function prescribeWorkout(

@@ -1,3 +1,5 @@
+import { DAYS_OFF_TO_LOSE_FORM, longestRunGap } from '../../calendar/timeOff';
+import type { Day } from '../../model/fields';
 import type { PlannedRun, Program } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
@@ -9,6 +11,7 @@ import { atDistance, madeEasy, scaled } from './resize';
 
 /** Two bad days are no reason to lose more than this. */
 const LEAST_SHARE_AFTER_MISSES = 0.7;
+export const SHARE_KEPT_AFTER_MONTHS_OFF = 0.5;
 
 export interface HeldRun {
   target: RunTarget;
@@ -16,6 +19,8 @@ export interface HeldRun {
   last?: PastRun;
   /** It fell short twice running, so it has been made easier. */
   backedOff: boolean;
+  /** Months without running have set it back. */
+  restarted?: boolean;
 }
 
 export function plannedRunsIn({ sessions }: Program, week: number): PlannedRun[] {
@@ -34,17 +39,26 @@ export function sameRunIn(program: Program, week: number, planned: PlannedRun): 
  * A planned run at the size that the trainee has reached. The plan's later weeks are only a
  * forecast: each weekday's run starts as week 1 has it, and from then on follows what was done.
  */
-export function heldRun(trainee: Trainee, planned: PlannedRun): HeldRun {
-  const { program } = trainee;
+export function heldRun(trainee: Trainee, planned: PlannedRun, day: Day): HeldRun {
+  const { program, sessions } = trainee;
   const opening = sameRunIn(program, 1, planned);
-  const held = planned.runTarget.runWalk
+  const reached = planned.runTarget.runWalk
     ? heldRunWalk(trainee, opening)
     : heldDistance(trainee, planned, opening);
+  const daysOff = reached.last ? longestRunGap(sessions, reached.last.day, day) : 0;
+  const held = daysOff > DAYS_OFF_TO_LOSE_FORM ? startedAgain(reached.target, trainee) : reached;
   if (planned.week !== program.lightWeek) return held;
 
   const lightShare =
     sizeOf(planned.runTarget) / sizeOf(sameRunIn(program, planned.week - 1, planned));
   return { ...held, target: scaled(held.target, lightShare, trainee) };
+}
+
+function startedAgain(reached: RunTarget, trainee: Trainee): HeldRun {
+  const target = reached.runWalk
+    ? { ...reached, runWalk: RUN_WALK_LADDER[0] }
+    : scaled(madeEasy(reached), SHARE_KEPT_AFTER_MONTHS_OFF, trainee);
+  return { target, backedOff: false, restarted: true };
 }
 
 function sizeOf({ distanceKm, minutes = 1 }: RunTarget): number {

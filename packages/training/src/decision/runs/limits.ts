@@ -1,3 +1,4 @@
+import type { Day } from '../../model/fields';
 import type { PlannedRun } from '../../model/program';
 import type { Trainee } from '../../model/trainee';
 import { minutesAvailableFor } from '../../program';
@@ -23,14 +24,16 @@ export function atTimeLimit(minutes: number): Verdict {
 }
 
 /** The furthest that a run may grow, and what stops it there. */
-export function distanceLimit(
-  trainee: Trainee,
-  planned: PlannedRun,
-): { km: number; verdict: Verdict } {
+export interface DistanceLimit {
+  km: number;
+  verdict: Verdict;
+}
+
+export function distanceLimit(trainee: Trainee, planned: PlannedRun, day: Day): DistanceLimit {
   const { profile, program, settings } = trainee;
   const minutes = minutesAvailableFor(planned.runTarget.kind, profile);
   const { distanceKm: openingKm = Infinity } = sameRunIn(program, 1, planned);
-  const { roomKm, normalKm } = roomInWeek(trainee, planned);
+  const { roomKm, normalKm } = roomInWeek(trainee, planned, day);
   const usual = formatDistance(normalKm, settings.distanceUnit);
   const atWeeklyLimit = notEarned(
     `this week is at its limit, 10% over your usual ${usual}`,

@@ -11,7 +11,7 @@ import { heldRun, type HeldRun } from './heldRun';
 import { kmIn } from './pastRuns';
 import { atDistance, madeEasy, scaled } from './resize';
 import { progressedRun } from './runProgress';
-import { isRestAdvised, mustWalk } from './runStance';
+import { isRestAdvised, legPain, mustWalk } from './runStance';
 
 const CONSERVATIVE_SHARE = 0.8;
 const LONGEST_WALK_MINUTES = 60;
@@ -19,10 +19,11 @@ const LONGEST_WALK_MINUTES = 60;
 type PrescribedRun = Omit<RunPrescription, 'type' | 'planned'> & { cut: boolean };
 
 export function prescribeRun(planned: PlannedRun, situation: Situation): PrescribedRun {
-  const { trainee, choice } = situation;
-  const held = heldRun(trainee, planned);
+  const { trainee, day, choice } = situation;
+  const held = heldRun(trainee, planned, day);
   const { target: decided, ...decision } = decideRun(planned, held, situation);
-  const fitted = withinMinutes(decided, choice?.minutes ?? Infinity, trainee);
+  const spared = decided.intervals && legPain(situation) ? madeEasy(decided) : decided;
+  const fitted = withinMinutes(spared, choice?.minutes ?? Infinity, trainee);
   const walked = mustWalk(situation);
   const target = walked ? walkFor(fitted) : fitted;
 
@@ -30,9 +31,10 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
   const changes = [
     situation.light && 'Light week',
     held.backedOff && 'Eased after two short runs',
+    held.restarted && 'Scaled back after months off',
     walked ? 'Walk in place of the run' : changeFrom(held.target, target, distanceUnit),
     planned.runTarget.intervals && !target.intervals && 'No fast repeats',
-    fitted !== decided && `Cut to ${choice?.minutes} min`,
+    fitted !== spared && `Cut to ${choice?.minutes} min`,
   ].filter((change) => typeof change === 'string');
 
   return {
@@ -47,14 +49,14 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
 function decideRun(
   planned: PlannedRun,
   held: HeldRun,
-  { trainee, stance, choice }: Situation,
+  { trainee, day, stance, choice }: Situation,
 ): Omit<Decision, 'changes'> & { target: RunTarget } {
   const { kind, reason } = stance;
   if (kind === 'conservative') {
     return { kind, reason, target: scaled(madeEasy(held.target), CONSERVATIVE_SHARE, trainee) };
   }
 
-  const step = kind === 'progress' ? progressedRun(trainee, planned, held) : undefined;
+  const step = kind === 'progress' ? progressedRun(trainee, planned, held, day) : undefined;
   const { minutes = 0 } = step?.target ?? held.target;
   if (choice?.minutes && choice.minutes < minutes) {
     const shortOfTime = `You have ${choice.minutes} minutes today. The full run is back next time.`;

@@ -1,10 +1,11 @@
+import type { Day } from '../../model/fields';
 import type { PlannedRun } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
 import type { RunKind } from '../../model/vocabulary';
 import { MAX_RPE_TO_PROGRESS, notEarned, rpeText, type Verdict } from '../verdict';
 import type { HeldRun } from './heldRun';
-import { distanceLimit, PROGRESS_SHARE } from './limits';
+import { distanceLimit, PROGRESS_SHARE, type DistanceLimit } from './limits';
 import { hitTarget, normalRuns } from './pastRuns';
 import { atDistance } from './resize';
 import { withMoreJogging } from './runWalkProgress';
@@ -25,14 +26,22 @@ export interface RunStep {
 }
 
 /** A run's step on a day that allows Progress. */
-export function progressedRun(trainee: Trainee, planned: PlannedRun, held: HeldRun): RunStep {
+export function progressedRun(
+  trainee: Trainee,
+  planned: PlannedRun,
+  held: HeldRun,
+  day: Day,
+): RunStep {
   const step = { target: held.target, verdict: runVerdict(trainee, held) };
   if (!step.verdict.earned) return step;
   const { runWalk } = held.target;
-  return runWalk ? withMoreJogging(trainee, runWalk, step) : further(trainee, planned, step);
+  return runWalk
+    ? withMoreJogging(trainee, runWalk, step)
+    : further(trainee, distanceLimit(trainee, planned, day), step);
 }
 
 function runVerdict({ sessions }: Trainee, held: HeldRun): Verdict {
+  if (held.restarted) return notEarned('this run sets a new baseline after months off', FINISH_IT);
   const name = RUN_NAMES[held.target.kind];
   const last = normalRuns(sessions).find(({ kind }) => kind === held.target.kind);
   if (!last) return notEarned(`this first ${name} sets your baseline`, FINISH_IT);
@@ -49,9 +58,8 @@ function runVerdict({ sessions }: Trainee, held: HeldRun): Verdict {
   return { earned: true, because: `you finished your last ${name} at ${rpeText(last.rpe)}` };
 }
 
-function further(trainee: Trainee, planned: PlannedRun, { target, verdict }: RunStep): RunStep {
+function further(trainee: Trainee, limit: DistanceLimit, { target, verdict }: RunStep): RunStep {
   const { distanceKm: heldKm = 0 } = target;
-  const limit = distanceLimit(trainee, planned);
   const wanted = atDistance(
     target,
     Math.max(heldKm * PROGRESS_SHARE, heldKm + SMALLEST_STEP_KM),

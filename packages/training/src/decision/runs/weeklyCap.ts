@@ -1,3 +1,4 @@
+import type { Day } from '../../model/fields';
 import type { PlannedRun } from '../../model/program';
 import type { RunSession } from '../../model/session';
 import type { Trainee } from '../../model/trainee';
@@ -27,6 +28,7 @@ function runsByWeek({ program, sessions }: Trainee): Map<number, RunSession[]> {
 export function roomInWeek(
   trainee: Trainee,
   planned: PlannedRun,
+  day: Day,
 ): { roomKm: number; normalKm: number } {
   const { program, profile, schedule } = trainee;
   const weeks = runsByWeek(trainee);
@@ -43,7 +45,7 @@ export function roomInWeek(
 
   const othersToComeKm = undoneIn(planned.week)
     .filter(({ id }) => id !== planned.id && !schedule.skipped.includes(id))
-    .map((other) => heldRun(trainee, other).target.distanceKm ?? 0);
+    .map((other) => heldRun(trainee, other, day).target.distanceKm ?? 0);
   const othersKm = distanceOf(doneIn(planned.week)) + sum(othersToComeKm);
   return { roomKm: normalKm * MOST_OF_LAST_NORMAL_WEEK - othersKm, normalKm };
 }

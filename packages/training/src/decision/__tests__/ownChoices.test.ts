@@ -1,0 +1,39 @@
+import { aLift, anItem, trained, workout } from './scenes';
+
+const nextSquat = (...lifts) =>
+  workout([anItem('back-squat')], {
+    sessions: lifts.map((lift, index) => trained(6 - 3 * index, [lift])),
+  }).lifts[0];
+
+const askedFor100x5 = (done) => ({
+  ...aLift('back-squat', done),
+  target: aLift('back-squat', { loadKg: 100 }).target,
+});
+
+const imported = (...loads) => ({
+  exerciseId: 'back-squat',
+  sets: loads.map((loadKg) => ({ reps: 5, loadKg })),
+});
+
+test('120 kg × 3 in place of 100 kg × 5 is no miss, even twice running', () => {
+  const heavier = askedFor100x5({ loadKg: 120, reps: 3 });
+  expect(nextSquat(heavier, heavier)).toMatchObject({ change: '+5 kg', target: { loadKg: 117.5 } });
+});
+
+test('102.5 kg × 2 in place of 100 kg × 5 still is', () => {
+  expect(nextSquat(askedFor100x5({ loadKg: 102.5, reps: 2 })).reason).toMatch(/you fell short/);
+});
+
+test('a target that follows my lighter load says so', () => {
+  expect(nextSquat(askedFor100x5({ loadKg: 80 })).reason).toBe(
+    'Follows your own choice of 80 kg from last time. Up 5 kg: last time you hit every rep at RPE 7.',
+  );
+});
+
+test('imported warm-ups that were never marked do not set my load', () => {
+  expect(nextSquat(imported(20, 20, 60, 80, 100)).target.loadKg).toBe(100);
+});
+
+test('nor does one imported set typed as 800 kg', () => {
+  expect(nextSquat(imported(80, 80, 800)).target.loadKg).toBe(80);
+});
