@@ -4,6 +4,8 @@ import type { Offset } from './geo';
 const SPARSE_SEC = { least: 8, most: 30 };
 /** In metres a second. Any slower, and a turn may be only drift. */
 const SLOW_JOG = 1.5;
+/** In radians. Drift alone bends a straight road by up to this. */
+const LEAST_TURN = 0.5;
 /** Of a step, for each square radian of turn: a curve hides 1/24, a street corner about 1/9. */
 const HIDDEN_SHARE = 1 / 12;
 
@@ -17,5 +19,5 @@ export function metresCutOff(before: Offset, after: Offset, seconds: number): nu
     before.x * after.y - before.y * after.x,
     before.x * after.x + before.y * after.y,
   );
-  return speed * seconds * turn ** 2 * HIDDEN_SHARE;
+  return Math.abs(turn) < LEAST_TURN ? 0 : speed * seconds * turn ** 2 * HIDDEN_SHARE;
 }
