@@ -4,6 +4,7 @@ import {
   RECORD_DISTANCES_KM,
   workingSets,
   type Day,
+  type History,
   type RecordDistanceKm,
   type RunSession,
   type Session,
@@ -102,6 +103,21 @@ export const bestsOfSession = remembered((session: Session): Bests => {
   return bestOfEach([attempts.filter(({ value }) => value > 0)]);
 });
 
-export const bestsOfMonth = remembered((month: readonly Session[]): Bests =>
+const bestsOfMonth = remembered((month: readonly Session[]): Bests =>
   bestOfEach(month.map((session) => bestsOfSession(session).values())),
 );
+
+export const NO_BESTS: Bests = new Map();
+
+const afterMonth = remembered((before: Bests) =>
+  remembered((month: readonly Session[]) =>
+    bestOfEach([before.values(), bestsOfMonth(month).values()]),
+  ),
+);
+
+/** The records at the end of each month. A change is worked through only from its month on. */
+export const bestsAtMonthEnds = remembered((history: History): Bests[] => {
+  const ends: Bests[] = [];
+  for (const month of history) ends.push(afterMonth(ends.at(-1) ?? NO_BESTS)(month));
+  return ends;
+});

@@ -34,14 +34,12 @@ export function sessionsBetween(history: History, from: Day, to: Day): Session[]
     .filter(({ day }) => day >= from && day <= to);
 }
 
-/** The history as it stood when a session began. Earlier months keep their identity. */
-export function historyBefore(session: Session, history: History): History {
+/** What came before a session, whether or not the history holds it. */
+export function placeIn(history: History, session: Session) {
   const monthStart = `${monthOf(session.day)}-01`;
-  const earlierMonths = history.filter((sessions) => sessions[0] && sessions[0].day < monthStart);
-  const earlierThisMonth = sessionsBetween(
-    history.slice(earlierMonths.length),
-    monthStart,
-    session.day,
-  ).filter((other) => other.id !== session.id && oldestFirst(other, session) < 0);
-  return [...earlierMonths, earlierThisMonth];
+  const monthsBefore = history.findLastIndex(([first]) => first && first.day < monthStart) + 1;
+  const earlierThatMonth = (history[monthsBefore] ?? []).filter(
+    (other) => other.id !== session.id && oldestFirst(other, session) < 0,
+  );
+  return { monthsBefore, earlierThatMonth };
 }

@@ -3,13 +3,14 @@ import { groupBy, remembered } from '../units';
 import {
   beats,
   bestOfEach,
-  bestsOfMonth,
+  bestsAtMonthEnds,
   bestsOfSession,
+  NO_BESTS,
   type LiftRecord,
   type PersonalRecord,
   type RunRecord,
 } from './bests';
-import { historyBefore } from './history';
+import { placeIn } from './history';
 
 export interface PersonalRecords {
   /** The latest first. A lift done both with and without load has a record for each. */
@@ -21,7 +22,7 @@ export interface PersonalRecords {
 export type NewRecord = PersonalRecord & { previousValue: number };
 
 export const personalRecords = remembered((history: History): PersonalRecords => {
-  const records = [...bestOfEach(history.map((month) => bestsOfMonth(month).values())).values()];
+  const records = [...(bestsAtMonthEnds(history).at(-1) ?? NO_BESTS).values()];
   return {
     lifts: records
       .filter((record) => record.kind !== 'run')
@@ -32,27 +33,18 @@ export const personalRecords = remembered((history: History): PersonalRecords =>
   };
 });
 
-/** Most attempts fall short of a recent month, so looking newest first rarely goes far back. */
-function recordBeatenBy(attempt: PersonalRecord, newestFirst: History): PersonalRecord | undefined {
-  let record: PersonalRecord | undefined;
-  for (const month of newestFirst) {
-    const best = bestsOfMonth(month).get(attempt.key);
-    if (!best) continue;
-    if (!beats(attempt, best)) return undefined;
-    if (!record || beats(best, record)) record = best;
-  }
-  return record;
-}
-
 /**
  * The records that a session broke on its day, whether or not the history holds it yet. A first
  * outing has nothing to beat, so it breaks none.
  */
 export function recordsSetBy(session: Session, history: History): NewRecord[] {
-  const newestFirst = [...historyBefore(session, history)].reverse();
+  const { monthsBefore, earlierThatMonth } = placeIn(history, session);
+  const atMonthStart = bestsAtMonthEnds(history)[monthsBefore - 1] ?? NO_BESTS;
+  const earlier = [atMonthStart, ...earlierThatMonth.map(bestsOfSession)];
+  const standing = bestOfEach(earlier.map((bests) => bests.values()));
   return [...bestsOfSession(session).values()].flatMap((attempt) => {
-    const beaten = recordBeatenBy(attempt, newestFirst);
-    return beaten ? [{ ...attempt, previousValue: beaten.value }] : [];
+    const record = standing.get(attempt.key);
+    return record && beats(attempt, record) ? [{ ...attempt, previousValue: record.value }] : [];
   });
 }
 
