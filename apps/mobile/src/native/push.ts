@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { LocalReminder, Push } from '../services';
 import { attachButtons, BUTTON_TASK, onButtonPress } from './notificationButtons';
@@ -21,10 +21,13 @@ function triggerOf({ at, channel }: LocalReminder): Notifications.NotificationTr
 
 /** The open app vibrates and speaks for itself, so an alert on top of that would be a second buzz. */
 async function whileAppIsOpen({ request }: Notifications.Notification) {
+  const isSession = request.identifier === SESSION_NOTIFICATION;
+  // iOS asks from under Control Centre too, where the app keeps quiet.
+  const alerts = !isSession && AppState.currentState !== 'active';
   return {
-    shouldShowList: request.identifier === SESSION_NOTIFICATION,
-    shouldShowBanner: false,
-    shouldPlaySound: false,
+    shouldShowList: isSession || alerts,
+    shouldShowBanner: alerts,
+    shouldPlaySound: alerts,
     shouldSetBadge: false,
   };
 }

@@ -1,7 +1,7 @@
 import { instantOn } from '@plimsoll/training';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import {
   INTERVALS,
@@ -12,7 +12,7 @@ import {
 import { createPush } from '../push';
 import { sessionNotification } from '../sessionNotification';
 
-jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('react-native', () => ({ AppState: {}, Platform: {} }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -121,7 +121,8 @@ describe('an alert', () => {
 });
 
 describe('while the app is open', () => {
-  async function handling(identifier) {
+  async function handling(identifier, appState = 'active') {
+    AppState.currentState = appState;
     await createPush().register();
     const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
     return handleNotification({ request: { identifier } });
@@ -129,6 +130,13 @@ describe('while the app is open', () => {
 
   test('an alert adds no second buzz', async () => {
     expect(Object.values(await handling('rest'))).toEqual([false, false, false, false]);
+  });
+
+  test('an alert is heard if Control Centre covers the app', async () => {
+    expect(await handling('rest', 'inactive')).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
   });
 
   test("the session's notification is still posted, silently", async () => {
