@@ -64,6 +64,8 @@ function DayCell({ weekDay, isToday }: { weekDay: WeekDay; isToday: boolean }) {
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
+    // A phone adds a button's least width to its share of the row, which would squeeze rest days.
+    minWidth: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.xs + spacing.xxs,

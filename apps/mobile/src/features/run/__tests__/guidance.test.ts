@@ -39,6 +39,20 @@ describe('cues', () => {
     expect([firstSentences(phone), phone.device.seen.vibrations]).toEqual([['Warm up'], []]);
   });
 
+  test.each([
+    { permission: 'granted', vibrations: [] },
+    { permission: 'denied', vibrations: ['alert'] },
+  ])(
+    'a locked phone buzzes once a step, with alerts $permission',
+    async ({ permission, vibrations }) => {
+      const { phone, runFor } = await startRun({ target: INTERVALS });
+      phone.push.permission.setState(permission);
+      phone.device.foreground.setState(false);
+      await runFor(130);
+      expect(phone.device.seen.vibrations.slice(1)).toEqual(vibrations);
+    },
+  );
+
   test('a pause and a resume are said', async () => {
     const { phone, send } = await startRun();
     await send('pause');

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { colors, maxTextScale, radii, sizes, tones, typography } from '../../../theme/tokens';
-import { surfaces } from '../../../ui';
+import { inputLook, surfaces } from '../../../ui';
 import type { SetFields } from '../setFields';
 
 interface SetInputProps {
@@ -20,13 +20,11 @@ export function SetInput({ control, name, label, onBlur }: SetInputProps) {
       ref={field.ref}
       aria-label={label}
       inputMode={name === 'load' ? 'decimal' : 'numeric'}
-      keyboardAppearance="dark"
+      {...inputLook}
       selectTextOnFocus
       maxLength={7}
       maxFontSizeMultiplier={maxTextScale.big}
       placeholder="–"
-      placeholderTextColor={colors.muted}
-      selectionColor={tones.accent.solid}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={onBlur}
