@@ -1,16 +1,11 @@
-import {
-  exerciseById,
-  liftChange,
-  type PrescribedLift,
-  type Prescription,
-  type Trainee,
-} from '@plimsoll/training';
+import type { PrescribedLift, Prescription } from '@plimsoll/training';
 
 import { useTrainee } from '../../context/useRecords';
 import { Badge, Card, Divider, Notice, Row, Stack, Text } from '../../ui';
 import { DecisionBadge } from '../today/DecisionBadge';
 import { DecisionReason } from '../today/DecisionReason';
 import { LiftList } from './LiftList';
+import { otherChanges } from './otherChanges';
 import { describeSize } from './planWords';
 import { callsForRest } from './preview';
 import { RunPreview } from './RunPreview';
@@ -20,16 +15,6 @@ interface SessionCardProps {
   /** A later day's session, which has no decision yet. */
   projected?: boolean;
   onSwapLift?: (lift: PrescribedLift) => void;
-}
-
-/** The changes that no lift shows on its own row. */
-function otherChanges(prescription: Prescription, { ownExercises }: Trainee): string[] {
-  const lifts = prescription.type === 'strength' ? prescription.lifts : [];
-  const shown = lifts.map(
-    ({ exerciseId, change }) =>
-      change && liftChange(exerciseById(exerciseId, ownExercises), change),
-  );
-  return prescription.decision.changes.filter((change) => !shown.includes(change));
 }
 
 export function SessionCard({ prescription, projected, onSwapLift }: SessionCardProps) {

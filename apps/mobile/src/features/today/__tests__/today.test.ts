@@ -11,6 +11,7 @@ import {
   A_MONDAY,
 } from '../../../../../../dev/sample';
 import { moveOptions } from '../../plan/moveOptions';
+import { otherChanges } from '../../plan/otherChanges';
 import { runningKm } from '../../plan/preview';
 import { restInstead } from '../../plan/scheduleChanges';
 import { fitInto } from '../dayChanges';
@@ -87,4 +88,16 @@ test("a week's running adds what was run to what is to come, and leaves out what
   const schedule = { programId: program.id, moves: [], skipped: ['w1d2'], pauses: [] };
   const plan = aPlan({ program, sessions, schedule });
   expect(runningKm(plan, plan.calendar.slice(0, 3))).toBe(7);
+});
+
+test('three swaps for missing equipment are told as one change', () => {
+  const lifts = ['back-squat', 'bench-press', 'barbell-row'].map((exerciseId) => ({
+    ...BENCH[0],
+    exerciseId,
+  }));
+  const plan = aPlan({
+    program: aProgram({ 1: lifts }),
+    dayChoices: [{ date: A_MONDAY, equipment: [] }],
+  });
+  expect(otherChanges(todayState(plan).prescription, plan.trainee)).toEqual(['3 lifts swapped']);
 });

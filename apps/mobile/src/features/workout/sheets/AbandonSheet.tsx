@@ -35,7 +35,7 @@ export function AbandonSheet({ onClose }: { onClose: () => void }) {
       <Stack gap="sm" role="radiogroup" aria-label="Logged sets">
         <ChoiceCard
           title={`Keep my ${logged}`}
-          subtitle="They go in History, but set no targets."
+          subtitle="Saved to History. No target changes."
           selected={keep}
           onPress={() => setKeep(true)}
         />

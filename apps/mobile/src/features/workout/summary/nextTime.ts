@@ -2,12 +2,14 @@ import {
   NORMAL_CHECK_IN,
   planCalendar,
   prescribe,
-  readinessScore,
   shiftDay,
   type Day,
   type PrescribedLift,
   type Trainee,
 } from '@plimsoll/training';
+
+import { asIfCheckedIn } from '../../checkIn/checkInOf';
+import { isWaiting } from '../../plan/week';
 
 /** Two weeks of the fullest schedule, within which every main lift comes round. */
 const SESSIONS_AHEAD = 12;
@@ -21,11 +23,10 @@ export interface NextTime extends PrescribedLift {
 export function comingLifts(trainee: Trainee, today: Day): NextTime[] {
   // As of tomorrow: on their own days, the sessions still to come before them would be time off.
   const date = shiftDay(today, 1);
-  const checkIn = { ...NORMAL_CHECK_IN, date, readiness: readinessScore(NORMAL_CHECK_IN) };
-  const feelingNormal = { ...trainee, checkIns: [checkIn], dayChoices: [] };
+  const feelingNormal = { ...asIfCheckedIn(trainee, NORMAL_CHECK_IN, date), dayChoices: [] };
 
   return planCalendar(trainee, today)
-    .filter(({ status }) => status === 'next' || status === 'upcoming')
+    .filter(isWaiting)
     .slice(0, SESSIONS_AHEAD)
     .flatMap(({ planned, day }) => {
       const next = planned.type === 'strength' ? prescribe(feelingNormal, planned, date) : null;
