@@ -31,6 +31,13 @@ test('a suggested question is asked with one tap', async () => {
   expect(await screen.findByText(/^RPE is how hard something felt/)).toBeVisible();
 });
 
+test('no training question is suggested beside urgent advice', async () => {
+  await openCoach();
+  await ask('I just fainted');
+  await screen.findByText('49 of 50 left today');
+  expect(screen.queryByText('What is RPE?')).toBeNull();
+});
+
 test('the conversation is there after a restart', async () => {
   const { phone } = await openCoach();
   await ask('what is rpe');

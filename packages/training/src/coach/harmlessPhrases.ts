@@ -2,7 +2,7 @@ import { anyOf, either, followedBy } from './phrases';
 
 const HARD_WORK = anyOf(
   'gym, treadmill, cardio, intervals?, hills, sprints, workouts?, sessions?, runs?, sets?, reps?',
-  'burpees, lunges, squats, deadlifts, planks, (?:leg|arm|chest) day',
+  'burpees, bulgarians, lunges, squats, deadlifts, planks, (?:leg|arm|chest) day',
 );
 
 /** Gym talk that borrows the words of an emergency. */

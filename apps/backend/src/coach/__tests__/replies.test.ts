@@ -1,4 +1,4 @@
-import { suggestedQuestions, traineeFrom } from '@plimsoll/training';
+import { emergencyIn, suggestedQuestions, traineeFrom } from '@plimsoll/training';
 
 import {
   A_MONDAY,
@@ -39,7 +39,7 @@ describe('understanding', () => {
     expect(understand(text).topic).toBe(topic);
   });
 
-  describe('on messages that it has not learned from', () => {
+  describe('on messages that are not among its examples', () => {
     const read = Object.entries(heldOut).flatMap(([topic, texts]) =>
       texts.map((text) => ({ text, topic, readAs: understand(text).topic })),
     );
@@ -49,6 +49,11 @@ describe('understanding', () => {
       expect(read.filter(({ topic, readAs }) => topic === 'emergency' && readAs !== topic)).toEqual(
         [],
       );
+    });
+
+    test('the phone’s rules alone flag at least 90% of emergencies', () => {
+      const flagged = heldOut.emergency.filter(emergencyIn);
+      expect(flagged.length / heldOut.emergency.length).toBeGreaterThanOrEqual(0.9);
     });
 
     test('at most 4% are false alarms', () => {
@@ -90,6 +95,11 @@ describe('the trainee’s own numbers', () => {
   test('"last week" runs from Monday to Sunday', async () => {
     const { text } = await chatWith(lifter, 'how far did I run last week');
     expect(text).toContain('Last week you logged 2 runs: 11 km');
+  });
+
+  test('"in total last month" is last month, not all time', async () => {
+    const { text } = await chatWith(lifter, 'how far did I run in total last month');
+    expect(text).toContain('In December you logged 1 run: 5 km');
   });
 
   test('a record comes with its estimated max', async () => {

@@ -1,5 +1,4 @@
 import {
-  capitalised,
   formatCount,
   formatClock,
   formatDistance,
@@ -74,7 +73,7 @@ export function lastTime(asked: Asked, exerciseId: string): string | undefined {
   if (!outing) return undefined;
   const { day, planned, decision } = outing.session;
   const wasEasy = planned?.light || decision?.kind === 'conservative';
-  return `${capitalised(onDay(day, asked.today))}${wasEasy ? ', a lighter day,' : ''} you did ${outingText(asked, outing.lift)}`;
+  return `You last did it ${onDay(day, asked.today)}${wasEasy ? ', a lighter day' : ''}: ${outingText(asked, outing.lift)}`;
 }
 
 /** `12 sets and 3,780 kg in 42 min` or `5.4 km in 30:14, at 5:36 /km` */

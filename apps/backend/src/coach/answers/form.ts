@@ -82,7 +82,7 @@ export const FORM: Answers = {
     usual:
       'Start about shoulder-width apart with your toes a little out, and adjust until your whole foot stays down. If your heels lift, go a little wider or raise them slightly.',
     hinge:
-      'Keep your feet flat, with your weight over the middle of each. Hip-width suits most hinges.',
+      'Keep your feet flat, with your weight over the middle of each. Hip-width suits most hinges, though sumo is much wider.',
     push: 'Plant your feet and keep them still, so that you press from a firm base.',
   }),
   knees: point({

@@ -10,6 +10,7 @@ import {
   sessionsBetween,
   workingSets,
   type CoachFact,
+  type LiftRecord,
   type PersonalRecord,
 } from '@plimsoll/training';
 
@@ -38,7 +39,10 @@ function rowOf(asked: Asked, record: PersonalRecord): CoachFact {
 async function allBests(asked: Asked): Promise<Answer> {
   const { lifts, runs } = personalRecords(await asked.wholeHistory());
   const weight = ({ kind, value }: PersonalRecord) => (kind === 'oneRepMax' ? value : 0);
-  const shown = [...[...lifts].sort((a, b) => weight(b) - weight(a)).slice(0, ROWS_SHOWN), ...runs];
+  const onBar = ({ exerciseId }: LiftRecord) =>
+    Number(exerciseOf(asked, exerciseId).resistance === 'barbell');
+  const bigLiftsFirst = [...lifts].sort((a, b) => onBar(b) - onBar(a) || weight(b) - weight(a));
+  const shown = [...bigLiftsFirst.slice(0, ROWS_SHOWN), ...runs];
   if (shown.length === 0)
     return { text: 'You have no records yet. Your first session sets the marks to beat.' };
   return {

@@ -173,11 +173,13 @@ function easier(asked: Asked): Answer {
   const session = nextUp(eased);
   if (session?.day !== asked.today) return { text: whereTodayStands(asked) };
 
-  const { title } = session.prescription;
+  const { title, decision } = session.prescription;
+  const already = nextUp(asked)?.prescription.decision.changes ?? [];
+  const changes = decision.changes.filter((change) => !already.includes(change));
   return {
     text:
       actions.length > 0
-        ? `Of course. Going easier makes today’s ${title} Conservative.`
+        ? sentences('Of course. The button below makes today Conservative', changes.join(', '))
         : `Today’s ${title} is already Conservative. If that is still too much, rest, and it will wait for you.`,
     facts: changeFacts(eased, session),
     actions,

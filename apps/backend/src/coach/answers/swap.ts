@@ -29,7 +29,7 @@ const OPTIONS_SHOWN = 3;
 const NO_EQUIPMENT =
   'bodyweight(?! squat), body weight, (?:no|without|any) (?:equipment|gym|weights|kit), with nothing';
 const NOT_TO_HAND =
-  'no, not, dont, doesnt, without, taken, busy, occupied, broken, forgot, hogging, someone*, queue, used, in use, full, out of order';
+  'no, not, dont, doesnt, without, taken, busy, occupied, broken, dead, gone, forgot, hogging, someone*, queue, used, in use, full, out of order';
 
 /** What the message says that the trainee has to hand, if it says. */
 function equipmentToHand({ words, equipment = [], trainee }: Asked): Equipment[] | undefined {
@@ -82,7 +82,8 @@ function optionsWithEquipment(asked: Asked, from: Exercise): Exercise[] {
 
 function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {
   const toHand = wanted ? [] : optionsWithEquipment(asked, from);
-  const options = toHand.length > 0 ? toHand : optionsFor(asked, from);
+  const lacksSome = !wanted && says(asked.words, NOT_TO_HAND);
+  const options = toHand.length > 0 || lacksSome ? toHand : optionsFor(asked, from);
   const choice = options.find(({ id }) => id === wanted?.id) ?? options[0];
   if (!choice) {
     return {

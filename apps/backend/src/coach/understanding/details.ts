@@ -55,7 +55,7 @@ const MUSCLE_WORDS = {
 
 const SESSION_WORDS: Record<SessionKind, string> = {
   long: 'long runs?, long one',
-  interval: 'intervals?, repeats, speed ?work, [48]00[ms]?',
+  interval: 'intervals?, repeats, repeat pace, speed ?work, [48]00[ms]?',
   easy: 'easy (?:runs?|pace|days?|ones?), recovery runs?, zone 2, for easy',
   legs: 'legs, leg (?:day|session|workout)s?, lower body',
   upper: 'upper(?! back), (?:chest|arm|push|pull) days?',

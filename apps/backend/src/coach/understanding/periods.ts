@@ -114,6 +114,7 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
     ['next weeks?', () => weekOf(shiftDay(today, 7), 'next week')],
     ['this months?', () => monthBefore(today, 0)],
     ['(?<!the )(?:last|previous) months?', () => monthBefore(today, 1)],
+    ['next months?', () => monthBefore(today, -1)],
     ['this year', () => yearBefore(today, 0)],
     ['(?<!the )last year', () => yearBefore(today, 1)],
     ['(?:past|the last(?! week)) (week|month|year)', (unit) => lastDays(today, daysIn('a', unit))],
@@ -122,7 +123,7 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
     [`${COUNT} days? ago`, (count) => oneDay(shiftDay(today, -countOf(count)))],
     [`${COUNT} weeks? ago`, (count) => weekOf(shiftDay(today, -daysIn(count, 'week')))],
     [`${COUNT} months? ago`, (count) => monthBefore(today, countOf(count))],
-    ['all time|altogether|in total|ever|since i (?:started|began|joined)', () => allTime(today)],
+    ['all time|ever|since i (?:started|began|joined)', () => allTime(today)],
     [
       '(?:(last|next) )?weekends?',
       (qualifier) => {

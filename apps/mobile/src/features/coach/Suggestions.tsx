@@ -20,6 +20,9 @@ export function Suggestions({ messages: [reply, question], onPick }: Suggestions
   const forTheDay = useMemo(() => suggestedQuestions(trainee, today), [trainee, today]);
 
   const isLive = reply?.role === 'coach' && reply.day === today;
+  // Urgent advice says to stop training, so nothing beside it invites more.
+  if (isLive && reply.urgent) return null;
+
   const suggestions = isLive
     ? [...new Set([...reply.suggestions, ...forTheDay])].filter((text) => text !== question?.text)
     : forTheDay;
