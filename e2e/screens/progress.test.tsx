@@ -183,6 +183,14 @@ describe('editing', () => {
     expect(await screen.findByRole('heading', { name: 'Heavy day' })).toBeVisible();
   });
 
+  test('800 kg for 80 is questioned before it becomes a record', async () => {
+    const { saved } = await editSquats(80);
+    await type('Back squat set 1 load', '800');
+    await tap('Save changes');
+    expect(await screen.findByText('Back squat: was it 800 kg × 5?')).toBeOnTheScreen();
+    expect(saved()[0].lifts[0].sets[0].loadKg).toBe(80);
+  });
+
   test('52 km for 5.2 is questioned before it becomes a record', async () => {
     const { saved } = await openProgress({ sessions: [aRun()] });
     await tap(/Easy run/);

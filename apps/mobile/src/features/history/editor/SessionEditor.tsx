@@ -8,6 +8,7 @@ import { DoubtDialog } from '../../run/summary/DoubtDialog';
 import { SESSION_NOUNS } from '../sessionWords';
 import { RunInputs } from './RunInputs';
 import { StartInputs } from './StartInputs';
+import { TypoDialog } from './TypoDialog';
 import { useSessionForm } from './useSessionForm';
 import { WorkoutInputs } from './WorkoutInputs';
 
@@ -56,6 +57,9 @@ export function SessionEditor({ session, isNew = false }: { session: Session; is
         />
       </FormProvider>
       <DoubtDialog size={doubt} />
+      {doubt.typo && (
+        <TypoDialog {...doubt.typo} onConfirm={doubt.saveAndLeave} onCancel={doubt.retype} />
+      )}
       <DiscardEditsDialog hasEdits={hasEdits} />
     </Screen>
   );

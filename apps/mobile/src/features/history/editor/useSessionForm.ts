@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { correctRun, isBelievable, type RunSize, type Session } from '@plimsoll/training';
+import type { Session } from '@plimsoll/training';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,14 +9,8 @@ import { useAction } from '../../../context/useAction';
 import { useTrainee } from '../../../context/useRecords';
 import { useSnackbar } from '../../../ui';
 import { replaceSession } from '../sessionChanges';
+import { doubtedSet, doubtedSize } from './doubts';
 import { sessionFieldsOf, sessionFieldsSchema } from './sessionFields';
-
-/** A typed distance and time that look like a slip of the thumb. */
-function doubtAbout(edited: Session, before: Session): RunSize | null {
-  if (edited.type !== 'run' || before.type !== 'run') return null;
-  const size = { distanceKm: edited.run.distanceKm, durationSec: edited.durationSec };
-  return correctRun(before, size) === before || isBelievable(size) ? null : size;
-}
 
 /** The editor's form. Saving it opens the session's detail. */
 export function useSessionForm(session: Session, isNew: boolean) {
@@ -47,8 +41,10 @@ export function useSessionForm(session: Session, isNew: boolean) {
       navigation.dispatch(StackActions.popTo('SessionDetail', { sessionId: save.data }));
   }, [save.data, navigation]);
 
+  const isDoubtful = (edited: Session) =>
+    doubtedSize(edited, session) !== null || doubtedSet(edited, session, trainee) !== null;
   const submit = form.handleSubmit(
-    (edited) => (doubtAbout(edited, session) ? setUnconfirmed(edited) : save.mutate(edited)),
+    (edited) => (isDoubtful(edited) ? setUnconfirmed(edited) : save.mutate(edited)),
     () => snackbar.show({ message: 'Not saved yet. Check the marked fields.' }),
   );
 
@@ -58,7 +54,8 @@ export function useSessionForm(session: Session, isNew: boolean) {
     isSaving: save.isPending || save.isSuccess,
     hasEdits: form.formState.isDirty && !save.isSuccess,
     doubt: {
-      doubted: unconfirmed && doubtAbout(unconfirmed, session),
+      doubted: unconfirmed && doubtedSize(unconfirmed, session),
+      typo: unconfirmed && doubtedSet(unconfirmed, session, trainee),
       retype: () => setUnconfirmed(null),
       saveAndLeave() {
         if (unconfirmed) save.mutate(unconfirmed);
