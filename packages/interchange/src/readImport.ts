@@ -63,6 +63,13 @@ function combine(files: readonly (FileFindings & { name: string })[]): Findings 
   };
 }
 
+function unitsQuestion({ name }: PickedFile, fileCount: number): string {
+  const question = 'does not state its units. Was it logged in kg or lb, and km or miles?';
+  return fileCount > 1
+    ? `${name} ${question} Your answer holds for each file that states none.`
+    : `This file ${question}`;
+}
+
 function whyNothing([first]: Findings['setAside'], fileCount: number): string {
   if (!first) return 'Pick a file to import.';
   const { file, line, reason } = first;
@@ -79,17 +86,15 @@ export async function readImport(
   options: ReadOptions,
 ): Promise<Reading> {
   const read = [];
-  try {
-    for (const [index, file] of files.entries()) {
-      const onProgress = (part: number) => options.onProgress?.((index + part) / files.length);
+  for (const [index, file] of files.entries()) {
+    const onProgress = (part: number) => options.onProgress?.((index + part) / files.length);
+    try {
       read.push({ name: file.name, ...(await readFile(file, { ...options, onProgress })) });
-      await onProgress(1);
+    } catch (error) {
+      if (!(error instanceof UnitsNeeded)) throw error;
+      return { status: 'needsUnits', message: unitsQuestion(file, files.length) };
     }
-  } catch (error) {
-    if (!(error instanceof UnitsNeeded)) throw error;
-    const message =
-      'This file does not state its units. Was it logged in kg or lb, and km or miles?';
-    return { status: 'needsUnits', message };
+    await onProgress(1);
   }
 
   const findings = combine(read);

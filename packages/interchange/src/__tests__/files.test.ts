@@ -110,3 +110,10 @@ describe('a long file', () => {
     await expect(read(text, { onProgress })).rejects.toThrow('Cancelled');
   });
 });
+
+test('among several files, the question about units names the one that states none', async () => {
+  const files = [aFile(hevyCsv({})), { ...aFile(strongCsv({})), name: 'strong.csv' }];
+  expect((await readImport(files, { now: NOW })).message).toMatch(
+    /^strong\.csv does not state its units/,
+  );
+});
