@@ -1,7 +1,7 @@
-import { exerciseById } from '@plimsoll/training';
+import { exerciseById, liftProgression } from '@plimsoll/training';
 
 import { useTrainee } from '../context/useRecords';
-import { LiftStory } from '../features/progress/records/LiftStory';
+import { RecordStory } from '../features/progress/records/RecordStory';
 import { WholeHistory } from '../features/progress/WholeHistory';
 import type { ScreenProps } from '../navigation/types';
 import { Screen, ScreenHeader } from '../ui';
@@ -10,7 +10,11 @@ export function LiftRecordScreen({ navigation, route: { params } }: ScreenProps<
   const { name } = exerciseById(params.exerciseId, useTrainee().ownExercises);
   return (
     <Screen header={<ScreenHeader title={name} onBack={navigation.goBack} />}>
-      <WholeHistory>{(history) => <LiftStory history={history} {...params} />}</WholeHistory>
+      <WholeHistory>
+        {(history) => (
+          <RecordStory outings={liftProgression(history, params.exerciseId, params.kind)} />
+        )}
+      </WholeHistory>
     </Screen>
   );
 }

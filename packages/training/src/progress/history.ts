@@ -1,5 +1,5 @@
 import type { Day, History, Session } from '../model';
-import { groupBy, monthOf } from '../units';
+import { groupBy, monthOf, remembered } from '../units';
 
 /** The day leads, since a trainee who has changed time zone can start later on an earlier day. */
 function oldestFirst(a: Session, b: Session): number {
@@ -16,6 +16,14 @@ export function historyOf(sessions: readonly Session[]): History {
 /** Opens a month only when the caller gets to it. */
 export function* newestFirst(history: History): Generator<Session> {
   for (const month of [...history].reverse()) yield* [...month].sort(oldestFirst).reverse();
+}
+
+const byType = remembered((month: readonly Session[]) => groupBy(month, ({ type }) => type));
+
+/** When the trainee first lifted, or first ran. */
+export function firstDayOf(history: History, type: Session['type']): Day | undefined {
+  const firstMonth = history.find((month) => byType(month).has(type));
+  return firstMonth?.find((session) => session.type === type)?.day;
 }
 
 /** The whole months that a span of days touches. */

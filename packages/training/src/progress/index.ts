@@ -1,12 +1,13 @@
 export type { LiftRecord, PersonalRecord, RunRecord } from './bests';
 export { formatRecord, formatRecordBasis, formatRecordGain } from './formatRecord';
-export { historyOf, sessionsBetween } from './history';
+export { firstDayOf, historyOf, sessionsBetween } from './history';
 export { loadTrend, type LoadBar, type LoadTrend } from './loadTrend';
 export {
   liftProgression,
   personalRecords,
   recordSteps,
   recordsSetBy,
+  runProgression,
   type NewRecord,
   type PersonalRecords,
 } from './records';

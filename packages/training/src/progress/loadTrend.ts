@@ -1,6 +1,6 @@
 import { runRpe, type Day, type History, type Session } from '../model';
-import { daysBetween, formatCount, groupBy, remembered, shiftDay, sum } from '../units';
-import { sessionsBetween } from './history';
+import { daysBetween, formatCount, shiftDay, sum } from '../units';
+import { firstDayOf, sessionsBetween } from './history';
 import { sessionVolumeKg } from './volume';
 
 const BAR_DAYS = 7;
@@ -55,13 +55,10 @@ function barsOf(history: History, type: Session['type'], today: Day): LoadBar[] 
   });
 }
 
-const byType = remembered((month: readonly Session[]) => groupBy(month, ({ type }) => type));
-
 /** From the first session of a type up to today, with both counted. */
 function daysOnRecord(history: History, type: Session['type'], today: Day): number {
-  const firstMonth = history.find((month) => byType(month).has(type));
-  const first = firstMonth?.find((session) => session.type === type);
-  return first ? Math.max(0, daysBetween(first.day, today) + 1) : 0;
+  const first = firstDayOf(history, type);
+  return first ? Math.max(0, daysBetween(first, today) + 1) : 0;
 }
 
 function sentenceFor(type: Session['type'], days: number, changePercent: number | null): string {

@@ -1,4 +1,4 @@
-import type { History, Session } from '../model';
+import type { History, RecordDistanceKm, Session } from '../model';
 import { groupBy, remembered } from '../units';
 import {
   beats,
@@ -70,9 +70,19 @@ export function liftProgression(
   return outings.filter((outing) => outing.kind === charted);
 }
 
+/** Each run's fastest time over a distance, oldest first. */
+export function runProgression(history: History, distanceKm: RecordDistanceKm): RunRecord[] {
+  return history
+    .flat()
+    .filter((session) => session.type === 'run')
+    .flatMap((run) => [...bestsOfSession(run).values()])
+    .filter((best) => best.kind === 'run')
+    .filter((best) => best.distanceKm === distanceKm);
+}
+
 /** Of outings given oldest first, those that stood as the record in their day. */
-export function recordSteps(outings: readonly LiftRecord[]): LiftRecord[] {
-  const steps: LiftRecord[] = [];
+export function recordSteps<T extends PersonalRecord>(outings: readonly T[]): T[] {
+  const steps: T[] = [];
   for (const outing of outings) {
     const record = steps.at(-1);
     if (!record || beats(outing, record)) steps.push(outing);

@@ -8,11 +8,13 @@ const TITLES = { strength: 'Strength', run: 'Running' };
 /** Heads a card of lifting or running figures, and says what they measure. */
 export function ActivityHeading({ type, measure }: { type: Session['type']; measure: string }) {
   return (
-    <Row>
-      <Icon name={SESSION_ICONS[type]} tone={type} />
-      <Text role="heading" variant="h3" grow>
-        {TITLES[type]}
-      </Text>
+    <Row wrap justify="space-between">
+      <Row>
+        <Icon name={SESSION_ICONS[type]} tone={type} />
+        <Text role="heading" variant="h3">
+          {TITLES[type]}
+        </Text>
+      </Row>
       <Text variant="caption" tone="muted">
         {measure}
       </Text>

@@ -28,7 +28,7 @@ export function ResendCode({ email, onSent }: { email: string; onSent: () => voi
     return (
       <Stack align="center" justify="center" style={styles.waiting}>
         <Text tone="muted" tabular>
-          Send a new code in {wait} s
+          Send a new code in {wait}&nbsp;s
         </Text>
       </Stack>
     );

@@ -1,8 +1,9 @@
-import type { LiftRecord, Session } from '@plimsoll/training';
+import type { LiftRecord, RecordDistanceKm, Session } from '@plimsoll/training';
 
 import { EditSessionScreen } from '../../screens/EditSessionScreen';
 import { LiftRecordScreen } from '../../screens/LiftRecordScreen';
 import { LogSessionScreen } from '../../screens/LogSessionScreen';
+import { RunRecordScreen } from '../../screens/RunRecordScreen';
 import { SessionDetailScreen } from '../../screens/SessionDetailScreen';
 import { RootStack } from '../RootStack';
 
@@ -13,6 +14,7 @@ export type ProgressRoutes = {
   LogSession: { type: Session['type']; plannedId?: string };
   /** With no `kind`, it shows the lift the way that it was last done. */
   LiftRecord: { exerciseId: string; kind?: LiftRecord['kind'] };
+  RunRecord: { distanceKm: RecordDistanceKm };
 };
 
 export const progressRoutes = (
@@ -21,10 +23,9 @@ export const progressRoutes = (
     <RootStack.Screen name="EditSession" getComponent={() => EditSessionScreen} />
     <RootStack.Screen name="LogSession" getComponent={() => LogSessionScreen} />
     {/* From iOS 26 a swipe anywhere goes back, and would take a drag along the chart. */}
-    <RootStack.Screen
-      name="LiftRecord"
-      getComponent={() => LiftRecordScreen}
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    <RootStack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+      <RootStack.Screen name="LiftRecord" getComponent={() => LiftRecordScreen} />
+      <RootStack.Screen name="RunRecord" getComponent={() => RunRecordScreen} />
+    </RootStack.Group>
   </RootStack.Group>
 );

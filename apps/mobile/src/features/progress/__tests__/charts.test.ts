@@ -6,11 +6,12 @@ import {
   liftProgression,
   planCalendar,
   recordSteps,
+  runProgression,
 } from '@plimsoll/training';
 
 import { aLift, aRun, aTrainee, aWorkout, longHistory } from '../../../../../../dev/sample';
 import { travelTo } from '../../../../../../e2e/support/timeZone';
-import { dateAxis } from '../charts/axes';
+import { dateAxis, timeAxis } from '../charts/axes';
 import { gridLayout } from '../program/gridLayout';
 import { liftChart } from '../records/liftChart';
 import { volumeChart, volumeRange } from '../volume/volumeChart';
@@ -41,6 +42,15 @@ test('the average leaves out this week, and the weeks before the first session',
   );
 });
 
+test('years of lifting before the first run do not drag the running average down', () => {
+  const sessions = [
+    aWorkout({ day: '2020-01-06' }),
+    runOn('2026-12-21', 10),
+    runOn('2026-12-28', 20),
+  ];
+  expect(running(sessions, 52).average).toBe('15');
+});
+
 test('a mile user reads miles', () => {
   const units = { weightUnit: 'lb', distanceUnit: 'mi' };
   expect(running([runOn(TODAY, 10)], 4, { units }).marks.at(-1).spoken).toBe('This week: 6.2 mi');
@@ -64,6 +74,26 @@ test('only the days that beat the record are its steps', () => {
   );
   const steps = recordSteps(liftProgression(historyOf(sessions), 'back-squat'));
   expect(steps.map(({ day }) => day)).toEqual(['2026-12-01', '2026-12-03']);
+});
+
+test('the chart of a 5 km record leaves out shorter runs, and its best is the fastest', () => {
+  const runs = [
+    runOn('2027-01-01', 5),
+    runOn('2027-01-02', 6),
+    runOn('2027-01-03', 4),
+    runOn('2027-01-04', 5),
+  ];
+  expect(liftChart(runProgression(historyOf(runs), 5), 4, TODAY, 'kg').summary).toBe(
+    'Fastest time over 3 runs. First: 30:00 on 1 Jan. Latest: 30:00 on 4 Jan. Best: 25:00 on 2 Jan.',
+  );
+});
+
+test('an axis of times is marked in round minutes, with the fastest at the top', () => {
+  expect(timeAxis(1510, 2050).ticks).toEqual([
+    { at: 0, label: '25:00' },
+    { at: 62, label: '30:00' },
+    { at: 124, label: '35:00' },
+  ]);
 });
 
 test('the axis of ten years names years, in Los Angeles too', () => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 
 import { colors, tones } from '../../../theme/tokens';
-import { dateAxis, PLOT_HEIGHT, valueAxis } from './axes';
+import { dateAxis, PLOT_HEIGHT, type Tick } from './axes';
 import type { ChartProps } from './chart';
 import { Plot } from './Plot';
 
@@ -11,18 +11,19 @@ const DOT = { plain: 2.5, selected: 5.5 };
 const INSET = DOT.selected + 2;
 /** More dots than these would hide the line. */
 const MOST_DOTS = 30;
-/** Keeps a level line off the plot's edges, and the axis in whole reps. */
-const HEADROOM = 2;
 
-export function LineChart(chart: ChartProps) {
+interface LineChartProps extends ChartProps {
+  axis: (low: number, high: number) => { y: (value: number) => number; ticks: Tick[] };
+}
+
+export function LineChart({ axis, ...chart }: LineChartProps) {
   const { marks, tone, selected } = chart;
   const [width, setWidth] = useState(0);
   const [first, last] = [marks[0], marks.at(-1)];
   if (!first || !last) return null;
 
   const values = marks.map(({ value }) => value);
-  const low = Math.max(0, Math.min(...values) - HEADROOM);
-  const { y, ticks: valueTicks } = valueAxis(low, Math.max(...values) + HEADROOM);
+  const { y, ticks: valueTicks } = axis(Math.min(...values), Math.max(...values));
   const { x, ticks: dateTicks } = dateAxis(first.day, last.day, [INSET, width - INSET]);
   const points = marks.map(({ day, value }): [number, number] => [x(day), y(value)]);
   const [pickedX, pickedY] = points[selected] ?? [0, 0];

@@ -13,7 +13,7 @@ import { PLOT_HEIGHT, type Tick } from './axes';
 import type { ChartProps } from './chart';
 
 /** Room for the axes' words. */
-const MARGIN = { top: spacing.sm, left: 36, bottom: spacing.xl };
+const MARGIN = { top: spacing.sm, left: 42, bottom: spacing.xl };
 const HEIGHT = MARGIN.top + PLOT_HEIGHT + MARGIN.bottom;
 const HALF_A_DATE = 19;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

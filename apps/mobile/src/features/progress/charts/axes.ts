@@ -1,8 +1,16 @@
-import { daysBetween, formatDay, formatNumber, shiftDay, type Day } from '@plimsoll/training';
+import {
+  daysBetween,
+  formatClock,
+  formatDay,
+  formatNumber,
+  shiftDay,
+  type Day,
+} from '@plimsoll/training';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 
 export const PLOT_HEIGHT = 124;
 const VALUE_TICKS = 3;
+const HEADROOM = 2;
 const MOST_DATE_TICKS = 5;
 /** A shorter span is marked in days, and a longer one in months and years. */
 const DAYS_MARKED_SINGLY = 100;
@@ -22,6 +30,21 @@ export function valueAxis(low: number, high: number) {
   const y = scaleLinear([low, high], [PLOT_HEIGHT, 0]).nice(VALUE_TICKS);
   const ticks = y.ticks(VALUE_TICKS).map((value) => ({ at: y(value), label: compact(value) }));
   return { y, ticks };
+}
+
+/** For a line of loads or reps. The headroom keeps a level line off the edges, in whole reps. */
+export function amountAxis(low: number, high: number) {
+  return valueAxis(Math.max(0, low - HEADROOM), high + HEADROOM);
+}
+
+/** For a line of seconds, marked in round times. Faster is higher, so that progress climbs. */
+export function timeAxis(fastest: number, slowest: number) {
+  const edges = [fastest - HEADROOM, slowest + HEADROOM].map((seconds) => seconds * 1000);
+  const scale = scaleUtc(edges, [0, PLOT_HEIGHT]).nice(VALUE_TICKS);
+  const ticks = scale
+    .ticks(VALUE_TICKS)
+    .map((time) => ({ at: scale(time), label: formatClock(time.getTime() / 1000) }));
+  return { y: (seconds: number) => scale(seconds * 1000), ticks };
 }
 
 /** Evenly spaced, and always with the last. */

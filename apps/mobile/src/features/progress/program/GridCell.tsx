@@ -8,6 +8,14 @@ import { SESSION_ICONS } from '../../plan/planWords';
 import { DECISION_ICONS } from '../../today/DecisionBadge';
 import { sessionFigure } from '../figures';
 
+/** The grid's columns cannot widen, so its words grow little, and shrink to fit. */
+export const GRID_TEXT = {
+  align: 'center',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.2,
+} as const;
+
 interface Look {
   surface: ViewStyle;
   icon?: IconName;
@@ -71,13 +79,7 @@ export function GridCell({ entry, units, narrow }: GridCellProps) {
     >
       {icon && <Icon name={icon} size={text ? 13 : 16} tone={iconInk} />}
       {text ? (
-        <Text
-          variant={narrow ? 'tiny' : 'caption'}
-          weight="semibold"
-          tone={textInk}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text {...GRID_TEXT} variant={narrow ? 'tiny' : 'caption'} weight="semibold" tone={textInk}>
           {text}
         </Text>
       ) : null}

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Card, Row, Stack, Text } from '../../../ui';
 import type { Plan } from '../../plan/usePlan';
-import { GridCell } from './GridCell';
+import { GRID_TEXT, GridCell } from './GridCell';
 import { gridLayout } from './gridLayout';
-
-const FIT = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true } as const;
 
 export function ProgramGrid({ plan, currentWeek }: { plan: Plan; currentWeek: number }) {
   const { columns, weeks, narrow } = gridLayout(plan.calendar);
@@ -16,16 +14,16 @@ export function ProgramGrid({ plan, currentWeek }: { plan: Plan; currentWeek: nu
     <Card padding="sm" gap="xs">
       <Row gap="xs" style={styles.headings}>
         <View style={styles.week}>
-          <Text {...FIT} variant="tiny" tone="muted">
+          <Text {...GRID_TEXT} variant="tiny" tone="muted">
             WK
           </Text>
         </View>
         {columns.map(({ type, title, weekday }) => (
           <Stack key={weekday} gap="none" grow>
-            <Text {...FIT} variant="caption" weight="semibold" tone={type}>
+            <Text {...GRID_TEXT} variant="caption" weight="semibold" tone={type}>
               {narrow ? weekday : title}
             </Text>
-            <Text {...FIT} variant="tiny" tone="muted">
+            <Text {...GRID_TEXT} variant="tiny" tone="muted">
               {narrow ? units[type] : `${weekday} · ${units[type]}`}
             </Text>
           </Stack>
@@ -35,7 +33,7 @@ export function ProgramGrid({ plan, currentWeek }: { plan: Plan; currentWeek: nu
         <Row key={week} gap="xs">
           <View aria-hidden style={[styles.week, week === currentWeek && styles.current]}>
             <Text
-              {...FIT}
+              {...GRID_TEXT}
               variant="caption"
               weight="semibold"
               tone={week === currentWeek ? 'onSolid' : 'muted'}

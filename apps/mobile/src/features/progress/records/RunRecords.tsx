@@ -1,6 +1,5 @@
 import {
   formatClock,
-  formatPace,
   raceEstimates,
   recentBest5kSec,
   RECORD_DISTANCES_KM,
@@ -10,27 +9,38 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToday } from '../../../context/useClock';
 import { useSettings, useTrainee } from '../../../context/useRecords';
-import { IconTile, ListGroup, ListRow, Quantity, Stack, Text } from '../../../ui';
+import { Icon, IconTile, ListGroup, ListRow, Quantity, Stack, Text } from '../../../ui';
 import { shortDate } from '../dayWords';
+import { paceOver } from './recordWords';
 
 export function RunRecords({ records }: { records: readonly RunRecord[] }) {
   const navigation = useNavigation();
   const today = useToday();
-  const best5kSec = recentBest5kSec(useTrainee(), today);
+  const trainee = useTrainee();
+  const best5kSec = recentBest5kSec(trainee, today);
+  const evidence =
+    best5kSec === trainee.profile.recent5kSec
+      ? 'the 5 km time in your profile'
+      : 'your recent running';
   const notYetRun = RECORD_DISTANCES_KM.filter(
     (km) => !records.some(({ distanceKm }) => distanceKm === km),
   );
   return (
     <>
       <ListGroup title="Fastest times">
-        {records.map(({ distanceKm, value, day, fromAveragePace, sessionId }) => (
+        {records.map(({ distanceKm, value, day, fromAveragePace }) => (
           <ListRow
             key={distanceKm}
             title={`${distanceKm} km`}
             subtitle={shortDate(day, today) + (fromAveragePace ? ' · from average pace' : '')}
             leading={<IconTile icon="trophy" tone="gold" />}
-            trailing={<TimeAndPace seconds={value} distanceKm={distanceKm} />}
-            onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+            trailing={
+              <>
+                <TimeAndPace seconds={value} distanceKm={distanceKm} />
+                <Icon name="chevron-forward" size={18} tone="muted" />
+              </>
+            }
+            onPress={() => navigation.navigate('RunRecord', { distanceKm })}
           />
         ))}
         {notYetRun.map((km) => (
@@ -52,7 +62,7 @@ export function RunRecords({ records }: { records: readonly RunRecord[] }) {
       <Text variant="caption" tone="muted">
         {best5kSec === null
           ? 'Race estimates appear once you have a recent run of 2 km or more.'
-          : 'Estimates follow your recent running, and assume that you train for the distance.'}
+          : `Estimates follow ${evidence}, and assume that you train for the distance.`}
       </Text>
     </>
   );
@@ -64,7 +74,7 @@ function TimeAndPace({ seconds, distanceKm }: { seconds: number; distanceKm: num
     <Stack gap="none" align="flex-end">
       <Quantity size="h3" value={formatClock(seconds)} />
       <Text variant="caption" tone="muted" tabular>
-        {`${formatPace(seconds / distanceKm, unit)} /${unit}`}
+        {paceOver(distanceKm, seconds, unit)}
       </Text>
     </Stack>
   );

@@ -3,8 +3,9 @@ import {
   formatCount,
   formatRecord,
   groupBy,
+  recordSteps,
   type Day,
-  type LiftRecord,
+  type PersonalRecord,
   type WeightUnit,
 } from '@plimsoll/training';
 
@@ -12,29 +13,34 @@ import { MOST_MARKS, periodFor } from '../charts/periods';
 import { shortDate } from '../dayWords';
 import { axisUnit, axisValue, RECORD_MEASURES } from './recordWords';
 
-const bestOf = (outings: readonly LiftRecord[]) =>
-  outings.reduce((best, outing) => (outing.value > best.value ? outing : best));
-
 /**
  * A point for each of the outings in the last so many weeks, or null where there is none. Where
  * they are too many to tell apart, the best of each period stands for it.
  */
-export function liftChart(all: readonly LiftRecord[], weeks: number, today: Day, unit: WeightUnit) {
+export function liftChart(
+  all: readonly PersonalRecord[],
+  weeks: number,
+  today: Day,
+  unit: WeightUnit,
+) {
   const outings = all.filter(({ day }) => daysBetween(day, today) < weeks * 7);
-  const [first, last] = [outings[0], outings.at(-1)];
-  if (!first || !last) return null;
+  const [first, last, best] = [outings[0], outings.at(-1), recordSteps(outings).at(-1)];
+  if (!first || !last || !best) return null;
 
   const period = outings.length > MOST_MARKS ? periodFor(first.day, last.day) : null;
   const shown = period
-    ? [...groupBy(outings, ({ day }) => period.keyOf(day)).values()].map(bestOf)
+    ? [...groupBy(outings, ({ day }) => period.keyOf(day)).values()].flatMap((within) =>
+        recordSteps(within).slice(-1),
+      )
     : outings;
-  const say = (outing: LiftRecord) =>
+  const say = (outing: PersonalRecord) =>
     `${formatRecord(outing, unit)} on ${shortDate(outing.day, today)}`;
+  const noun = first.kind === 'run' ? 'run' : 'workout';
   const title = RECORD_MEASURES[first.kind];
 
   return {
     title,
-    measure: `${axisUnit(first.kind, unit)}, best of each ${period?.unit ?? 'workout'}`,
+    measure: `${axisUnit(first.kind, unit)}, best of each ${period?.unit ?? noun}`,
     marks: shown.map((outing) => ({
       outing,
       day: outing.day,
@@ -42,7 +48,7 @@ export function liftChart(all: readonly LiftRecord[], weeks: number, today: Day,
       spoken: say(outing),
     })),
     summary:
-      `${title} over ${formatCount(outings.length, 'workout')}. ` +
-      `First: ${say(first)}. Latest: ${say(last)}. Best: ${say(bestOf(outings))}.`,
+      `${title} over ${formatCount(outings.length, noun)}. ` +
+      `First: ${say(first)}. Latest: ${say(last)}. Best: ${say(best)}.`,
   };
 }

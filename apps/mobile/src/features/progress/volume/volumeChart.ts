@@ -1,5 +1,6 @@
 import {
   daysBetween,
+  firstDayOf,
   formatNumber,
   fromKg,
   fromKm,
@@ -23,8 +24,8 @@ const FEWEST_WEEKS = 4;
 export interface VolumeRange {
   /** Oldest first. The last is the week under way. */
   weeks: WeekTotals[];
-  /** The week of the trainee's first session. */
-  firstMonday: Day;
+  /** The weeks of the trainee's first workout and first run. */
+  firstMondays: Record<Session['type'], Day>;
   today: Day;
 }
 
@@ -35,7 +36,11 @@ export function volumeRange(history: History, weekCount: number, today: Day): Vo
   const weeksOnRecord = daysBetween(firstMonday, thisMonday) / 7 + 1;
   const count = Number.isFinite(weekCount) ? weekCount : Math.max(weeksOnRecord, FEWEST_WEEKS);
   const from = shiftDay(thisMonday, -7 * (count - 1));
-  return { weeks: weeklyTotals(history, from, thisMonday), firstMonday, today };
+  const firstMondays = {
+    strength: mondayOf(firstDayOf(history, 'strength') ?? today),
+    run: mondayOf(firstDayOf(history, 'run') ?? today),
+  };
+  return { weeks: weeklyTotals(history, from, thisMonday), firstMondays, today };
 }
 
 function measureOf(type: Session['type'], { weightUnit, distanceUnit }: Units) {
@@ -48,14 +53,14 @@ function measureOf(type: Session['type'], { weightUnit, distanceUnit }: Units) {
 
 /** A bar a week. Over a long range, a bar is the average week of a month, quarter or year. */
 export function volumeChart(range: VolumeRange, type: Session['type'], units: Units) {
-  const { weeks, firstMonday, today } = range;
+  const { weeks, firstMondays, today } = range;
   const { unit, decimals, amountIn, title } = measureOf(type, units);
   const format = (amount: number) => formatNumber(amount, decimals);
   const thisMonday = mondayOf(today);
 
   // The week under way, and those before the trainee began, would drag an average down.
   function averageOf(some: WeekTotals[]): number {
-    const begun = some.filter(({ monday }) => monday >= firstMonday);
+    const begun = some.filter(({ monday }) => monday >= firstMondays[type]);
     const whole = begun.filter(({ monday }) => monday < thisMonday);
     const counted = whole.length > 0 ? whole : begun;
     return sum(counted.map(amountIn)) / Math.max(counted.length, 1);

@@ -1,22 +1,24 @@
-import { formatRecord, type LiftRecord } from '@plimsoll/training';
+import { formatRecord, type PersonalRecord } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useToday } from '../../../context/useClock';
 import { useSettings } from '../../../context/useRecords';
 import { Card, Icon, Quantity, Row, Stack, Text, Touchable } from '../../../ui';
-import { describeSets } from '../../exercises/exerciseWords';
+import { SESSION_NOUNS } from '../../history/sessionWords';
+import { amountAxis, timeAxis } from '../charts/axes';
 import { LineChart } from '../charts/LineChart';
 import { shortDate } from '../dayWords';
 import { liftChart } from './liftChart';
+import { describeOuting } from './recordWords';
 
-export function LiftChartCard({ outings, weeks }: { outings: LiftRecord[]; weeks: number }) {
+export function RecordChartCard({ outings, weeks }: { outings: PersonalRecord[]; weeks: number }) {
   const navigation = useNavigation();
   const today = useToday();
-  const unit = useSettings().weightUnit;
+  const units = useSettings();
   const chart = useMemo(
-    () => liftChart(outings, weeks, today, unit),
-    [outings, weeks, today, unit],
+    () => liftChart(outings, weeks, today, units.weightUnit),
+    [outings, weeks, today, units],
   );
   const [touched, setTouched] = useState(-1);
   const shown = chart?.marks[touched] ?? chart?.marks.at(-1);
@@ -24,12 +26,13 @@ export function LiftChartCard({ outings, weeks }: { outings: LiftRecord[]; weeks
   if (!chart || !shown) {
     return (
       <Card>
-        <Text tone="muted">You did not log this lift in that time. Pick a longer range.</Text>
+        <Text tone="muted">You logged none in that time. Pick a longer range.</Text>
       </Card>
     );
   }
   const { marks, summary } = chart;
   const { outing } = shown;
+  const type = outing.kind === 'run' ? 'run' : 'strength';
   return (
     <Card gap="sm">
       <Row wrap justify="space-between">
@@ -41,17 +44,17 @@ export function LiftChartCard({ outings, weeks }: { outings: LiftRecord[]; weeks
         </Text>
       </Row>
       <Touchable
-        aria-label={`${shown.spoken}. Open the workout`}
+        aria-label={`${shown.spoken}. Open the ${SESSION_NOUNS[type]}`}
         onPress={() => navigation.navigate('SessionDetail', { sessionId: outing.sessionId })}
       >
         <Row grow>
-          <Quantity size="title" value={formatRecord(outing, unit)} />
+          <Quantity size="title" value={formatRecord(outing, units.weightUnit)} />
           <Stack gap="none" align="flex-end" grow>
-            <Text variant="caption" weight="semibold" tone="strength">
+            <Text variant="caption" weight="semibold" tone={type}>
               {shortDate(outing.day, today)}
             </Text>
             <Text variant="caption" tone="muted">
-              {describeSets([outing.set], unit)}
+              {describeOuting(outing, units)}
             </Text>
           </Stack>
           <Icon name="chevron-forward" size={18} tone="muted" />
@@ -60,7 +63,8 @@ export function LiftChartCard({ outings, weeks }: { outings: LiftRecord[]; weeks
       <LineChart
         marks={marks}
         summary={summary}
-        tone="strength"
+        tone={type}
+        axis={type === 'run' ? timeAxis : amountAxis}
         selected={marks.indexOf(shown)}
         onSelect={setTouched}
       />

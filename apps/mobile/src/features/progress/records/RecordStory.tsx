@@ -2,13 +2,11 @@ import {
   formatDay,
   formatRecord,
   formatRecordBasis,
-  liftProgression,
   recordSteps,
-  type History,
-  type LiftRecord,
+  type PersonalRecord,
 } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useSettings } from '../../../context/useRecords';
 import {
@@ -22,25 +20,16 @@ import {
   Stack,
   Text,
 } from '../../../ui';
-import { describeSets } from '../../exercises/exerciseWords';
 import { RangePicker, RANGES } from '../charts/RangePicker';
-import { LiftChartCard } from './LiftChartCard';
+import { RecordChartCard } from './RecordChartCard';
+import { describeOuting } from './recordWords';
 
-interface LiftStoryProps {
-  history: History;
-  exerciseId: string;
-  kind?: LiftRecord['kind'];
-}
-
-/** One lift's record, its chart, and each time that the record moved. */
-export function LiftStory({ history, exerciseId, kind }: LiftStoryProps) {
+/** A record, the chart of every outing (given oldest first), and each time that the record moved. */
+export function RecordStory({ outings }: { outings: PersonalRecord[] }) {
   const navigation = useNavigation();
-  const unit = useSettings().weightUnit;
+  const units = useSettings();
+  const unit = units.weightUnit;
   const [weeks, setWeeks] = useState(RANGES.all);
-  const outings = useMemo(
-    () => liftProgression(history, exerciseId, kind),
-    [history, exerciseId, kind],
-  );
   const steps = recordSteps(outings).reverse();
   const [record] = steps;
 
@@ -50,7 +39,7 @@ export function LiftStory({ history, exerciseId, kind }: LiftStoryProps) {
         icon="trophy"
         tone="gold"
         title="No record yet"
-        message="Log a set of this lift, and its chart starts here."
+        message="Log it once, and its chart starts here."
       />
     );
   }
@@ -66,13 +55,15 @@ export function LiftStory({ history, exerciseId, kind }: LiftStoryProps) {
         </Row>
       </Card>
       <RangePicker value={weeks} onChange={setWeeks} />
-      <LiftChartCard key={weeks} outings={outings} weeks={weeks} />
-      <ListGroup title="How the record grew">
+      <RecordChartCard key={weeks} outings={outings} weeks={weeks} />
+      <ListGroup title="How the record moved">
         {steps.map((step) => (
           <ListRow
             key={step.sessionId}
             title={formatRecord(step, unit)}
-            subtitle={step.set.loadKg > 0 ? describeSets([step.set], unit) : undefined}
+            subtitle={
+              step.kind === 'run' || step.set.loadKg > 0 ? describeOuting(step, units) : undefined
+            }
             value={formatDay(step.day, 'd MMM yyyy')}
             onPress={() => navigation.navigate('SessionDetail', { sessionId: step.sessionId })}
           />
