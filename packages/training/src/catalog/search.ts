@@ -55,6 +55,16 @@ function singular(word: string): string {
   return word.length > 2 ? word.replace(/([^s])s$/, '$1') : word;
 }
 
+/** Doubled letters are the usual slip: `dumbell`, `barbel`. Shorthand such as `bb` keeps them. */
+function undoubled(word: string): string {
+  return word.length > 3 ? word.replace(/(.)\1/g, '$1') : word;
+}
+
+/** Each word alone and run into the next, so that `pushup` finds `Pike push-up`. */
+function spellingsIn(text: string): string[] {
+  return wordsOf(text).flatMap((word, index, words) => [word, word + (words[index + 1] ?? '')]);
+}
+
 function namesOf(exercise: Exercise): string[] {
   return [exercise.name, ...(OTHER_NAMES[exercise.id] ?? [])];
 }
@@ -67,8 +77,8 @@ export function searchExercises(query: string, exercises: readonly Exercise[]): 
   const typed = wordsOf(query).map(singular);
   const isTyped = (name: string) => wordsOf(name).map(singular).join(' ') === typed.join(' ');
   const matches = (texts: readonly string[]) => {
-    const words = texts.flatMap(wordsOf);
-    return typed.every((start) => words.some((word) => word.startsWith(start)));
+    const words = texts.flatMap(spellingsIn).flatMap((word) => [word, undoubled(word)]);
+    return typed.every((start) => words.some((word) => word.startsWith(undoubled(start))));
   };
   const labelsOf = (exercise: Exercise) => [
     ...namesOf(exercise),
