@@ -4,7 +4,7 @@ import type { DayChoice } from '../model/dayChoice';
 import type { Exercise } from '../model/exercise';
 import type { Day } from '../model/fields';
 import type { Trainee } from '../model/trainee';
-import type { Equipment, Stress } from '../model/vocabulary';
+import type { BodyArea, Equipment, Stress } from '../model/vocabulary';
 import { checkInOn } from './readiness';
 import { stanceOn, type Stance } from './stance';
 
@@ -15,6 +15,8 @@ export interface Situation {
   light: boolean;
   checkIn?: CheckIn;
   choice?: DayChoice;
+  /** What hurt in a session earlier that day. */
+  hurtEarlier?: readonly BodyArea[];
   /** What hurts, what is ruled out today, and the profile's limitations. */
   avoid: readonly Stress[];
   equipment: readonly Equipment[];
@@ -28,19 +30,26 @@ export function dayChoiceOn(
   return dayChoices.find(({ date }) => date === day);
 }
 
+function hurtInTrainingOn({ sessions }: Trainee, day: Day): BodyArea[] {
+  const thatDay = sessions.filter((session) => session.day === day);
+  return [...new Set(thatDay.flatMap(({ hurts = [] }) => hurts))];
+}
+
 export function situationOn(trainee: Trainee, day: Day, light = false): Situation {
   const answered = checkInOn(trainee, day);
   // Chips can be left ticked after the pain slider goes back to 0.
   const checkIn = answered?.pain === 0 ? { ...answered, painAreas: [] } : answered;
   const { painAreas = [], restrictions = [] } = checkIn ?? {};
   const choice = dayChoiceOn(trainee, day);
+  const hurtEarlier = hurtInTrainingOn(trainee, day);
   return {
     trainee,
     day,
     light,
     checkIn,
     choice,
-    avoid: [...painAreas, ...restrictions, ...trainee.profile.limitations],
+    hurtEarlier,
+    avoid: [...painAreas, ...hurtEarlier, ...restrictions, ...trainee.profile.limitations],
     equipment: choice?.equipment ?? trainee.profile.equipment,
     stance: stanceOn(trainee, day, { light, easier: choice?.easier }),
   };

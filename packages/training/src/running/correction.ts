@@ -19,7 +19,7 @@ export function isBelievable({ distanceKm, durationSec }: RunSize): boolean {
  * they were measured for other totals. Where nothing differs, it is the same object.
  */
 export function correctRun(session: RunSession, { distanceKm, durationSec }: RunSize): RunSession {
-  const { measured, gapSec, awaitsDistance, ...run } = session.run;
+  const { measured, gapSec, autoPausedSec, awaitsDistance, ...run } = session.run;
   const isSame = distanceKm === run.distanceKm && durationSec === session.durationSec;
   if (isSame && !awaitsDistance) return session;
   const endedAt = Math.max(session.endedAt, session.startedAt + durationSec * 1000);

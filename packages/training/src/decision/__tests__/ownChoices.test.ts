@@ -37,3 +37,10 @@ test('imported warm-ups that were never marked do not set my load', () => {
 test('nor does one imported set typed as 800 kg', () => {
   expect(nextSquat(imported(80, 80, 800)).target.loadKg).toBe(80);
 });
+
+test('my squat holds after a workout in which my lower back hurt', () => {
+  const sessions = [trained(3, [aLift('back-squat')], { hurts: ['lowerBack'] })];
+  expect(workout([anItem('back-squat')], { sessions }).lifts[0].reason).toBe(
+    'No increase: your lower back hurt last time.',
+  );
+});

@@ -48,7 +48,7 @@ export function heldLift(
         ...dose,
         converted: true,
         reason: `${before}, adjusted for ${reps}.`,
-        change: `now ${reps}`,
+        change: `was ${formatAmount(exercise, standing.amount)}`,
       };
 }
 

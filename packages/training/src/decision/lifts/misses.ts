@@ -8,7 +8,7 @@ import { isNormal } from '../verdict';
 import type { LiftStep } from './liftStep';
 import type { Outing } from './outings';
 import { doseDone, missedReps } from './performance';
-import { workoutVerdict } from './workoutVerdict';
+import { outingVerdict } from './workoutVerdict';
 
 interface Miss {
   held: Dose;
@@ -27,12 +27,12 @@ export function afterMiss(
   { held, last, before }: Miss,
   { trainee, light }: Situation,
 ): LiftStep | undefined {
-  const verdict = workoutVerdict(last.session, trainee.ownExercises);
+  const verdict = outingVerdict(last, trainee.ownExercises);
   const loadKg = stepDown(exercise, held.loadKg, trainee.weights);
   const canLighten = loadKg < held.loadKg;
   const lighter = { loadKg, amount: held.amount, verdict, change: '−10%' };
   const amount = Math.min(doseDone(last.lift).amount, Math.max(held.amount - 1, 1));
-  const shorter = { loadKg, amount, verdict, change: `now ${formatAmount(exercise, amount)}` };
+  const shorter = { loadKg, amount, verdict, change: `was ${formatAmount(exercise, held.amount)}` };
 
   if (before && missedReps(before.lift)) {
     return canLighten

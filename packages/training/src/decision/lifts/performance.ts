@@ -52,6 +52,12 @@ export function leftUnfinished(lift: LiftLog): boolean {
   return done > 0 && done < (lift.target?.sets ?? 0);
 }
 
+/** A swap puts the lift that takes over the remaining sets straight after the old one. */
+export function wasTakenOver(lift: LiftLog, lifts: readonly LiftLog[]): boolean {
+  const next = lifts[lifts.indexOf(lift) + 1];
+  return next?.swappedFrom === (lift.swappedFrom ?? lift.exerciseId);
+}
+
 /** The load that most sets used (of equals, the later), and the average amount done with it. */
 export function doseDone(lift: LiftLog): Dose {
   const byLoad = [...groupBy(judgedSets(lift), ({ loadKg }) => loadKg)];

@@ -11,7 +11,7 @@ import { liftName } from '../words';
 import type { HeldStep } from './heldLift';
 import type { LiftStep } from './liftStep';
 import type { Outing } from './outings';
-import { averageRpe, HIT_EVERY_REP, workoutVerdict } from './workoutVerdict';
+import { averageRpe, HIT_EVERY_REP, outingVerdict } from './workoutVerdict';
 
 const NEAR_LIMIT_RPE = 9;
 const STALE_AFTER_DAYS = 42;
@@ -65,7 +65,7 @@ function liftVerdict(
     );
   }
 
-  const verdict = workoutVerdict(session, trainee.ownExercises);
+  const verdict = outingVerdict({ session, lift }, trainee.ownExercises);
   const ownRpe = averageRpe([lift]) ?? 0;
   return verdict.earned && ownRpe >= NEAR_LIMIT_RPE
     ? notEarned(`${liftName(exercise)} was near your limit, at ${rpeText(ownRpe)}`, HIT_EVERY_REP)

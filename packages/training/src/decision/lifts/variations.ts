@@ -4,7 +4,7 @@ import type { Situation } from '../situation';
 import { isNormal } from '../verdict';
 import { outingsOf } from './outings';
 import { doseDone, missedReps } from './performance';
-import { workoutVerdict } from './workoutVerdict';
+import { outingVerdict } from './workoutVerdict';
 
 const OUTGROWN_AT = { reps: 15, seconds: 60 };
 
@@ -25,7 +25,6 @@ export function harderVariation(
     !missedReps(last.lift) && doseDone(last.lift).amount >= OUTGROWN_AT[exercise.measure];
   if (!outgrown) return undefined;
 
-  const earned =
-    stance.kind === 'progress' && workoutVerdict(last.session, trainee.ownExercises).earned;
+  const earned = stance.kind === 'progress' && outingVerdict(last, trainee.ownExercises).earned;
   return tried || earned ? harder : undefined;
 }

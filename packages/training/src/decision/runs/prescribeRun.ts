@@ -11,7 +11,7 @@ import { heldRun, type HeldRun } from './heldRun';
 import { kmIn } from './pastRuns';
 import { atDistance, madeEasy, scaled } from './resize';
 import { progressedRun } from './runProgress';
-import { isRestAdvised, legPain, mustWalk } from './runStance';
+import { hasSoreLegs, isRestAdvised, mustWalk } from './runStance';
 
 const CONSERVATIVE_SHARE = 0.8;
 const LONGEST_WALK_MINUTES = 60;
@@ -22,7 +22,7 @@ export function prescribeRun(planned: PlannedRun, situation: Situation): Prescri
   const { trainee, day, choice } = situation;
   const held = heldRun(trainee, planned, day);
   const { target: decided, ...decision } = decideRun(planned, held, situation);
-  const spared = decided.intervals && legPain(situation) ? madeEasy(decided) : decided;
+  const spared = decided.intervals && hasSoreLegs(situation) ? madeEasy(decided) : decided;
   const fitted = withinMinutes(spared, choice?.minutes ?? Infinity, trainee);
   const walked = mustWalk(situation);
   const target = walked ? walkFor(fitted) : fitted;

@@ -13,7 +13,7 @@ import { withMoreJogging } from './runWalkProgress';
 const SMALLEST_STEP_KM = 0.1;
 const LEAST_SHARE_WORTH_A_STEP = 1.03;
 
-const FINISH_IT = `Finish today's at RPE ${MAX_RPE_TO_PROGRESS} or less to earn Progress.`;
+const FINISH_IT = `Finish this one at RPE ${MAX_RPE_TO_PROGRESS} or less to earn Progress.`;
 const RUN_NAMES: Record<RunKind, string> = {
   easy: 'easy run',
   interval: 'interval run',

@@ -1,5 +1,5 @@
 import type { CheckIn } from '../../model/checkIn';
-import { RUNNING_STRESSES } from '../../model/vocabulary';
+import { RUNNING_STRESSES, type BodyArea } from '../../model/vocabulary';
 import type { Situation } from '../situation';
 import {
   conservative,
@@ -9,12 +9,20 @@ import {
   SEVERE_PAIN,
   type Stance,
 } from '../stance';
-import { capitalised, painText } from '../words';
+import { capitalised, painText, stressNames } from '../words';
 
 /** Today's pain, as far as it is in the hip, knee or ankle. */
-export function legPain({ checkIn }: Situation): Pick<CheckIn, 'pain' | 'painAreas'> | undefined {
+function legPain({ checkIn }: Situation): Pick<CheckIn, 'pain' | 'painAreas'> | undefined {
   const painAreas = checkIn?.painAreas.filter((area) => RUNNING_STRESSES.includes(area)) ?? [];
   return checkIn && painAreas.length > 0 ? { pain: checkIn.pain, painAreas } : undefined;
+}
+
+function legsHurtEarlier({ hurtEarlier = [] }: Situation): BodyArea[] {
+  return hurtEarlier.filter((area) => RUNNING_STRESSES.includes(area));
+}
+
+export function hasSoreLegs(situation: Situation): boolean {
+  return legPain(situation) !== undefined || legsHurtEarlier(situation).length > 0;
 }
 
 export function isRestAdvised(situation: Situation): boolean {
@@ -41,7 +49,14 @@ export function runStance(situation: Situation): Stance {
       hurts
         ? noIncrease(`${hurts}, so the run is easy and gets no longer until that settles.`)
         : undefined,
+      fromEarlierPain(situation),
     ],
     stance,
   );
+}
+
+function fromEarlierPain(situation: Situation): Stance | undefined {
+  const areas = stressNames(legsHurtEarlier(situation));
+  if (!areas) return undefined;
+  return noIncrease(`Your ${areas} hurt earlier today, so the run is easy and gets no longer.`);
 }
