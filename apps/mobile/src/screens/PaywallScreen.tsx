@@ -1,18 +1,16 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AccountMenu } from '../features/membership/AccountMenu';
 import { Offer } from '../features/membership/Offer';
 import { FirstPitch, LapsedPitch } from '../features/membership/Pitch';
 import { useMembership } from '../features/membership/useMembership';
 import { spacing } from '../theme/tokens';
-import { Mark, Row, Screen } from '../ui';
-
-/** With larger text, a pinned offer would leave no room for anything else. */
-const MOST_FONT_SCALE_TO_PIN = 1.3;
+import { Mark, Row, Screen, useLargeText } from '../ui';
 
 export function PaywallScreen({ aboveTabBar }: { aboveTabBar?: boolean }) {
   const hasLapsed = useMembership() === 'lapsed';
-  const pinsOffer = useWindowDimensions().fontScale <= MOST_FONT_SCALE_TO_PIN;
+  // With large text, a pinned offer would leave no room for anything else.
+  const pinsOffer = !useLargeText();
   return (
     <Screen
       aboveTabBar={aboveTabBar}

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@plimsoll/training';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { FailureNotice } from '../features/signIn/FailureNotice';
 import { useSendCode } from '../features/signIn/useSendCode';
@@ -15,6 +16,8 @@ export function SignInEmailScreen({ navigation }: SignInProps<'Email'>) {
   });
   const submit = handleSubmit(({ email }) => {
     if (sendCode.isPending) return;
+    // The next screen makes room only for a keyboard that opens.
+    Keyboard.dismiss();
     sendCode.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) });
   });
 

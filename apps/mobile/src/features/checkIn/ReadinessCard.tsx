@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToday } from '../../context/useClock';
 import { useTrainee } from '../../context/useRecords';
-import { Button, Card, Mark, Notice, Row, Stack, Text } from '../../ui';
+import { Button, Card, Mark, Notice, Row, Stack, Text, useLargeText } from '../../ui';
 import { ReadinessGauge } from './ReadinessGauge';
 import { painToAskAbout } from './recentPain';
 import { RecoveryContext } from './RecoveryContext';
@@ -19,13 +19,18 @@ export function ReadinessCard() {
   const checkedIn = readiness?.checkInScore !== undefined;
   const hurt = stressNames(painToAskAbout(trainee, today));
   const openCheckIn = () => navigation.navigate('CheckIn');
+  const largeText = useLargeText();
+  const checkInAgain = checkedIn && (
+    <Button label="Check in" variant="secondary" compact onPress={openCheckIn} />
+  );
 
   return (
     <Card padding="md">
       <Row gap="md">
         {readiness ? <Score readiness={readiness} /> : <Prompt />}
-        {checkedIn && <Button label="Check in" variant="secondary" compact onPress={openCheckIn} />}
+        {!largeText && checkInAgain}
       </Row>
+      {largeText && checkInAgain}
       {readiness?.ringScore !== undefined && (
         <Text variant="caption" tone="muted" align="center">
           {checkedIn

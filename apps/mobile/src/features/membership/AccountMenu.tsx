@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useUser } from '../../context/AppContext';
 import { spacing } from '../../theme/tokens';
-import { BottomSheet, Icon, Text, Touchable } from '../../ui';
+import { BottomSheet, Icon, Text, Touchable, useLargeText } from '../../ui';
 import { AccountActions } from '../account/AccountActions';
 import { useSignOut } from '../account/useSignOut';
 
@@ -13,6 +13,7 @@ export function AccountMenu() {
   const { email } = useUser();
   const signOut = useSignOut();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const [isOpen, setOpen] = useState(false);
 
   // The sheet would cover a screen that one of its rows opens.
@@ -21,10 +22,12 @@ export function AccountMenu() {
   return (
     <>
       <Touchable aria-label="Account" onPress={() => setOpen(true)} style={styles.button}>
-        <Icon name="person-circle-outline" size={22} tone="muted" />
-        <Text variant="caption" weight="semibold" tone="muted" numberOfLines={1}>
-          Account
-        </Text>
+        <Icon name="person-circle-outline" size={largeText ? 32 : 22} tone="muted" />
+        {!largeText && (
+          <Text variant="caption" weight="semibold" tone="muted" numberOfLines={1}>
+            Account
+          </Text>
+        )}
       </Touchable>
       <BottomSheet visible={isOpen} title="Account" subtitle={email} onClose={() => setOpen(false)}>
         <AccountActions onSignOut={signOut.request} />
@@ -35,5 +38,11 @@ export function AccountMenu() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
 });

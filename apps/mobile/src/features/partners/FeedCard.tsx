@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSettings } from '../../context/useRecords';
 import { sizes } from '../../theme/tokens';
-import { Badge, Card, Divider, Icon, Row, Stack, Stat, Text } from '../../ui';
+import { Badge, Card, Divider, Icon, Row, Stack, Stat, Text, useLargeText } from '../../ui';
 import { SESSION_ICONS } from '../plan/planWords';
 import { pastDayName } from '../progress/dayWords';
 import { Avatar } from './Avatar';
@@ -20,6 +20,8 @@ interface FeedCardProps {
 export const FeedCard = memo(function FeedCard({ item, ownName, today }: FeedCardProps) {
   const { session } = item;
   const stats = sharedStats(session, useSettings());
+  const largeText = useLargeText();
+  const cheer = !item.own && <CheerButton item={item} />;
   return (
     <Card padding="md">
       <Row gap="md" style={styles.heading}>
@@ -36,7 +38,7 @@ export const FeedCard = memo(function FeedCard({ item, ownName, today }: FeedCar
             <Text variant="h3">{session.title}</Text>
           </Row>
         </Stack>
-        {!item.own && <CheerButton item={item} />}
+        {!largeText && cheer}
       </Row>
       <Divider />
       <Row>
@@ -44,6 +46,7 @@ export const FeedCard = memo(function FeedCard({ item, ownName, today }: FeedCar
           <Stat key={stat.label} {...stat} size="h3" grow />
         ))}
       </Row>
+      {largeText && cheer}
       {item.own && (
         <Badge label={`Cheered by ${formatList(item.cheeredBy)}`} icon="heart" tone="accent" />
       )}

@@ -2,19 +2,20 @@ import type { Partner } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { useAction } from '../../context/useAction';
-import { Button, ConfirmDialog, ListRow } from '../../ui';
+import { Button, ConfirmDialog, ListRow, useLargeText } from '../../ui';
 import { Avatar } from './Avatar';
 import { useChange } from './usePartners';
 
 export function PartnerRow({ partner: { partnershipId, name } }: { partner: Partner }) {
   const change = useChange();
+  const largeText = useLargeText();
   const [asking, setAsking] = useState(false);
   const end = useAction(() => change('DELETE', `/partners/${partnershipId}`));
   return (
     <>
       <ListRow
         title={name}
-        leading={<Avatar name={name} />}
+        leading={!largeText && <Avatar name={name} />}
         trailing={
           <Button
             label="End"

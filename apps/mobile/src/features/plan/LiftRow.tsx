@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { Icon, Quantity, Row, Stack, Text, Touchable } from '../../ui';
+import { Icon, Quantity, Row, Stack, Text, Touchable, useLargeText } from '../../ui';
 import { ExerciseDemo } from '../exercises/ExerciseDemo';
 import { describeTarget } from '../exercises/exerciseWords';
 
@@ -29,6 +29,10 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
   const { exerciseId, swappedFrom, target, change } = lift;
   const exercise = exerciseById(exerciseId, ownExercises);
   const unit = settings.weightUnit;
+  const largeText = useLargeText();
+  const load = target.loadKg ? (
+    <Quantity size="h3" value={formatNumber(fromKg(target.loadKg, unit), 2)} unit={unit} />
+  ) : null;
 
   return (
     <Row gap="none">
@@ -56,10 +60,9 @@ export function LiftRow({ lift, onSwap }: LiftRowProps) {
               </>
             )}
           </Text>
+          {largeText && load}
         </Stack>
-        {target.loadKg ? (
-          <Quantity size="h3" value={formatNumber(fromKg(target.loadKg, unit), 2)} unit={unit} />
-        ) : null}
+        {!largeText && load}
       </Touchable>
       {onSwap && (
         <Touchable

@@ -5,10 +5,10 @@ import { FormProvider } from 'react-hook-form';
 import { Button, FormInput, Screen, ScreenHeader } from '../../../ui';
 import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
 import { DoubtDialog } from '../../run/summary/DoubtDialog';
+import { TypoDialog } from '../../workout/sets/TypoDialog';
 import { SESSION_NOUNS } from '../sessionWords';
 import { RunInputs } from './RunInputs';
 import { StartInputs } from './StartInputs';
-import { TypoDialog } from './TypoDialog';
 import { useSessionForm } from './useSessionForm';
 import { WorkoutInputs } from './WorkoutInputs';
 

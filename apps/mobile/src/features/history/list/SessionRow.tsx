@@ -8,7 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { Badge, Icon, ListRow, Quantity, Row, Stack, Text } from '../../../ui';
+import { Badge, Icon, ListRow, Quantity, Row, Stack, Text, useLargeText } from '../../../ui';
 import { SessionTile } from '../../plan/SessionTile';
 import { DECISION_ICONS } from '../../today/DecisionBadge';
 import type { HistoryRow } from './historyPage';
@@ -32,19 +32,26 @@ export const SessionRow = memo(function SessionRow({ row, wholeHistory }: Sessio
     time,
     prs,
   ];
+  const largeText = useLargeText();
+  const totals = (
+    <Stack gap="none" align={largeText ? 'flex-start' : 'flex-end'}>
+      <Quantity size="body" {...figure} />
+      <Caption text={time} />
+    </Stack>
+  );
   return (
     <ListRow
       aria-label={spoken.filter(Boolean).join(', ')}
       title={session.title}
       leading={<SessionTile type={session.type} />}
       badge={prs && <Badge small tone="gold" icon="trophy" label={prs} />}
-      subtitle={<Circumstances session={session} when={when} />}
-      trailing={
-        <Stack gap="none" align="flex-end">
-          <Quantity size="body" {...figure} />
-          <Caption text={time} />
-        </Stack>
+      subtitle={
+        <>
+          <Circumstances session={session} when={when} />
+          {largeText && totals}
+        </>
       }
+      trailing={!largeText && totals}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />
   );
@@ -63,8 +70,10 @@ function Circumstances({ session, when }: { session: Session; when: string }) {
   return (
     <Row gap="xs" wrap>
       <Caption text={`${when} ·`} />
-      {kind && <Icon name={DECISION_ICONS[kind]} size={13} tone={kind} />}
-      <Caption text={remark} />
+      <Row gap="xs">
+        {kind && <Icon name={DECISION_ICONS[kind]} size={13} tone={kind} />}
+        <Caption text={remark} />
+      </Row>
     </Row>
   );
 }

@@ -10,7 +10,6 @@ import { WholeHistory } from '../../progress/WholeHistory';
 import { WeekTotals } from '../../today/WeekTotals';
 import { historyPage, SCREENFUL } from './historyPage';
 import { SessionRow } from './SessionRow';
-import { useHistoryForRecords } from './useHistoryForRecords';
 
 export function WeekList({ filter }: { filter: HistoryFilter }) {
   const { history, status } = useHistory();
@@ -22,7 +21,7 @@ export function WeekList({ filter }: { filter: HistoryFilter }) {
     [history, filter, today, units, sessions],
   );
   const [firstWeeks] = useState(weeks.length);
-  const wholeHistory = useHistoryForRecords();
+  const wholeHistory = status === 'whole' ? history : null;
   const summedWeek = filter.type || filter.until ? null : mondayOf(today);
 
   return (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { WeightUnit } from '@plimsoll/training';
 import { useForm } from 'react-hook-form';
 
-import { FormInput, Row } from '../../../ui';
+import { FormInput, Row, Stack, useLargeText } from '../../../ui';
 import { FormSheet } from '../../exercises/FormSheet';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import { rangeSchema } from './weightFields';
@@ -19,7 +19,9 @@ export function RangeSheet({ unit, onSave, onClose }: RangeSheetProps) {
     defaultValues: { lightest: '', heaviest: '', step: '' },
   });
   const save = useSheetAction(onSave, onClose);
-  const field = { control, suffix: unit, inputMode: 'decimal', grow: true } as const;
+  const largeText = useLargeText();
+  const Fields = largeText ? Stack : Row;
+  const field = { control, suffix: unit, inputMode: 'decimal', grow: !largeText } as const;
   return (
     <FormSheet
       title="Set a range"
@@ -30,11 +32,11 @@ export function RangeSheet({ unit, onSave, onClose }: RangeSheetProps) {
       saving={save}
       onClose={onClose}
     >
-      <Row align="flex-start">
+      <Fields align="stretch">
         <FormInput {...field} name="lightest" label="Lightest" />
         <FormInput {...field} name="heaviest" label="Heaviest" />
         <FormInput {...field} name="step" label="Step" />
-      </Row>
+      </Fields>
     </FormSheet>
   );
 }

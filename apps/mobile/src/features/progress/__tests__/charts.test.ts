@@ -13,7 +13,7 @@ import { aLift, aRun, aTrainee, aWorkout, longHistory } from '../../../../../../
 import { travelTo } from '../../../../../../e2e/support/timeZone';
 import { dateAxis, timeAxis } from '../charts/axes';
 import { gridLayout } from '../program/gridLayout';
-import { liftChart } from '../records/liftChart';
+import { recordChart } from '../records/recordChart';
 import { volumeChart, volumeRange } from '../volume/volumeChart';
 
 const TODAY = '2027-01-07';
@@ -63,7 +63,7 @@ test('ten years are drawn as the average week of each quarter', () => {
 
 test("ten years of a lift are thinned to a point a quarter, and keep the record's", () => {
   const outings = liftProgression(historyOf(tenYears), 'back-squat');
-  const shown = liftChart(outings, Infinity, TODAY, 'kg').marks.map(({ outing }) => outing);
+  const shown = recordChart(outings, Infinity, TODAY, 'kg').marks.map(({ outing }) => outing);
   expect(shown).toHaveLength(41);
   expect(shown).toContain(recordSteps(outings).at(-1));
 });
@@ -83,7 +83,7 @@ test('the chart of a 5 km record leaves out shorter runs, and its best is the fa
     runOn('2027-01-03', 4),
     runOn('2027-01-04', 5),
   ];
-  expect(liftChart(runProgression(historyOf(runs), 5), 4, TODAY, 'kg').summary).toBe(
+  expect(recordChart(runProgression(historyOf(runs), 5), 4, TODAY, 'kg').summary).toBe(
     'Fastest time over 3 runs. First: 30:00 on 1 Jan. Latest: 30:00 on 4 Jan. Best: 25:00 on 2 Jan.',
   );
 });

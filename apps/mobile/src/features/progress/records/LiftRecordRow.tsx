@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useTrainee } from '../../../context/useRecords';
-import { Card, Row, Stack, Text } from '../../../ui';
+import { Card, Row, Stack, Text, useLargeText } from '../../../ui';
 import { Sparkline } from '../charts/Sparkline';
 import { shortDate } from '../dayWords';
 import { shortBasis } from './recordWords';
@@ -26,6 +26,7 @@ interface LiftRecordRowProps {
 export function LiftRecordRow({ record, history, today }: LiftRecordRowProps) {
   const navigation = useNavigation();
   const { ownExercises, settings } = useTrainee();
+  const largeText = useLargeText();
   const { exerciseId, kind, day } = record;
   const latest = liftProgression(history, exerciseId, kind).slice(-OUTINGS_SKETCHED);
   const { name } = exerciseById(exerciseId, ownExercises);
@@ -44,7 +45,7 @@ export function LiftRecordRow({ record, history, today }: LiftRecordRowProps) {
             {basis}
           </Text>
         </Stack>
-        <Sparkline values={latest.map(({ value }) => value)} />
+        {!largeText && <Sparkline values={latest.map(({ value }) => value)} />}
         <Text variant="h3" align="right" tabular style={styles.value}>
           {best}
         </Text>

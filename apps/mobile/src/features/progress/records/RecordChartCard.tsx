@@ -9,7 +9,7 @@ import { SESSION_NOUNS } from '../../history/sessionWords';
 import { amountAxis, timeAxis } from '../charts/axes';
 import { LineChart } from '../charts/LineChart';
 import { shortDate } from '../dayWords';
-import { liftChart } from './liftChart';
+import { recordChart } from './recordChart';
 import { describeOuting } from './recordWords';
 
 export function RecordChartCard({ outings, weeks }: { outings: PersonalRecord[]; weeks: number }) {
@@ -17,7 +17,7 @@ export function RecordChartCard({ outings, weeks }: { outings: PersonalRecord[];
   const today = useToday();
   const units = useSettings();
   const chart = useMemo(
-    () => liftChart(outings, weeks, today, units.weightUnit),
+    () => recordChart(outings, weeks, today, units.weightUnit),
     [outings, weeks, today, units],
   );
   const [touched, setTouched] = useState(-1);

@@ -9,13 +9,23 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToday } from '../../../context/useClock';
 import { useSettings, useTrainee } from '../../../context/useRecords';
-import { Icon, IconTile, ListGroup, ListRow, Quantity, Stack, Text } from '../../../ui';
+import {
+  Icon,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Quantity,
+  Stack,
+  Text,
+  useLargeText,
+} from '../../../ui';
 import { shortDate } from '../dayWords';
 import { paceOver } from './recordWords';
 
 export function RunRecords({ records }: { records: readonly RunRecord[] }) {
   const navigation = useNavigation();
   const today = useToday();
+  const largeText = useLargeText();
   const trainee = useTrainee();
   const best5kSec = recentBest5kSec(trainee, today);
   const evidence =
@@ -33,7 +43,7 @@ export function RunRecords({ records }: { records: readonly RunRecord[] }) {
             key={distanceKm}
             title={`${distanceKm} km`}
             subtitle={shortDate(day, today) + (fromAveragePace ? ' · from average pace' : '')}
-            leading={<IconTile icon="trophy" tone="gold" />}
+            leading={!largeText && <IconTile icon="trophy" tone="gold" />}
             trailing={
               <>
                 <TimeAndPace seconds={value} distanceKm={distanceKm} />
@@ -48,7 +58,7 @@ export function RunRecords({ records }: { records: readonly RunRecord[] }) {
             key={km}
             title={`${km} km`}
             subtitle={`Run ${km} km without a pause to set it`}
-            leading={<IconTile icon="trophy-outline" tone="hold" />}
+            leading={!largeText && <IconTile icon="trophy-outline" tone="hold" />}
           />
         ))}
       </ListGroup>

@@ -38,7 +38,7 @@ export function describeOuting(outing: PersonalRecord, units: Units): string {
 }
 
 export function axisUnit(kind: PersonalRecord['kind'], unit: WeightUnit): string {
-  return { oneRepMax: unit, load: unit, reps: 'reps', hold: 'seconds', run: 'min:sec' }[kind];
+  return { oneRepMax: unit, load: unit, reps: 'reps', hold: 'seconds', run: 'time' }[kind];
 }
 
 export function axisValue({ kind, value }: PersonalRecord, unit: WeightUnit): number {

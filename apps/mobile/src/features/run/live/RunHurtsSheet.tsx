@@ -2,7 +2,7 @@ import type { BodyArea } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { useAccount, useServices } from '../../../context/AppContext';
-import { BottomSheet, Button, ChoiceCard, Notice, Stack } from '../../../ui';
+import { BottomSheet, Button, ChoiceCard, Notice, Stack, useLargeText } from '../../../ui';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import { handleCommand } from '../../session/commands';
 import { PainAdvice, PainAreaChips } from '../../session/painParts';
@@ -24,6 +24,7 @@ const RESPONSES = [
 export function RunHurtsSheet({ run, onClose }: { run: RunOutline; onClose: () => void }) {
   const account = useAccount();
   const { clock } = useServices();
+  const largeText = useLargeText();
   const [area, setArea] = useState<BodyArea>();
   const [response, setResponse] = useState<PainResponse>('walk');
 
@@ -42,7 +43,7 @@ export function RunHurtsSheet({ run, onClose }: { run: RunOutline; onClose: () =
       footer={
         <>
           {respond.failure}
-          <PainAdvice />
+          {!largeText && <PainAdvice />}
           <Button
             label={response === 'stop' ? 'End run' : 'Ease off'}
             tone="run"
@@ -54,6 +55,7 @@ export function RunHurtsSheet({ run, onClose }: { run: RunOutline; onClose: () =
       }
     >
       <PainAreaChips tone="run" value={area} onChange={setArea} />
+      {largeText && area && <PainAdvice />}
       {area ? (
         <Stack gap="sm" role="radiogroup" aria-label="What to do">
           {RESPONSES.map(({ value, ...words }) => (

@@ -1,6 +1,6 @@
 import { paceRange, stepAim, type RunStep } from '@plimsoll/training';
 
-import { Icon, Row, Stack, Text } from '../../../ui';
+import { Icon, Row, Stack, Text, useLargeText } from '../../../ui';
 import { beltSpeed } from '../runWords';
 import { useRunReading, type RunOutline } from './useRun';
 
@@ -14,16 +14,18 @@ const LOOKS = {
 export function StepAim({ step, run }: { step: RunStep; run: RunOutline }) {
   const speed = run.mode === 'treadmill' ? beltSpeed(step, run) : null;
   const hasPace = paceRange(step.effort, run.best5kSec) !== null;
+  const largeText = useLargeText();
+  const align = largeText ? undefined : 'right';
   return (
-    <Stack gap="none" align="flex-end" grow>
+    <Stack gap="none" align={largeText ? 'flex-start' : 'flex-end'} grow>
       {speed ? (
-        <Text weight="semibold" align="right">
+        <Text weight="semibold" align={align}>
           {speed}
         </Text>
       ) : (
         <PaceAdvice />
       )}
-      <Text variant={hasPace ? 'body' : 'caption'} align="right">
+      <Text variant={hasPace ? 'body' : 'caption'} align={align}>
         {stepAim(step, run.unit, run.best5kSec)}
       </Text>
     </Stack>

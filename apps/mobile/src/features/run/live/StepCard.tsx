@@ -2,7 +2,7 @@ import { stepLength, stepName, type RunStep } from '@plimsoll/training';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../../theme/tokens';
-import { Card, Divider, Icon, Quantity, Row, Stack, Text } from '../../../ui';
+import { Card, Divider, Icon, Quantity, Row, Stack, Text, useLargeText } from '../../../ui';
 import { StepProfile } from '../StepProfile';
 import { NoStepCard } from './NoStepCard';
 import { StepAim } from './StepAim';
@@ -12,6 +12,7 @@ import { useRunReading, type RunOutline } from './useRun';
 export function StepCard({ run }: { run: RunOutline }) {
   const { steps, unit } = run;
   const index = useRunReading((view) => view.stepIndex) ?? 0;
+  const largeText = useLargeText();
   const [step, next] = steps.slice(index);
   if (!step) return <NoStepCard run={run} />;
 
@@ -27,8 +28,13 @@ export function StepCard({ run }: { run: RunOutline }) {
         </Row>
         <Row accessible gap="md">
           <LeftOfStep step={step} run={run} />
-          <StepAim step={step} run={run} />
+          {!largeText && <StepAim step={step} run={run} />}
         </Row>
+        {largeText && (
+          <Row accessible>
+            <StepAim step={step} run={run} />
+          </Row>
+        )}
       </Stack>
       <StepProfile guide={run} currentIndex={index}>
         <StepFill />

@@ -2,7 +2,7 @@ import { isPaused, liftName } from '@plimsoll/training';
 
 import { useClock } from '../../../context/useClock';
 import { useTrainee } from '../../../context/useRecords';
-import { Button, Row, Text } from '../../../ui';
+import { Button, Row, Text, useLargeText } from '../../../ui';
 import { currentSet, totalSetsDone } from '../currentSet';
 import { wouldBeDoubleTap } from '../doubleTap';
 import { RpeBar } from '../RpeBar';
@@ -19,6 +19,7 @@ export function PlayerFooter({ onRate, onAdd, onFinish }: PlayerFooterProps) {
   const { workout, send } = usePlayer();
   const settling = useClock((now) => wouldBeDoubleTap(workout, now));
   const current = currentSet(workout, useTrainee());
+  const largeText = useLargeText();
 
   if (isPaused(workout)) {
     return <Button label="Resume" icon="play" onPress={() => send({ type: 'resume' })} />;
@@ -56,9 +57,12 @@ export function PlayerFooter({ onRate, onAdd, onFinish }: PlayerFooterProps) {
   return (
     <>
       <Row justify="space-between">
-        <Text variant="caption" weight="semibold">{`Log set ${number}: how hard was it?`}</Text>
+        <Text
+          variant="caption"
+          weight="semibold"
+        >{`Log set ${number}: how hard${largeText ? '' : ' was it'}?`}</Text>
         <Text variant="caption" tone="muted">
-          {exercise.measure === 'reps' ? 'RPE · reps left' : 'RPE'}
+          {exercise.measure === 'reps' && !largeText ? 'RPE · reps left' : 'RPE'}
         </Text>
       </Row>
       <RpeBar

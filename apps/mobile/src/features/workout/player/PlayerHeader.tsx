@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useClock } from '../../../context/useClock';
 import { spacing } from '../../../theme/tokens';
-import { Button, IconButton, ProgressSegments, Row, Stack, Text } from '../../../ui';
+import { Button, IconButton, ProgressSegments, Row, Stack, Text, useLargeText } from '../../../ui';
 import { elapsedSeconds } from '../../session/activeSession';
 import type { ActiveWorkout } from '../activeWorkout';
 import { totalSetsDone, totalSetsLeft } from '../currentSet';
@@ -13,6 +13,7 @@ import { usePlayer } from './PlayerContext';
 export function PlayerHeader({ onFinish }: { onFinish: () => void }) {
   const { workout, send } = usePlayer();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const done = totalSetsDone(workout);
   const tally = `${done} of ${formatCount(done + totalSetsLeft(workout), 'set')}`;
   return (
@@ -38,7 +39,13 @@ export function PlayerHeader({ onFinish }: { onFinish: () => void }) {
             onPress={() => send({ type: 'pause' })}
           />
         )}
-        <Button label="Finish" icon="flag" variant="secondary" compact onPress={onFinish} />
+        <Button
+          label="Finish"
+          icon={largeText ? undefined : 'flag'}
+          variant="secondary"
+          compact
+          onPress={onFinish}
+        />
       </Row>
       <ProgressSegments
         label={`${tally} done`}
@@ -52,9 +59,10 @@ export function PlayerHeader({ onFinish }: { onFinish: () => void }) {
 function Elapsed({ workout, tally }: { workout: ActiveWorkout; tally: string }) {
   const time = useClock((now) => formatClock(elapsedSeconds(workout, now)));
   const paused = isPaused(workout);
+  const largeText = useLargeText();
   return (
     <Text variant="caption" tone={paused ? 'conservative' : 'muted'} numberOfLines={1} tabular>
-      {`${time} · ${paused ? 'Paused' : tally}`}
+      {largeText ? time : `${time} · ${paused ? 'Paused' : tally}`}
     </Text>
   );
 }

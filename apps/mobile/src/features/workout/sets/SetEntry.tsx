@@ -1,9 +1,7 @@
-import { formatLoad } from '@plimsoll/training';
 import { useImperativeHandle, type Ref } from 'react';
 import { View } from 'react-native';
 
-import { useSettings } from '../../../context/useRecords';
-import { ConfirmDialog, Field, Row, surfaces } from '../../../ui';
+import { Field, Row, surfaces } from '../../../ui';
 import type { CurrentSet } from '../currentSet';
 import type { CurrentSetInView } from '../player/useCurrentSetInView';
 import { setLabels } from '../setLabels';
@@ -11,6 +9,7 @@ import { HoldTimer } from './HoldTimer';
 import { Cell, placeCells, rowStyles, SetColumns, type SetPlace } from './SetColumns';
 import { SetInput } from './SetInput';
 import { Tick } from './Tick';
+import { TypoDialog } from './TypoDialog';
 import { useSetEntry } from './useSetEntry';
 
 export interface SetEntryHandle {
@@ -30,7 +29,6 @@ interface SetEntryProps extends EntrySlot {
 
 /** The current set. It keeps its own form, so that a keystroke renders nothing outside it. */
 export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
-  const { weightUnit } = useSettings();
   const { form, log, doubted, ...entry } = useSetEntry(current);
   useImperativeHandle(ref, () => ({ log }));
 
@@ -53,13 +51,8 @@ export function SetEntry({ ref, frame, current, place }: SetEntryProps) {
       </Field>
       {exercise.measure === 'seconds' && <HoldTimer {...entry.timer} perSide={exercise.perSide} />}
       {doubted && (
-        <ConfirmDialog
-          visible
-          title={`Was it ${formatLoad(doubted.loadKg, weightUnit)}${doubted.seconds ? '' : ` × ${doubted.reps}`}?`}
-          message="That is far more than expected. A slip here would set a false record and skew your next target."
-          confirmLabel="Yes, log it"
-          cancelLabel="Change it"
-          destructive
+        <TypoDialog
+          set={doubted}
           onConfirm={() => entry.logAsTyped(doubted)}
           onCancel={entry.dropDoubted}
         />

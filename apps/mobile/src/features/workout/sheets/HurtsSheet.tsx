@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
-import { BottomSheet, Button, Row } from '../../../ui';
+import { BottomSheet, Button, Row, useLargeText } from '../../../ui';
 import { useSheetAction } from '../../exercises/useSheetAction';
 import { PainAdvice, PainAreaChips } from '../../session/painParts';
 import { setsLeft, type ShownLift } from '../currentSet';
@@ -20,6 +20,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
   const { liftIndex, lift, exercise } = shown;
   const trainee = useTrainee();
   const isFocused = useIsFocused();
+  const largeText = useLargeText();
   const { workout, attempt } = usePlayer();
   const [area, setArea] = useState<BodyArea>();
   const [choice, setChoice] = useState(0);
@@ -48,7 +49,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
       footer={
         <>
           {stop.failure ?? noteAndEnd.failure}
-          <PainAdvice />
+          {!largeText && <PainAdvice />}
           <Row>
             <Button
               label="End workout"
@@ -69,6 +70,7 @@ export function HurtsSheet({ onFinish, onClose, ...shown }: HurtsSheetProps) {
       }
     >
       <PainAreaChips value={area} onChange={pickArea} />
+      {largeText && <PainAdvice />}
       {area && (
         <PainChoices {...shown} area={area} offers={offers} choice={choice} onChoose={setChoice} />
       )}

@@ -21,6 +21,7 @@ export function TypoDialog({ set, name, ...answers }: TypoDialogProps) {
       message="That is far more than expected. A slip here would set a false record and skew your next target."
       confirmLabel="Yes, log it"
       cancelLabel="Change it"
+      destructive
       {...answers}
     />
   );

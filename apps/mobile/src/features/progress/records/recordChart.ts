@@ -17,7 +17,7 @@ import { axisUnit, axisValue, RECORD_MEASURES } from './recordWords';
  * A point for each of the outings in the last so many weeks, or null where there is none. Where
  * they are too many to tell apart, the best of each period stands for it.
  */
-export function liftChart(
+export function recordChart(
   all: readonly PersonalRecord[],
   weeks: number,
   today: Day,
