@@ -18,11 +18,13 @@ export function placeWaiting(
   const firstDay = pauseOn(schedule, today) ? shiftDay(today, 1) : today;
   const trainingWeekdays = new Set(entries.map(({ planned }) => planned.weekday));
   const { taken, cleared, movedTo } = fixedDays(entries, schedule, firstDay);
+  // The plan's own days are well spaced, until a late session lands on the day before one.
+  const afterALateSession = new Set<Day>();
 
   const suits = (planned: PlannedSession, day: Day) => {
     if (taken.has(day) || cleared.has(day)) return false;
     const weekday = weekdayOf(day);
-    if (weekday === planned.weekday) return true;
+    if (weekday === planned.weekday && !afterALateSession.has(day)) return true;
     return trainingWeekdays.has(weekday) && !clashBetween(taken.get(shiftDay(day, -1)), planned);
   };
 
@@ -37,6 +39,7 @@ export function placeWaiting(
     while (!suits(planned, day)) day = shiftDay(day, 1);
 
     taken.set(day, planned);
+    if (day !== plannedDay) afterALateSession.add(shiftDay(day, 1));
     earliest = day;
     return { ...entry, day };
   });

@@ -232,3 +232,16 @@ test('as a new runner, I am warned before I put two jogs back to back', () => {
     'This puts two jogs back to back. New runners need a day between them.',
   );
 });
+
+test('late squats that take a skipped Saturday are not followed by the long run', () => {
+  const weekend = aProgram({
+    4: lifting('back-squat'),
+    6: { kind: 'easy', distanceKm: 5 },
+    7: { kind: 'long', distanceKm: 10 },
+  });
+  const schedule = skipSession(fresh.schedule, 'w1d2');
+  expect(coming({ program: weekend, schedule }, FRI).slice(0, 2)).toEqual([
+    'w1d1 Sat 9',
+    'w1d3 Thu 14',
+  ]);
+});
