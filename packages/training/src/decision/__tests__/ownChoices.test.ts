@@ -44,3 +44,16 @@ test('my squat holds after a workout in which my lower back hurt', () => {
     'No increase: your lower back hurt last time.',
   );
 });
+
+describe('an extra workout at 50 kg, after 100 kg in the plan', () => {
+  const planned = aLift('back-squat', { loadKg: 100 });
+  const extra = (rpe) => ({ ...aLift('back-squat', { loadKg: 50, rpe }), target: undefined });
+
+  test('leaves my target alone if it was easy', () => {
+    expect(nextSquat(planned, extra(3)).target.loadKg).toBe(105);
+  });
+
+  test('lowers my target if it was hard', () => {
+    expect(nextSquat(planned, extra(9)).target.loadKg).toBe(50);
+  });
+});

@@ -7,8 +7,9 @@ import { assistedLift } from './assistedLift';
 import { comeback, isLongAgo } from './comeback';
 import { firstOuting, fromRecentBest } from './firstOuting';
 import { heldLift } from './heldLift';
+import { withoutLightExtras } from './lightExtras';
 import { afterMiss, isTestOf } from './misses';
-import { outingsOf, type Outing } from './outings';
+import { lastOuting, outingsOf, type Outing } from './outings';
 import { missedReps } from './performance';
 import { progressed } from './progression';
 import { HIT_EVERY_REP } from './workoutVerdict';
@@ -29,9 +30,10 @@ export interface LiftStep {
 
 export function nextStep(exercise: Exercise, planned: number, situation: Situation): LiftStep {
   const { trainee, day, stance } = situation;
-  const outings = outingsOf(trainee.sessions, exercise.id);
+  const outings = withoutLightExtras(outingsOf(trainee.sessions, exercise.id));
   const [latest] = outings;
-  if (isAssisted(exercise.id)) return assistedLift(latest, planned);
+  if (isAssisted(exercise.id))
+    return assistedLift(lastOuting(trainee.sessions, exercise.id), planned);
 
   const lastNormal = outings.find(({ session }) => isNormal(session));
   const preference = trainee.liftPreferences.find(({ exerciseId }) => exerciseId === exercise.id);
