@@ -15,11 +15,7 @@ export function RepairButton() {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        label="Repair this phone’s copy"
-        onPress={() => setAsking(true)}
-      />
+      <Button variant="ghost" label="Repair this phone’s copy" onPress={() => setAsking(true)} />
       <ConfirmDialog
         visible={asking}
         title="Have you restarted the app?"
