@@ -19,13 +19,15 @@ export async function openReplacer({ index, changeIndex, find, edit }: Store) {
   async function finish(): Promise<void> {
     const { replacing } = index();
     if (!replacing) return;
-    if ((await find(replacing.by))?.body) await edit(replacing.old.map(deletionOf));
+    if ((await find(replacing.by))?.body) {
+      for (const key of replacing.old) await edit([deletionOf(key)]);
+    }
     await changeIndex({ replacing: null });
   }
   // A full disk must not stop the app from opening.
   await finish().catch(() => undefined);
 
-  /** Saves `by` with the entries that belong to it, then deletes `old`. */
+  /** Saves `by` with the entries that belong to it, then deletes `old` in the order given. */
   return async (old: readonly RecordKey[], [by, ...belongings]: readonly [Entry, ...Entry[]]) => {
     const edits = [by, ...belongings].map(checkedEdit);
     await finish();
