@@ -72,6 +72,17 @@ describe('a signed-out phone with unsent work, whose account is deleted elsewher
   });
 });
 
+test('training done after a sign-out that was cut short is still known to be theirs', async () => {
+  const phone = await aSyncedPhone();
+  await phone.account.wipe();
+  await phone.launch();
+  await phone.save(aWorkout());
+  await loseAccount(phone.userId);
+  await syncUntilRefused(phone);
+  await phone.signIn();
+  expect(phone.auth.status).toBe('leftover');
+});
+
 test('a 401 that comes right after Finish waits until the summary is closed', async () => {
   const phone = await aSyncedPhone({ entries: ONBOARDED });
   await startWorkout(phone, { setsDone: 1 });

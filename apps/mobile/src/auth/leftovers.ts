@@ -29,7 +29,11 @@ export function createLeftovers(storage: KeyValueStorage) {
   }
 
   return {
-    noteOwner: (user: User) => createUserStorage(storage, user.id).write(OWNER, user),
+    /** Needed at each launch: a sign-out that is cut short wipes the note but leaves the user in. */
+    async noteOwner(user: User): Promise<void> {
+      const theirs = createUserStorage(storage, user.id);
+      if (!(await theirs.read(OWNER))) await theirs.write(OWNER, user);
+    },
 
     existFor: async (user: User) => (await earlierSelfOf(user)) !== undefined,
 

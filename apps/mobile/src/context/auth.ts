@@ -40,6 +40,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
   async function enter(user: User): Promise<void> {
     // A sign-out that failed, or a reply that came after it, can leave the last user's data here.
     queryClient.removeQueries();
+    await leftovers.noteOwner(user);
     const account: Account = await openAccount(user.id, services, queryClient, (refusal) => {
       void leave(account, refusal);
     });
@@ -85,7 +86,6 @@ export function createAuth(services: Services, queryClient: QueryClient) {
         if (choice) await leftovers.settle(user, choice);
         if (await leftovers.existFor(user)) return show({ status: 'leftover', signedIn });
 
-        await leftovers.noteOwner(user);
         await credentials.save(signedIn);
         await enter(user).catch(fail);
       }),
