@@ -13,6 +13,7 @@ import { Icon, type IconName } from './Icon';
 import { surfaces } from './surfaces';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'ghost' | 'danger';
 
@@ -58,6 +59,7 @@ export function Button({
 }: ButtonProps) {
   const { surface, ink } = buttonLook(variant, tone);
   const prominent = ink === 'onSolid' && !compact;
+  const share = useLargeText() ? styles.shareByWords : styles.shareEqually;
   return (
     <Touchable
       aria-label={label}
@@ -67,7 +69,7 @@ export function Button({
         styles.button,
         surface,
         !compact && styles.full,
-        grow && styles.grow,
+        grow && share,
         loading && styles.busy,
         style,
       ]}
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   full: { minHeight: sizes.button },
-  grow: { flex: 1 },
+  shareEqually: { flex: 1 },
+  shareByWords: { flexGrow: 1, flexShrink: 1 },
   busy: { opacity: 1 },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../theme/tokens';
+import { maxTextScale, sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,10 +29,18 @@ export function ScreenHeader({
   onClose,
   children,
 }: ScreenHeaderProps) {
+  // Equal sides centre the title, but would leave large words too little room.
+  const side = [styles.side, !useLargeText() && styles.equal];
   const right = (
     <>
       {typeof trailing === 'string' ? (
-        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.caption}>
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScale.title}
+          style={styles.caption}
+        >
           {trailing}
         </Text>
       ) : (
@@ -44,7 +53,7 @@ export function ScreenHeader({
     <Stack gap="none" style={styles.header}>
       {onBack || onCollapse ? (
         <Row style={styles.bar}>
-          <Row style={styles.side}>
+          <Row style={side}>
             {onBack && (
               <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.first} />
             )}
@@ -65,7 +74,7 @@ export function ScreenHeader({
           >
             {title}
           </Text>
-          <Row justify="flex-end" style={styles.side}>
+          <Row justify="flex-end" style={side}>
             {right}
           </Row>
         </Row>
@@ -85,7 +94,8 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.xs },
   bar: { minHeight: sizes.target, paddingHorizontal: spacing.lg },
-  side: { flex: 1, minWidth: sizes.target },
+  side: { flexGrow: 1, flexShrink: 1, minWidth: sizes.target },
+  equal: { flexBasis: 0 },
   hemmedIn: { maxWidth: '42%' },
   caption: { maxWidth: '60%' },
   // The glyph, not its 44-point target, lines up with the content's edge.

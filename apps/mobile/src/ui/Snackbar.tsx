@@ -3,23 +3,26 @@ import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing } from '../theme/tokens';
 import { Button } from './Button';
-import { Row } from './layout';
+import { Row, Stack } from './layout';
 import { SnackContext, useSnackbar } from './SnackbarProvider';
 import { surfaces } from './surfaces';
 import { Text } from './Text';
 import type { Action } from './types';
+import { useLargeText } from './useLargeText';
 
 /** Each `Screen` draws it, so that it clears that screen's footer, tab bar and keyboard. */
 export function Snackbar() {
   const snack = useContext(SnackContext);
+  const largeText = useLargeText();
+  const Bar = largeText ? Stack : Row;
   if (!snack) return null;
   return (
-    <Row style={[styles.bar, surfaces.tinted('hold')]}>
-      <Text role="status" weight="medium" grow style={styles.message}>
+    <Bar gap="none" style={[styles.bar, surfaces.tinted('hold')]}>
+      <Text role="status" weight="medium" grow={!largeText} style={styles.message}>
         {snack.message}
       </Text>
       {snack.action && <SnackAction {...snack.action} />}
-    </Row>
+    </Bar>
   );
 }
 

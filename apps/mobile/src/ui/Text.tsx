@@ -25,14 +25,15 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
   /** Takes the room left in a row. */
   grow?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /**
  * iOS shrinks text until it fits its box, but leaves the line height as it is. So where rounding
  * makes the box a hair lower than the line, the text ends up at 4 points. A spare point prevents it.
  */
-function roomToFit({ lineHeight = 0 }: TextStyle, variant: TextVariant): TextStyle {
-  const scale = Math.min(PixelRatio.getFontScale(), maxTextScale[variant]);
+function roomToFit({ lineHeight = 0 }: TextStyle, mostScale: number): TextStyle {
+  const scale = Math.min(PixelRatio.getFontScale(), mostScale);
   return { minHeight: lineHeight * scale + 1 };
 }
 
@@ -44,6 +45,7 @@ export function Text({
   tabular,
   grow,
   style,
+  maxFontSizeMultiplier = maxTextScale[variant],
   ...rest
 }: TextProps) {
   const chosen = {
@@ -60,8 +62,11 @@ export function Text({
   ];
   return (
     <NativeText
-      maxFontSizeMultiplier={maxTextScale[variant]}
-      style={[look, rest.adjustsFontSizeToFit && roomToFit(StyleSheet.flatten(look), variant)]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        look,
+        rest.adjustsFontSizeToFit && roomToFit(StyleSheet.flatten(look), maxFontSizeMultiplier),
+      ]}
       {...rest}
     />
   );

@@ -1,9 +1,11 @@
 import type { History } from '@plimsoll/training';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../context/AppContext';
 import { useHistory } from '../../context/useRecords';
-import { EmptyState, Loading } from '../../ui';
+import { spacing } from '../../theme/tokens';
+import { EmptyState, Loading, Stack } from '../../ui';
 import { RepairButton } from '../repair/RepairButton';
 
 /** Holds back what would be wrong if it were worked out from the latest months alone. */
@@ -21,7 +23,11 @@ export function WholeHistory({ children }: { children: (history: History) => Rea
         message="Nothing has been changed. If it fails again, restart the app."
         action={{ label: 'Try again', onPress: () => void records.loadHistory() }}
       />
-      <RepairButton />
+      <Stack align="center" style={styles.repair}>
+        <RepairButton />
+      </Stack>
     </>
   );
 }
+
+const styles = StyleSheet.create({ repair: { paddingBottom: spacing.lg } });

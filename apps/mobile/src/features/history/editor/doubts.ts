@@ -3,6 +3,7 @@ import {
   exerciseById,
   isBelievable,
   lastOuting,
+  liftName,
   type RunSize,
   type Session,
   type SetLog,
@@ -29,13 +30,13 @@ function mostOf(sets: readonly SetLog[]) {
 export function doubtedSet(edited: Session, before: Session, trainee: Trainee) {
   if (edited.type !== 'strength' || before.type !== 'strength') return null;
   for (const { exerciseId, sets } of edited.lifts) {
-    const { name, resistance } = exerciseById(exerciseId, trainee.ownExercises);
+    const exercise = exerciseById(exerciseId, trainee.ownExercises);
     const expected = mostOf([
       ...before.lifts.flatMap((lift) => (lift.exerciseId === exerciseId ? lift.sets : [])),
       ...(lastOuting(trainee.sessions, exerciseId)?.lift.sets ?? []),
     ]);
-    const set = sets.find((typed) => isLikelyTypo(typed, expected, resistance));
-    if (set) return { name, set };
+    const set = sets.find((typed) => isLikelyTypo(typed, expected, exercise.resistance));
+    if (set) return { name: liftName(exercise), set };
   }
   return null;
 }

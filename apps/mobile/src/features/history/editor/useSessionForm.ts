@@ -41,6 +41,9 @@ export function useSessionForm(session: Session, isNew: boolean) {
       navigation.dispatch(StackActions.popTo('SessionDetail', { sessionId: save.data }));
   }, [save.data, navigation]);
 
+  // What the snackbar says of this form makes no sense on the next screen.
+  useEffect(() => snackbar.hide, [snackbar]);
+
   const isDoubtful = (edited: Session) =>
     doubtedSize(edited, session) !== null || doubtedSet(edited, session, trainee) !== null;
   const submit = form.handleSubmit(

@@ -1,34 +1,20 @@
 import {
-  formatDay,
   formatRecord,
   formatRecordBasis,
   recordSteps,
   type PersonalRecord,
 } from '@plimsoll/training';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSettings } from '../../../context/useRecords';
-import {
-  Card,
-  EmptyState,
-  Icon,
-  ListGroup,
-  ListRow,
-  Quantity,
-  Row,
-  Stack,
-  Text,
-} from '../../../ui';
+import { Card, EmptyState, Icon, Quantity, Row, Stack, Text } from '../../../ui';
 import { RangePicker, RANGES } from '../charts/RangePicker';
 import { RecordChartCard } from './RecordChartCard';
-import { describeOuting } from './recordWords';
+import { RecordSteps } from './RecordSteps';
 
 /** A record, the chart of every outing (given oldest first), and each time that the record moved. */
 export function RecordStory({ outings }: { outings: PersonalRecord[] }) {
-  const navigation = useNavigation();
-  const units = useSettings();
-  const unit = units.weightUnit;
+  const unit = useSettings().weightUnit;
   const [weeks, setWeeks] = useState(RANGES.all);
   const steps = recordSteps(outings).reverse();
   const [record] = steps;
@@ -56,19 +42,7 @@ export function RecordStory({ outings }: { outings: PersonalRecord[] }) {
       </Card>
       <RangePicker value={weeks} onChange={setWeeks} />
       <RecordChartCard key={weeks} outings={outings} weeks={weeks} />
-      <ListGroup title="How the record moved">
-        {steps.map((step) => (
-          <ListRow
-            key={step.sessionId}
-            title={formatRecord(step, unit)}
-            subtitle={
-              step.kind === 'run' || step.set.loadKg > 0 ? describeOuting(step, units) : undefined
-            }
-            value={formatDay(step.day, 'd MMM yyyy')}
-            onPress={() => navigation.navigate('SessionDetail', { sessionId: step.sessionId })}
-          />
-        ))}
-      </ListGroup>
+      <RecordSteps steps={steps} />
     </>
   );
 }

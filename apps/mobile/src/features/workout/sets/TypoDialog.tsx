@@ -11,14 +11,14 @@ interface TypoDialogProps {
   onCancel: () => void;
 }
 
-export function TypoDialog({ set, name, ...answers }: TypoDialogProps) {
+export function TypoDialog({ set, name = 'this lift', ...answers }: TypoDialogProps) {
   const load = formatLoad(set.loadKg, useSettings().weightUnit);
   const typed = set.seconds ? load : `${load} × ${set.reps}`;
   return (
     <ConfirmDialog
       visible
-      title={name ? `${name}: was it ${typed}?` : `Was it ${typed}?`}
-      message="That is far more than expected. A slip here would set a false record and skew your next target."
+      title={`Was it ${typed}?`}
+      message={`That is far more than expected for ${name}. A slip here would set a false record and skew your next target.`}
       confirmLabel="Yes, log it"
       cancelLabel="Change it"
       destructive
