@@ -14,12 +14,9 @@ import { MainTabs } from './MainTabs';
 import { RootStack } from './RootStack';
 import { accountRoutes } from './routes/accountRoutes';
 import { exerciseRoutes } from './routes/exerciseRoutes';
-import { notificationRoutes } from './routes/notificationRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { progressRoutes } from './routes/progressRoutes';
 import { runRoutes } from './routes/runRoutes';
-import { setupRoutes } from './routes/setupRoutes';
-import { sharingRoutes } from './routes/sharingRoutes';
 import { todayRoutes } from './routes/todayRoutes';
 import { workoutRoutes } from './routes/workoutRoutes';
 
@@ -59,9 +56,6 @@ export function RootNavigator() {
             {runRoutes}
             {progressRoutes}
             {profileRoutes}
-            {notificationRoutes}
-            {setupRoutes}
-            {sharingRoutes}
           </>
         )}
         {accountRoutes}

@@ -3,12 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from './routes/accountRoutes';
 import type { ExerciseRoutes } from './routes/exerciseRoutes';
-import type { NotificationRoutes } from './routes/notificationRoutes';
 import type { ProfileRoutes } from './routes/profileRoutes';
 import type { ProgressRoutes } from './routes/progressRoutes';
 import type { RunRoutes } from './routes/runRoutes';
-import type { SetupRoutes } from './routes/setupRoutes';
-import type { SharingRoutes } from './routes/sharingRoutes';
 import type { TodayRoutes } from './routes/todayRoutes';
 import type { WorkoutRoutes } from './routes/workoutRoutes';
 
@@ -25,12 +22,9 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & AccountRoutes &
   ExerciseRoutes &
-  NotificationRoutes &
   ProfileRoutes &
   ProgressRoutes &
   RunRoutes &
-  SetupRoutes &
-  SharingRoutes &
   TodayRoutes &
   WorkoutRoutes;
 
