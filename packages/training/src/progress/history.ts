@@ -2,20 +2,20 @@ import type { Day, History, Session } from '../model';
 import { groupBy, monthOf, remembered } from '../units';
 
 /** The day leads, since a trainee who has changed time zone can start later on an earlier day. */
-function oldestFirst(a: Session, b: Session): number {
+function byDayThenStart(a: Session, b: Session): number {
   if (a.day === b.day) return a.startedAt - b.startedAt;
   return a.day < b.day ? -1 : 1;
 }
 
 /** Files sessions, given in any order, by month. */
 export function historyOf(sessions: readonly Session[]): History {
-  const inOrder = [...sessions].sort(oldestFirst);
+  const inOrder = [...sessions].sort(byDayThenStart);
   return [...groupBy(inOrder, (session) => monthOf(session.day)).values()];
 }
 
 /** Opens a month only when the caller gets to it. */
 export function* newestFirst(history: History): Generator<Session> {
-  for (const month of [...history].reverse()) yield* [...month].sort(oldestFirst).reverse();
+  for (const month of [...history].reverse()) yield* [...month].sort(byDayThenStart).reverse();
 }
 
 const byType = remembered((month: readonly Session[]) => groupBy(month, ({ type }) => type));
@@ -47,7 +47,7 @@ export function placeIn(history: History, session: Session) {
   const monthStart = `${monthOf(session.day)}-01`;
   const monthsBefore = history.findLastIndex(([first]) => first && first.day < monthStart) + 1;
   const earlierThatMonth = (history[monthsBefore] ?? []).filter(
-    (other) => other.id !== session.id && oldestFirst(other, session) < 0,
+    (other) => other.id !== session.id && byDayThenStart(other, session) < 0,
   );
   return { monthsBefore, earlierThatMonth };
 }

@@ -1,7 +1,7 @@
 export type { LiftRecord, PersonalRecord, RunRecord } from './bests';
 export { formatRecord, formatRecordBasis, formatRecordGain } from './formatRecord';
 export { firstDayOf, historyOf, sessionsBetween } from './history';
-export { loadTrend, type LoadBar, type LoadTrend } from './loadTrend';
+export { loadTrend, type LoadTrend } from './loadTrend';
 export {
   liftProgression,
   personalRecords,
@@ -9,8 +9,7 @@ export {
   recordsSetBy,
   runProgression,
   type NewRecord,
-  type PersonalRecords,
 } from './records';
-export { totalsOf, weeklyTotals, type Totals, type WeekTotals } from './totals';
+export { totalsOf, weeklyTotals, type WeekTotals } from './totals';
 export { liftVolumeKg, sessionVolumeKg } from './volume';
 export { latestWeeks, type HistoryFilter } from './weeks';

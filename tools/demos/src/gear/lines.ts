@@ -11,7 +11,7 @@ import { bar } from './weights';
 const BAND_RADIUS = 1.25;
 
 /** A taut band through the points. */
-export const band = (...points: Vector3[]): Gear =>
+const band = (...points: Vector3[]): Gear =>
   points.slice(1).map((_, index) => cord(points.slice(index, index + 2), BAND_RADIUS, 'band'));
 
 const bandEnd = ({ end, thumb }: Arm) => handle(roller(end, [12, 1.7], 'band', thumb));

@@ -11,7 +11,7 @@ import type { Mirror } from './mirror';
 /** A fix comes each second, and the system draws the whole activity anew for each update. */
 const RUN_REFRESH_MS = 5000;
 
-function hasOnlyRunOn(before: ActiveSession | null, after: ActiveSession | null): boolean {
+function onlyRunFiguresChanged(before: ActiveSession | null, after: ActiveSession | null): boolean {
   return (
     before?.type === 'run' &&
     after?.type === 'run' &&
@@ -34,7 +34,7 @@ export function followAccount(
   const stops = [
     active.state.subscribe(({ session }, before) => {
       const isFresh = Math.abs(clock.now() - refreshedAt) < RUN_REFRESH_MS;
-      if (isFresh && hasOnlyRunOn(before.session, session)) return;
+      if (isFresh && onlyRunFiguresChanged(before.session, session)) return;
       refreshedAt = clock.now();
       if (session?.id === before.session?.id) mirror.refreshSession();
       else mirror.refreshAll();
