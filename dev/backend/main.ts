@@ -1,10 +1,11 @@
 import { listen } from '../../apps/backend/src/http/listen';
 import { createLog } from '../../apps/backend/src/log';
 import { onShutdown } from '../../apps/backend/src/shutdown';
+import { SAMPLE_EMAIL } from '../fakes/testLogin';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './database';
 import { createDevApp } from './devApp';
 import { startDevServices } from './devServices';
-import { SAMPLE_EMAIL, seedSample } from './seedSample';
+import { seedSample } from './seedSample';
 
 async function main(): Promise<void> {
   await createDevDatabaseIfMissing();

@@ -5,10 +5,9 @@ import { grantMembership } from '../../apps/backend/src/membership/membershipRep
 import type { Services } from '../../apps/backend/src/services';
 import { pull } from '../../apps/backend/src/sync/pull';
 import { push } from '../../apps/backend/src/sync/push';
+import { SAMPLE_EMAIL } from '../fakes/testLogin';
 import { sampleEntries } from '../sample';
 import { asRecord } from './asRecord';
-
-export const SAMPLE_EMAIL = 'sample@example.com';
 
 /** Leaves a sample trainee who has records as they are. Delete the account for a fresh one. */
 export async function seedSample({ pool, clock }: Services): Promise<void> {

@@ -13,7 +13,7 @@ export function createFakePush(clock: Clock) {
   /** The alerts that are still to come or showing. */
   const held = createStore<LocalReminder[]>(() => []);
   const dismissed: LocalReminder[] = [];
-  const seen = { prompts: 0, registrations: 0, scheduled: [] as LocalReminder[] };
+  const seen = { prompts: 0, scheduled: [] as LocalReminder[] };
   const { onPress, press } = createFakePresses();
 
   const showing = () => held.getState().filter(({ at }) => at === 'now' || at <= clock.now());
@@ -34,9 +34,7 @@ export function createFakePush(clock: Clock) {
       }
       return permission.getState() === 'granted' ? 'granted' : 'denied';
     },
-    async register() {
-      seen.registrations += 1;
-    },
+    async register() {},
     async schedule(reminder) {
       await cancel(reminder.id);
       seen.scheduled.push(reminder);

@@ -2,7 +2,7 @@ import { ChipGroup } from '@plimsoll/mobile/src/ui';
 import { useStore } from 'zustand';
 
 import type { Fakes } from '../fakes';
-import { LOCATION_ACCESSES } from '../fakes/runFakes';
+import { LOCATION_ACCESSES } from '../fakes/location';
 import { REPLAYS, SIGNALS } from '../fakes/runner';
 import { Choice } from './Choice';
 

@@ -1,13 +1,14 @@
 import { nativeServices } from '@plimsoll/mobile/src/native';
 import { startApp } from '@plimsoll/mobile/src/startApp';
+import { RECOVERY_SOURCES } from '@plimsoll/training';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
-import { createAccountFakes } from '../fakes/accountFakes';
 import { createFakeAppStore } from '../fakes/billing';
 import { createFakeNetwork } from '../fakes/network';
-import { AccountControls } from '../panel/AccountControls';
+import { createFakeRecovery } from '../fakes/recovery';
 import { withDevPanel } from '../panel/DevPanel';
+import { RecoveryControls } from '../panel/RecoveryControls';
 import { ServerControls } from '../panel/ServerControls';
 
 // The API is on the computer that serves this bundle.
@@ -16,7 +17,7 @@ const native = nativeServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${hostn
 
 const appStore = createFakeAppStore();
 const network = createFakeNetwork(native.network.apiUrl, native.network.fetch);
-const { recoverySources } = createAccountFakes(native.clock);
+const recoverySources = RECOVERY_SOURCES.map((source) => createFakeRecovery(source, native.clock));
 const { app, Root } = startApp({
   ...native,
   network,
@@ -29,7 +30,7 @@ registerRootComponent(
     Root,
     <>
       <ServerControls app={app} appStore={appStore} network={network} />
-      <AccountControls fakes={{ recoverySources }} />
+      <RecoveryControls sources={recoverySources} />
     </>,
   ),
 );

@@ -4,9 +4,9 @@ import { registerRootComponent } from 'expo';
 import { createFakes } from '../fakes';
 import { DateTimePicker } from '../fakes/DateTimePicker';
 import { fakeSocialSignIns } from '../fakes/socialSignIns';
-import { AccountControls } from '../panel/AccountControls';
 import { withDevPanel } from '../panel/DevPanel';
 import { LockScreenControls } from '../panel/LockScreenControls';
+import { RecoveryControls } from '../panel/RecoveryControls';
 import { RunControls } from '../panel/RunControls';
 import { ServerControls } from '../panel/ServerControls';
 import { files, storage, tokenStore } from './browser';
@@ -37,7 +37,7 @@ registerRootComponent(
       <ServerControls app={app} appStore={fakes.appStore} network={fakes.network} />
       <RunControls fakes={fakes} />
       <LockScreenControls fakes={fakes} />
-      <AccountControls fakes={fakes} />
+      <RecoveryControls sources={fakes.recoverySources} />
     </>,
   ),
 );

@@ -69,8 +69,3 @@ export interface Push {
   /** Only on phones that delay alerts until the trainee allows exact alarms. */
   openExactAlarmSettings?(): void;
 }
-
-export interface LockScreenServices {
-  liveActivity: LiveActivity;
-  push: Push;
-}

@@ -22,8 +22,3 @@ export interface Speech {
   /** Waits its turn behind anything still being said. */
   say(text: string): void;
 }
-
-export interface RunServices {
-  location: Location;
-  speech: Speech;
-}

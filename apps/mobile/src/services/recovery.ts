@@ -8,13 +8,3 @@ export interface Recovery {
   /** Null until the source has something for today. It never shows a prompt. */
   getToday(): Promise<RecoverySample | null | 'denied'>;
 }
-
-export interface CrashReports {
-  /** For an error that the app caught. One that nothing catches reports itself. */
-  report(error: unknown): void;
-}
-
-export interface AccountServices {
-  recoverySources: readonly Recovery[];
-  crashReports: CrashReports;
-}

@@ -7,7 +7,7 @@ import { createFakeRunner } from './runner';
 
 export const LOCATION_ACCESSES = ['granted', 'unasked', 'denied', 'approximate', 'off'] as const;
 
-function createFakeLocation(clock: FakeClock) {
+export function createFakeLocation(clock: FakeClock) {
   const access = createStore<LocationAccess>(() => 'granted');
   /** What the trainee answers to the system's prompt. */
   const answer = createStore<LocationAccess>(() => 'granted');
@@ -37,12 +37,4 @@ function createFakeLocation(clock: FakeClock) {
     stopUpdates: async () => updating.setState(false),
   };
   return { ...location, access, answer, updating, seen, deliver, runner };
-}
-
-export function createRunFakes(clock: FakeClock) {
-  const said: string[] = [];
-  return {
-    location: createFakeLocation(clock),
-    speech: { said, say: (text: string) => void said.push(text) },
-  };
 }
