@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
-import { Divider, IconButton, Input, Row } from '../../ui';
+import { Divider, IconButton, Input, Row, useLargeText } from '../../ui';
 import { Suggestions } from './Suggestions';
 import type { Conversation } from './useConversation';
 
@@ -16,6 +16,7 @@ export function Composer({
   conversation: Conversation;
 }) {
   const [draft, setDraft] = useState('');
+  const placeholder = useLargeText() ? 'Ask me' : 'Ask about your training';
 
   function ask(text: string) {
     if (text === '' || isSending) return;
@@ -34,7 +35,7 @@ export function Composer({
           hideLabel
           multiline
           label="Message"
-          placeholder="Ask about your training"
+          placeholder={placeholder}
           maxLength={MAX_COACH_TEXT}
           returnKeyType="send"
           submitBehavior="submit"

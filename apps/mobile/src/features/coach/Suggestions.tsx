@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useToday } from '../../context/useClock';
 import { useTrainee } from '../../context/useRecords';
 import { spacing } from '../../theme/tokens';
-import { Chip, Stack, Text } from '../../ui';
+import { Chip, Stack, Text, useLargeText } from '../../ui';
 
 interface SuggestionsProps {
   /** Newest first. */
@@ -17,6 +17,7 @@ interface SuggestionsProps {
 export function Suggestions({ messages: [reply, question], onPick }: SuggestionsProps) {
   const trainee = useTrainee();
   const today = useToday();
+  const hasRoomForLabel = !useLargeText();
   const forTheDay = useMemo(() => suggestedQuestions(trainee, today), [trainee, today]);
 
   const isLive = reply?.role === 'coach' && reply.day === today;
@@ -29,9 +30,11 @@ export function Suggestions({ messages: [reply, question], onPick }: Suggestions
 
   return (
     <Stack gap="sm" style={styles.frame}>
-      <Text variant="label" tone="muted" style={styles.inset}>
-        {isLive ? 'Ask next' : 'Try asking'}
-      </Text>
+      {hasRoomForLabel && (
+        <Text variant="label" tone="muted" style={styles.inset}>
+          {isLive ? 'Ask next' : 'Try asking'}
+        </Text>
+      )}
       <ScrollView
         key={reply?.id}
         horizontal
