@@ -41,6 +41,16 @@ describe('logging a set', () => {
     expect(screen.getByLabelText('Rest, 1:30 left')).toBeOnTheScreen();
   });
 
+  test('the wrist logs a load that was still being typed as the phone locked', async () => {
+    const { phone, fromWrist, workout } = await openPlayer([SQUAT]);
+    await type('Load', '82.5');
+    await settle(() => phone.device.foreground.setState(false));
+
+    await fromWrist({ type: 'logSet' });
+
+    expect(workout().lifts[0].sets).toEqual([{ loadKg: 82.5, reps: 5 }]);
+  });
+
   test('a double tap logs one set', async () => {
     const { workout } = await openPlayer([SQUAT]);
     await tap('Log set 1 at RPE 8');

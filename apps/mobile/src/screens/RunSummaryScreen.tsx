@@ -1,3 +1,4 @@
+import { useSettings } from '../context/useRecords';
 import { RunSummary } from '../features/run/summary/RunSummary';
 import { useSavedSession } from '../features/session/savedSession';
 import type { ScreenProps } from '../navigation/types';
@@ -5,9 +6,13 @@ import { EmptyState, Screen } from '../ui';
 
 export function RunSummaryScreen({ navigation, route }: ScreenProps<'RunSummary'>) {
   const session = useSavedSession(route.params.sessionId);
+  const { distanceUnit } = useSettings();
   const toToday = () => navigation.popTo('Tabs', { screen: 'Today' });
 
-  if (session?.type === 'run') return <RunSummary session={session} onDone={toToday} />;
+  if (session?.type === 'run') {
+    // If sync changes the unit, the fields start afresh: a 5 shown in km must not save as miles.
+    return <RunSummary key={distanceUnit} session={session} onDone={toToday} />;
+  }
   return (
     <Screen>
       <EmptyState

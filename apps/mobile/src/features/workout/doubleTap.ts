@@ -1,6 +1,6 @@
 import type { ActiveWorkout } from './activeWorkout';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** A set is saved faster than a thumb bounces, so a second tap would land on what follows it. */
 export function wouldBeDoubleTap(

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 
 import { Button, IconButton, Row } from '../../../ui';
-import { withStepSkipped } from '../stepChanges';
 import { RunHurtsSheet } from './RunHurtsSheet';
 import { RunOptionsSheet } from './RunOptionsSheet';
-import { useRunChange, useRunReading, type RunOutline } from './useRun';
+import { SkipStepButton } from './SkipStepButton';
+import type { RunOutline } from './useRun';
 
 export function RunActions({ run }: { run: RunOutline }) {
   const [sheet, setSheet] = useState<'hurts' | 'options'>();
   const close = () => setSheet(undefined);
-  const hasStep = useRunReading(({ current }) => current !== null);
-  const skip = useRunChange(run, withStepSkipped);
   return (
     <>
       <Row align="stretch">
@@ -23,16 +21,7 @@ export function RunActions({ run }: { run: RunOutline }) {
           grow
           onPress={() => setSheet('hurts')}
         />
-        {hasStep && (
-          <Button
-            label="Skip step"
-            icon="play-skip-forward"
-            variant="outline"
-            compact
-            grow
-            onPress={() => skip.mutate()}
-          />
-        )}
+        <SkipStepButton run={run} />
         <IconButton
           label="Run options"
           icon="ellipsis-horizontal"

@@ -35,8 +35,8 @@ export function SetTable({ entry, ...shown }: ShownLift & { entry: EntrySlot }) 
           return <LaterSet key={number} place={place} aim={planned} unit={unit} />;
         return (
           <SetEntry
-            // Its fields start afresh when an edit or a recent best changes the plan.
-            key={`${number}/${planned.loadKg}/${planned.reps}`}
+            // Its fields start afresh when the unit, an edit or a recent best changes the plan.
+            key={`${number}/${unit}/${planned.loadKg}/${planned.reps}`}
             {...entry}
             current={{ ...shown, number, aim: nextAim(lift, trainee) }}
             place={place}

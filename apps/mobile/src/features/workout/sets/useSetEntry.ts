@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useAccount, useServices } from '../../../context/AppContext';
 import { useTrainee } from '../../../context/useRecords';
+import { useOnLeaving } from '../../session/useOnLeaving';
 import { plannedAim, type CurrentSet } from '../currentSet';
 import { holdOf, secondsHeld } from '../hold';
 import { isLikelyTypo } from '../likelyTypo';
@@ -60,6 +61,9 @@ export function useSetEntry(current: CurrentSet) {
       )
       .catch(() => undefined);
   }
+
+  // A field keeps its focus as the phone locks, and hears no blur as the player closes.
+  useOnLeaving(keepTyped);
 
   const timer = {
     hold,
