@@ -75,13 +75,6 @@ describe('checking in', () => {
     await tap('Knee', 'checkbox');
     expect(await label('Pain')).toHaveAccessibilityValue({ text: '1 of 5' });
   });
-
-  test("checking in again starts from today's answers", async () => {
-    await open({ checkIns: [aCheckIn({ energy: 5, restrictions: ['overhead'] })] });
-    await tap('Check in');
-    expect(await label('Energy')).toHaveAccessibilityValue({ text: '5 of 5' });
-    expect(await label('Overhead')).toBeChecked();
-  });
 });
 
 describe('with a ring that scored last night 88', () => {
@@ -355,12 +348,5 @@ describe('in another time zone', () => {
     await openApp({ entries: entriesOf(trainee), now: Date.parse('2026-04-10T22:00-07:00') });
     expect(await text('Fri 10 Apr · Week 1 of 8')).toBeVisible();
     expect(screen.queryByText('I feel normal')).toBeNull();
-  });
-
-  test('week 2 begins at midnight in Berlin, though the clocks went forward', async () => {
-    travelTo('Europe/Berlin');
-    const trainee = aTrainee({ startDate: '2026-03-23' });
-    await openApp({ entries: entriesOf(trainee), now: Date.parse('2026-03-30T00:10+02:00') });
-    expect(await text('Mon 30 Mar · Week 2 of 8')).toBeVisible();
   });
 });

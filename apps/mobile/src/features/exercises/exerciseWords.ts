@@ -54,8 +54,9 @@ export function describeSets(sets: readonly SetLog[], unit: WeightUnit): string 
     .map(([loadKg, alike]) => {
       const amounts = alike.map(({ reps, seconds }) => seconds ?? reps).join(', ');
       const isTimed = alike.some(({ seconds }) => seconds !== undefined);
-      if (loadKg === 0) return `${amounts} ${isTimed ? 's' : 'reps'}`;
-      return `${formatLoad(loadKg, unit)} × ${amounts}${isTimed ? ' s' : ''}`;
+      if (loadKg > 0) return `${formatLoad(loadKg, unit)} × ${amounts}${isTimed ? ' s' : ''}`;
+      if (isTimed) return `${amounts} s`;
+      return amounts === '1' ? '1 rep' : `${amounts} reps`;
     })
     .join(' · ');
 }

@@ -11,7 +11,7 @@ const OBSTACLES = {
   off: { title: 'Location is switched off on this phone', remedy: 'Switch it on in Settings' },
 };
 
-export type LocationObstacle = keyof typeof OBSTACLES;
+type LocationObstacle = keyof typeof OBSTACLES;
 
 export function isObstacle(access: LocationAccess | undefined): access is LocationObstacle {
   return access !== undefined && access in OBSTACLES;

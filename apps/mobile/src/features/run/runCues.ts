@@ -21,7 +21,7 @@ export function cuesBetween(before: ActiveRun | null, after: ActiveRun): RunCue[
   ];
 }
 
-export interface UpcomingCue {
+interface UpcomingCue {
   at: number;
   /** The step that begins. For the end of the last, it is the number of steps. */
   stepIndex: number;

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../context/useClock';
 import { spacing } from '../../theme/tokens';
 import { Icon, surfaces, Text, Touchable } from '../../ui';
+import { SESSION_ICONS } from '../plan/planWords';
 import { restSecondsLeft, secondsUntil } from '../workout/currentSet';
 import { TimeUpAlert } from '../workout/TimeUpAlert';
 import { elapsedSeconds, type ActiveSession } from './activeSession';
@@ -23,7 +24,7 @@ export function ActiveSessionBar() {
       onPress={() => navigation.navigate(isRun ? 'Run' : 'Workout')}
       style={[styles.bar, surfaces.soft(session.type)]}
     >
-      <Icon name={isRun ? 'runner' : 'barbell'} tone={session.type} />
+      <Icon name={SESSION_ICONS[session.type]} tone={session.type} />
       <Text weight="semibold" numberOfLines={1} grow>
         {session.title}
       </Text>

@@ -10,7 +10,7 @@ import {
 
 import type { Services } from '../../services';
 
-export interface SessionOrigin {
+interface SessionOrigin {
   title: string;
   planned?: PlannedRef;
   decision?: Decision;

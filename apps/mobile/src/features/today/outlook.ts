@@ -15,7 +15,7 @@ import { isWaiting } from '../plan/week';
 /** Any further ahead, the rules would take the days not yet trained for time off. */
 const MOST_DAYS_AHEAD = 7;
 
-export interface Outlook {
+interface Outlook {
   entry: CalendarEntry;
   decision: Decision;
 }

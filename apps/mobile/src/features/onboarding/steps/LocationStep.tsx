@@ -1,9 +1,4 @@
-import {
-  EQUIPMENT,
-  LOCATION_LABELS,
-  type Equipment,
-  type TrainingLocation,
-} from '@plimsoll/training';
+import { EQUIPMENT_AT, LOCATION_LABELS, type TrainingLocation } from '@plimsoll/training';
 import { useController } from 'react-hook-form';
 
 import type { StepProps } from '../useProfileForm';
@@ -15,19 +10,13 @@ const LOCATIONS: Choice<TrainingLocation>[] = [
   { value: 'outdoor', icon: 'sunny', subtitle: 'A park, a track or a trail' },
 ];
 
-const USUAL_EQUIPMENT: Record<TrainingLocation, Equipment[]> = {
-  gym: [...EQUIPMENT],
-  home: ['dumbbells', 'bands'],
-  outdoor: [],
-};
-
 export function LocationStep({ form: { control, setValue } }: StepProps) {
   const { field, fieldState } = useController({ control, name: 'location' });
 
   function choose(location: TrainingLocation) {
     if (location === field.value) return;
     field.onChange(location);
-    setValue('equipment', USUAL_EQUIPMENT[location], { shouldDirty: true });
+    setValue('equipment', EQUIPMENT_AT[location], { shouldDirty: true });
   }
 
   return (

@@ -4,6 +4,14 @@ import { openingAnswers } from '../checkInOf';
 const hurtOnMonday = (...checkIns) =>
   aTrainee({ sessions: [aWorkout({ hurts: ['knee'] })], checkIns });
 
+test('checking in again starts from today’s answers', () => {
+  const trainee = aTrainee({ checkIns: [aCheckIn({ energy: 5, restrictions: ['overhead'] })] });
+  expect(openingAnswers(trainee, A_MONDAY)).toMatchObject({
+    energy: 5,
+    restrictions: ['overhead'],
+  });
+});
+
 test('the morning’s check-in opens with the knee that has hurt since', () => {
   const answers = openingAnswers(hurtOnMonday(aCheckIn({ energy: 5 })), A_MONDAY);
   expect(answers).toMatchObject({ energy: 5, pain: 1, painAreas: ['knee'] });
