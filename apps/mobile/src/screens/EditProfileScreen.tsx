@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { DiscardEditsDialog } from '../features/onboarding/DiscardEditsDialog';
-import { NewWeekPreview } from '../features/onboarding/NewWeekPreview';
-import { ProfileSections } from '../features/onboarding/ProfileSections';
-import { RegenerateButton } from '../features/onboarding/RegenerateButton';
-import { useProfileEdit } from '../features/onboarding/useProfileEdit';
+import { NewWeekPreview } from '../features/onboarding/editing/NewWeekPreview';
+import { ProfileSections } from '../features/onboarding/editing/ProfileSections';
+import { RegenerateButton } from '../features/onboarding/editing/RegenerateButton';
+import { useProfileEdit } from '../features/onboarding/editing/useProfileEdit';
 import type { ScreenProps } from '../navigation/types';
 import { Button, Screen, ScreenHeader } from '../ui';
 

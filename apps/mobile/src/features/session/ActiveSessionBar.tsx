@@ -7,8 +7,8 @@ import { spacing } from '../../theme/tokens';
 import { Icon, surfaces, Text, Touchable } from '../../ui';
 import { SESSION_ICONS } from '../plan/planWords';
 import { restSecondsLeft, secondsUntil } from '../workout/currentSet';
-import { TimeUpAlert } from '../workout/TimeUpAlert';
 import { elapsedSeconds, type ActiveSession } from './activeSession';
+import { TimeUpAlert } from './TimeUpAlert';
 import { useActiveSession } from './useActiveSession';
 
 /** Sits on the tab bar while a session is under way, and leads back to it. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
-import { BottomSheet, Button, ListGroup, ListRow, Stack } from '../../ui';
+import { BottomSheet, Button, ListGroup, ListRow, Stack } from '../../../ui';
+import type { ProfileForm } from '../useProfileForm';
 import { sectionsFor, type Section } from './sections';
-import type { ProfileForm } from './useProfileForm';
 
 /** A row for each answer, which opens its question in a sheet. */
 export function ProfileSections({ form }: { form: ProfileForm }) {

@@ -1,13 +1,13 @@
 import { dayOf } from '@plimsoll/training';
 import { useState } from 'react';
 
-import { useServices } from '../../context/AppContext';
-import { useTrainee } from '../../context/useRecords';
-import { useSave } from '../../context/useSave';
-import { useSnackbar } from '../../ui';
-import { keepsProgram, regeneratedEntries, sameProgramEntries } from './profileEntries';
-import { fieldsOf } from './profileFields';
-import { useProfileForm } from './useProfileForm';
+import { useServices } from '../../../context/AppContext';
+import { useTrainee } from '../../../context/useRecords';
+import { useSave } from '../../../context/useSave';
+import { useSnackbar } from '../../../ui';
+import { keepsProgram, regeneratedEntries, sameProgramEntries } from '../profileEntries';
+import { fieldsOf } from '../profileFields';
+import { useProfileForm } from '../useProfileForm';
 
 export function useProfileEdit() {
   const { clock, newId } = useServices();

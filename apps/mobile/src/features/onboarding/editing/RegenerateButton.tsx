@@ -1,8 +1,8 @@
 import { PROGRAM_WEEKS } from '@plimsoll/training';
 import { useState } from 'react';
 
-import { Button, ConfirmDialog } from '../../ui';
-import type { ProfileForm } from './useProfileForm';
+import { Button, ConfirmDialog } from '../../../ui';
+import type { ProfileForm } from '../useProfileForm';
 
 interface RegenerateButtonProps {
   form: ProfileForm;

@@ -1,13 +1,13 @@
 import { bodiesOf } from '@plimsoll/training';
 import { useDeferredValue, useMemo } from 'react';
 
-import { useToday } from '../../context/useClock';
-import { useTrainee } from '../../context/useRecords';
-import { Notice } from '../../ui';
-import { FirstWeek } from './FirstWeek';
-import { PlanNotes } from './PlanNotes';
-import { regeneratedEntries } from './profileEntries';
-import { useValidFields, type ProfileForm } from './useProfileForm';
+import { useToday } from '../../../context/useClock';
+import { useTrainee } from '../../../context/useRecords';
+import { Notice } from '../../../ui';
+import { FirstWeek } from '../FirstWeek';
+import { PlanNotes } from '../PlanNotes';
+import { regeneratedEntries } from '../profileEntries';
+import { useValidFields, type ProfileForm } from '../useProfileForm';
 
 /** The first week of the program that the form's answers would make. */
 export function NewWeekPreview({ form }: { form: ProfileForm }) {

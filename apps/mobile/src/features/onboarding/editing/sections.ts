@@ -9,17 +9,17 @@ import {
 } from '@plimsoll/training';
 import type { ComponentType } from 'react';
 
-import type { IconName } from '../../ui';
-import { includesRunning, type ProfileFields } from './profileFields';
-import { EquipmentField } from './steps/EquipmentStep';
-import { LevelField } from './steps/ExperienceStep';
-import { GoalStep } from './steps/GoalStep';
-import { LimitationsStep } from './steps/LimitationsStep';
-import { LocationStep } from './steps/LocationStep';
-import { RunningFields } from './steps/RunningFields';
-import { ScheduleStep } from './steps/ScheduleStep';
-import type { StepProps } from './useProfileForm';
-import { shortWeekdayName } from './weekdays';
+import type { IconName } from '../../../ui';
+import { includesRunning, type ProfileFields } from '../profileFields';
+import { EquipmentField } from '../steps/EquipmentStep';
+import { LevelField } from '../steps/ExperienceStep';
+import { GoalStep } from '../steps/GoalStep';
+import { LimitationsStep } from '../steps/LimitationsStep';
+import { LocationStep } from '../steps/LocationStep';
+import { RunningFields } from '../steps/RunningFields';
+import { ScheduleStep } from '../steps/ScheduleStep';
+import type { StepProps } from '../useProfileForm';
+import { shortWeekdayName } from '../weekdays';
 
 /** A part of onboarding, as it is edited later. */
 export interface Section {
