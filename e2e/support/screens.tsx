@@ -10,6 +10,7 @@ import {
 } from '@testing-library/react-native';
 
 import { aSignedInPhone } from './phones';
+import { setTextScale } from './textSize';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -79,4 +80,5 @@ notifyManager.setScheduler(queueMicrotask);
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+beforeEach(() => setTextScale(1));
 afterEach(quit);
