@@ -1,5 +1,6 @@
 import {
   bodiesOf,
+  personalRecords,
   type Entry,
   type History,
   type RecordKey,
@@ -136,7 +137,10 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
       try {
         // The screen gets its turn during each read.
         for (const name of pages.months()) findBestsAhead(await readPage(name));
-        state.setState({ history: historyInMemory(pages), historyStatus: 'whole' });
+        const history = historyInMemory(pages);
+        // They are remembered, so the first summary finds them ready.
+        personalRecords(history);
+        state.setState({ history, historyStatus: 'whole' });
       } catch {
         state.setState({ historyStatus: 'failed' });
       }
