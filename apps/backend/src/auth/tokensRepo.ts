@@ -18,7 +18,8 @@ export async function ownerOf(db: Db, token: string): Promise<UserRow | 'deleted
   const { rows } = await db.query<UserRow | { id: null }>(
     prepared(
       'ownerOf',
-      'SELECT users.* FROM tokens LEFT JOIN users ON users.id = user_id WHERE token_hash = $1',
+      `SELECT id, email, email_verified, auth_provider, entitlement_expires_at, created_at
+       FROM tokens LEFT JOIN users ON users.id = user_id WHERE token_hash = $1`,
     ),
     [sha256(token)],
   );

@@ -110,3 +110,12 @@ test('signing out ends that phone’s token and no other', async () => {
   expect((await phone.get('/me')).body.code).toBe('unauthorized');
   expect((await tablet.get('/me')).status).toBe(200);
 });
+
+test('a token still works after a newer replica adds a column to users', async () => {
+  const phone = await backend.signIn();
+  await phone.get('/me').expect(200);
+
+  await backend.pool.query('ALTER TABLE users ADD COLUMN added_later text');
+
+  expect((await phone.get('/me')).status).toBe(200);
+});
