@@ -36,7 +36,7 @@ export function pageRoutes(services: Services): Router {
 
   const mailCode: RequestHandler = async (req, res) => {
     const { email } = codeRequestSchema.parse(req.body);
-    await sendCode(services, email);
+    await sendCode({ ...services, log: req.log }, email);
     res.send(confirmPage(email));
   };
 
@@ -44,7 +44,7 @@ export function pageRoutes(services: Services): Router {
     const proof = confirmationSchema.parse(req.body);
     await proveAddress(services, proof);
     const user = await findVerifiedUser(services.pool, proof.email);
-    if (user) await deleteAccount(services, user.id);
+    if (user) await deleteAccount({ ...services, log: req.log }, user.id);
     res.send(user ? DELETED_PAGE : NO_ACCOUNT_PAGE);
   };
 
