@@ -1,7 +1,9 @@
 import { emailSchema } from '@plimsoll/training';
 import { z } from 'zod';
 
+import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
+import { exitWith } from './exitWith';
 import { createLog } from './log';
 import { grantMembership } from './membership/membershipRepo';
 import { readOrExit, settingsSchema } from './settings';
@@ -17,9 +19,12 @@ async function main(): Promise<void> {
   const given = readOrExit(grantSchema, { ...process.env, EMAIL, LAST_DAY });
   const grant = { email: given.EMAIL, expiresAt: new Date(`${given.LAST_DAY}T23:59:59Z`) };
 
-  const pool = createPool(given.DATABASE_URL, createLog('warn'));
+  const log = createLog('warn');
+  // The first members may be granted before the server's first start.
+  await migrate(given.DATABASE_URL, log);
+  const pool = createPool(given.DATABASE_URL, log);
   await grantMembership(pool, grant, new Date()).finally(() => pool.end());
   console.log(`The membership of ${grant.email} ends at ${grant.expiresAt.toISOString()}`);
 }
 
-void main();
+main().catch(exitWith('Nothing was granted'));

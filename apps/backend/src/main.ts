@@ -5,6 +5,7 @@ import { providersFrom } from './auth/providers';
 import { topicClassifier } from './coach/understanding/classifiers';
 import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
+import { exitWith } from './exitWith';
 import { clearExpiredRows, HOUSEKEEPING_INTERVAL_MS } from './housekeeping';
 import { listen } from './http/listen';
 import { createRateLimiter } from './http/rateLimiter';
@@ -46,4 +47,4 @@ async function main(): Promise<void> {
   log.info({ port: server.port }, 'listening');
 }
 
-void main();
+main().catch(exitWith('The server could not start'));
