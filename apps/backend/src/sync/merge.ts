@@ -1,6 +1,10 @@
 import { supersedes, type RecordKey, type SyncRecord } from '@plimsoll/training';
 
 import type { Rejection } from './checkRecord';
+import { bytesInPage } from './pageSize';
+
+const MAX_ACCOUNT_GB = 1;
+const MAX_ACCOUNT_BYTES = MAX_ACCOUNT_GB * 1024 ** 3;
 
 function nameOf({ kind, id }: RecordKey): string {
   return `${kind}/${id}`;
@@ -13,22 +17,30 @@ function nameOf({ kind, id }: RecordKey): string {
 export function merge(
   stored: readonly SyncRecord[],
   pushed: readonly SyncRecord[],
-): { winners: SyncRecord[]; rejected: Rejection[] } {
+  accountBytes: number,
+): { winners: SyncRecord[]; rejected: Rejection[]; addedBytes: number } {
   const storedByName = new Map(stored.map((record) => [nameOf(record), record]));
   const winners = new Map<string, SyncRecord>();
   const rejected: Rejection[] = [];
+  const reject = ({ kind, id }: RecordKey, reason: string) => rejected.push({ kind, id, reason });
+  let addedBytes = 0;
 
   for (const record of pushed) {
     const name = nameOf(record);
     const held = winners.get(name) ?? storedByName.get(name);
+    const wins = !held || supersedes(record, held);
+    const growth = wins ? bytesInPage(record) - (held ? bytesInPage(held) : 0) : 0;
 
     if (held && held.day !== record.day) {
-      rejected.push({ kind: record.kind, id: record.id, reason: 'Its day cannot change' });
-    } else if (!held || supersedes(record, held)) {
+      reject(record, 'Its day cannot change');
+    } else if (accountBytes + addedBytes + growth > MAX_ACCOUNT_BYTES) {
+      reject(record, `An account holds at most ${MAX_ACCOUNT_GB} GB`);
+    } else if (wins) {
       winners.set(name, record);
+      addedBytes += growth;
     } else if (supersedes(held, record)) {
       winners.set(name, held);
     }
   }
-  return { winners: [...winners.values()], rejected };
+  return { winners: [...winners.values()], rejected, addedBytes };
 }

@@ -20,11 +20,13 @@ export function push(
   return asUser(pool, userId, async (db) => {
     const head = await headSince(db, userId, request.mark);
 
-    const merged = merge(await findRecords(db, userId, wellFormed), wellFormed);
+    const stored = await findRecords(db, userId, wellFormed);
+    const merged = merge(stored, wellFormed, head.accountBytes);
     const rejected = [...malformed, ...merged.rejected];
     if (merged.winners.length === 0) return { mark: head.mark, rejected };
 
     await saveRecords(db, userId, merged.winners, head.lastSeq);
-    return { mark: await advanceHead(db, userId, head, merged.winners.length), rejected };
+    const added = { changes: merged.winners.length, bytes: merged.addedBytes };
+    return { mark: await advanceHead(db, userId, head, added), rejected };
   });
 }

@@ -53,3 +53,10 @@ test('a phone, member or not, can ask for only what it does not hold', async () 
     'cheers',
   ]);
 });
+
+test('an account past 100 MB is told to export from the app', async () => {
+  await backend.pool.query('UPDATE sync_marks SET account_bytes = 105e6 WHERE user_id = $1', [
+    partner.user.id,
+  ]);
+  expect((await partner.get('/export')).body.message).toBe('Past 100 MB, export from the app.');
+});

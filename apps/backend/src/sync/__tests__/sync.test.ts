@@ -129,6 +129,42 @@ describe('pages', () => {
   });
 });
 
+describe('an account that has reached 1 GB', () => {
+  const old = workout({ id: 'old', notes: 'A long note. '.repeat(50) });
+
+  beforeEach(async () => {
+    const { mark } = await push([old]);
+    await backend.pool.query('UPDATE sync_marks SET account_bytes = 2 ^ 30 WHERE mark = $1', [
+      mark,
+    ]);
+  });
+
+  test('takes no new record, and says why', async () => {
+    expect((await push([workout()])).rejected).toEqual([
+      { kind: 'session', id: 'w1', reason: 'An account holds at most 1 GB' },
+    ]);
+  });
+
+  test('has room again once a session is deleted', async () => {
+    await push([{ ...old, body: null }]);
+    expect((await push([workout()])).rejected).toEqual([]);
+  });
+});
+
+test('an account’s size stays that of its records through edits, repeats and deletions', async () => {
+  const edited = workout({ notes: 'Heavy 💪' }, { version: 2 });
+  await push([workout(), workout({ id: 'w2' }), edited]);
+  const { mark } = await push([edited, workout(), workout({ id: 'w2' }, { body: null })]);
+
+  const { rows } = await backend.pool.query(
+    `SELECT (account_bytes - sum(bytes))::int AS drift FROM sync_marks JOIN records USING (user_id)
+     WHERE mark = $1 GROUP BY account_bytes`,
+    [mark],
+  );
+
+  expect(rows).toEqual([{ drift: 0 }]);
+});
+
 describe('after the database is restored from a backup', () => {
   async function backUp() {
     await backend.pool.query(`
