@@ -4,7 +4,7 @@ import type { Offset } from '@plimsoll/training';
 export type Course = (metres: number) => Offset;
 
 /** Straight lines through the corners and back to the first, lap after lap. */
-export function lapsOf(corners: readonly Offset[]): Course {
+function lapsOf(corners: readonly Offset[]): Course {
   let lap = 0;
   const sides = corners.map((from, i) => {
     const to = corners[(i + 1) % corners.length] ?? from;

@@ -1,7 +1,7 @@
 export { canMoveTo, moveSession, moveWarning, skipSession, unskipSession } from './moves';
 export { nextProgramEntries } from './nextProgram';
 export { pauseOn, pauseProgram, resumeProgram } from './pauses';
-export { nextSession, planCalendar, type CalendarEntry } from './planCalendar';
+export { isWaiting, nextSession, planCalendar, type CalendarEntry } from './planCalendar';
 export { programWeekOn } from './programDays';
 export { reviewProgram, type Improvement, type ProgramReview } from './review';
 export { isProgramStale, timeOffBefore, type TimeOff } from './timeOff';

@@ -3,11 +3,7 @@ import type { Schedule } from '../model/schedule';
 import type { Trainee } from '../model/trainee';
 import { shiftDay } from '../units/days';
 import { clashBetween } from './clashes';
-import { planCalendar, type CalendarEntry } from './planCalendar';
-
-function isWaiting({ status }: CalendarEntry): boolean {
-  return status === 'next' || status === 'upcoming';
-}
+import { isWaiting, planCalendar, type CalendarEntry } from './planCalendar';
 
 function withMove(schedule: Schedule, { planned, day }: CalendarEntry, to: Day): Schedule {
   const earlier = schedule.moves.find((move) => move.sessionId === planned.id && move.to === day);

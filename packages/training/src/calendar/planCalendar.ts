@@ -15,6 +15,11 @@ export interface CalendarEntry {
   session?: Session;
 }
 
+/** Neither done nor skipped. */
+export function isWaiting({ status }: CalendarEntry): boolean {
+  return status === 'next' || status === 'upcoming';
+}
+
 /** Every session of the program, by the day that it falls on as things stand today. */
 export function planCalendar(trainee: Trainee, today: Day): CalendarEntry[] {
   const { program, schedule } = trainee;

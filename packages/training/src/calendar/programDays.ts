@@ -12,7 +12,7 @@ const daysOf = remembered(({ startDate }: Program) => ({
   days: Array.from({ length: PROGRAM_WEEKS * 7 }, (_, offset) => shiftDay(startDate, offset)),
 }));
 
-/** Week 1 is the seven days from the day that the program was made. */
+/** A program's weeks turn on the weekday that it started, which need not be a Monday. */
 export function plannedDayOf(program: Program, { week, weekday }: PlannedSession): Day {
   const { firstWeekday, days } = daysOf(program);
   return days[(week - 1) * 7 + ((weekday - firstWeekday + 7) % 7)] ?? program.startDate;

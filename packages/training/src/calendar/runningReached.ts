@@ -5,7 +5,7 @@ import type { Trainee } from '../model/trainee';
 import { sum } from '../units/numbers';
 import { DAYS_OFF_TO_LOSE_FORM, DAYS_OFF_TO_RESTART, longestRunGap } from './timeOff';
 
-/** Until then, what the trainee told us counts for more than what a short week had room for. */
+/** Up to this week the stated distance is a floor, since the plan may have had no room for it. */
 const WEEKS_TO_REPLACE_STATED_BASE = 4;
 const SHARE_KEPT_AFTER_WEEKS_OFF = 0.7;
 

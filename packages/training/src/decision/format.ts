@@ -6,6 +6,7 @@ import { burstsName, MIN_RUN_MINUTES } from '../program';
 import { formatCount, formatDistance, formatLoad, formatNumber } from '../units/format';
 
 const KM_THAT_FILL_THE_SHORTEST_RUN = 1.9;
+const TOLD_IN_MINUTES_FROM_SEC = 120;
 
 /** `8 reps` or `30 s` */
 export function formatAmount({ measure }: Pick<Exercise, 'measure'>, amount: number): string {
@@ -46,7 +47,7 @@ export function formatRunSize({ distanceKm, minutes = 0 }: RunTarget, unit: Dist
 
 /** `90 s` or `3 min` */
 export function formatSpell(seconds: number): string {
-  return seconds < 120 ? `${seconds} s` : `${formatNumber(seconds / 60, 1)} min`;
+  return seconds < TOLD_IN_MINUTES_FROM_SEC ? `${seconds} s` : `${formatNumber(seconds / 60, 1)} min`;
 }
 
 /** `5.5 km at a talking pace`, `6 km with 4 × 400 m fast` or `25 min: jog 60 s, walk 90 s` */

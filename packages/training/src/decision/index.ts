@@ -15,4 +15,4 @@ export {
   type Readiness,
 } from './readiness';
 export { dayChoiceOn, situationOn } from './situation';
-export { capitalised, liftChange, liftName, stressNames } from './words';
+export { capitalised, liftChange, liftName } from './words';

@@ -9,6 +9,7 @@ export const GOOD_READINESS = 70;
 
 const PAIN_WEIGHT = 1.25;
 const BEST_TOTAL = 21.25;
+const RUN_DOWN = { energy: 2, soreness: 4, stress: 4 };
 
 /** "I feel normal" */
 export const NORMAL_CHECK_IN: CheckInAnswers = {
@@ -38,7 +39,7 @@ export function readinessScore({ energy, soreness, stress, pain }: Sliders): num
 
 /** Without pain the score never falls below 44, so these answers count as low by themselves. */
 export function isRunDown({ energy, soreness, stress }: Sliders): boolean {
-  return energy <= 2 && soreness >= 4 && stress >= 4;
+  return energy <= RUN_DOWN.energy && soreness >= RUN_DOWN.soreness && stress >= RUN_DOWN.stress;
 }
 
 function levelOf(score: number): ReadinessLevel {

@@ -1,8 +1,6 @@
+import { stressNames } from '../catalog';
 import type { CheckIn } from '../model/checkIn';
 import type { Exercise } from '../model/exercise';
-import { STRESS_LABELS } from '../model/labels';
-import type { Stress } from '../model/vocabulary';
-import { formatList } from '../units/format';
 
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -16,11 +14,6 @@ export function liftName({ name }: Pick<Exercise, 'name'>): string {
 /** `Bench press +2.5 kg` */
 export function liftChange({ name }: Pick<Exercise, 'name'>, change: string): string {
   return `${name} ${change}`;
-}
-
-/** `knee and lower back` */
-export function stressNames(stresses: readonly Stress[]): string {
-  return formatList(stresses.map((stress) => STRESS_LABELS[stress].toLowerCase()));
 }
 
 /** `knee pain 4/5` */

@@ -3,7 +3,7 @@ import { roundTo } from '../units/numbers';
 /** Epley's formula: each rep is worth a thirtieth of the load. */
 const REPS_TO_DOUBLE = 30;
 
-/** A set of 0 reps is a miss, and says nothing of the lifter's strength. */
+/** A failed attempt (0 reps) says nothing of the lifter's strength. */
 export function estimatedOneRepMax(loadKg: number, reps: number): number {
   return reps > 0 ? loadKg * (1 + reps / REPS_TO_DOUBLE) : 0;
 }

@@ -32,7 +32,7 @@ function runningIn(
   });
 }
 
-/** Week 1 is the seven days from `startDate`. The start changes the order of days, not their work. */
+/** `startDate` sets which weekday opens each week. It changes no weekday's work. */
 export function generateProgram(
   answers: ProfileAnswers,
   { id, startDate }: Pick<Program, 'id' | 'startDate'>,

@@ -19,7 +19,7 @@ export interface Gate {
   held: UsableFix[];
 }
 
-export interface Verdict {
+export interface Screening {
   gate: Gate;
   passed: UsableFix[];
   /** The passed fixes do not join on to those before, so the way to them was not run. */
@@ -43,7 +43,7 @@ function isSpike(before: UsableFix, fix: UsableFix, after: UsableFix): boolean {
   );
 }
 
-function verdict({ trusted }: Gate, passed: UsableFix[], held: UsableFix[]): Verdict {
+function screening({ trusted }: Gate, passed: UsableFix[], held: UsableFix[]): Screening {
   const [first] = passed;
   return {
     gate: { trusted: passed.at(-1) ?? trusted, held },
@@ -57,11 +57,11 @@ function isStale(fix: UsableFix, newest: UsableFix): boolean {
   return fix.t <= newest.t || (fix.lat === newest.lat && fix.lng === newest.lng);
 }
 
-export function screenFix(gate: Gate, fix: UsableFix): Verdict {
+export function screenFix(gate: Gate, fix: UsableFix): Screening {
   const { trusted, held } = gate;
-  const ignoreFix = () => verdict(gate, [], held);
-  const dropHeld = () => verdict(gate, [], [fix]);
-  const passHeld = () => verdict(gate, held, [fix]);
+  const ignoreFix = () => screening(gate, [], held);
+  const dropHeld = () => screening(gate, [], [fix]);
+  const passHeld = () => screening(gate, held, [fix]);
 
   const [oldest] = held;
   const newest = held.at(-1);
@@ -76,11 +76,11 @@ export function screenFix(gate: Gate, fix: UsableFix): Verdict {
   }
   if (inReach(trusted, oldest)) return agrees || !inReach(trusted, fix) ? passHeld() : dropHeld();
   if (!agrees) return dropHeld();
-  return held.length < MAX_HELD ? verdict(gate, [], [...held, fix]) : passHeld();
+  return held.length < MAX_HELD ? screening(gate, [], [...held, fix]) : passHeld();
 }
 
 /** No more fixes are coming. What is held passes, unless it is a lone fix out of reach. */
-export function closeGate(gate: Gate): Verdict {
-  const closing = verdict(gate, gate.held, []);
-  return closing.jumped && gate.held.length === 1 ? verdict(gate, [], []) : closing;
+export function closeGate(gate: Gate): Screening {
+  const closing = screening(gate, gate.held, []);
+  return closing.jumped && gate.held.length === 1 ? screening(gate, [], []) : closing;
 }

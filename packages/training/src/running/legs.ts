@@ -3,7 +3,7 @@ import { metresCutOff } from './cutCorners';
 import { secondsBetween, speedBetween, type UsableFix } from './fix';
 import { metresBetween, offsetFrom, type Offset } from './geo';
 
-/** Drift grows with the root of time, so a leg needs this much for each root of its seconds. */
+/** Drift grows with the square root of time, so a leg must be this long × √seconds. */
 const LEG_M = 7;
 /** A jittery receiver needs this many times its jitter instead. */
 const LEG_JITTERS = 3.5;

@@ -1,5 +1,5 @@
 import { secondsBetween, type UsableFix } from './fix';
-import { closeGate, OPEN_GATE, screenFix, type Gate, type Verdict } from './gate';
+import { closeGate, OPEN_GATE, screenFix, type Gate, type Screening } from './gate';
 import { metresBetween } from './geo';
 import {
   extendLeg,
@@ -78,7 +78,7 @@ function breakOff(reading: Reading): Reading {
   return { odometer: { ...odometer, leg: null }, marks };
 }
 
-function follow(odometer: Odometer, { gate, passed, jumped }: Verdict): Reading {
+function follow(odometer: Odometer, { gate, passed, jumped }: Screening): Reading {
   const reading: Reading = { odometer: { ...odometer, gate }, marks: [] };
   return passed.reduce(moveTo, jumped ? breakOff(reading) : reading);
 }

@@ -12,8 +12,9 @@ import {
   type StepOutline,
 } from './steps';
 
-/** Beside the pace of an easy run. */
+/** A fast repeat takes this share of the time that its distance takes at an easy pace. */
 const FAST_PACE_RATIO = 0.75;
+/** A step that goes by the clock is rounded to this. */
 const TIMED_STEP_SEC = 5;
 
 const byTime = (step: StepOutline): RunStep => ({ ...step, measure: 'seconds' });

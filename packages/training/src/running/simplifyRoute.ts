@@ -6,7 +6,7 @@ import { offsetFrom } from './geo';
 
 const FINEST_TOLERANCE_M = 2;
 const COARSER = 1.5;
-/** Beside the two ends of each stretch. More would not show on a phone. */
+/** Not counting the two ends of each stretch. More would not show on a phone. */
 const MAX_BENDS = 500;
 const MAX_STRETCHES = (MAX_ROUTE_POINTS - MAX_BENDS) / 2;
 

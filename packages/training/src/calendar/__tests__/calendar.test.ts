@@ -4,6 +4,7 @@ import { aPlannedRef, aProgram, aTrainee, aWorkout } from '../../../../../dev/sa
 import { formatDay, shiftDay } from '../../units';
 import {
   isProgramStale,
+  isWaiting,
   moveSession,
   moveWarning,
   nextSession,
@@ -29,7 +30,7 @@ const did = (week, place, day, overrides = {}) =>
 
 const coming = (changes, today) =>
   planCalendar({ ...fresh, ...changes }, today)
-    .filter(({ status }) => status === 'next' || status === 'upcoming')
+    .filter(isWaiting)
     .slice(0, 3)
     .map(({ planned, day }) => `${planned.id} ${formatDay(day, 'EEE d')}`);
 
@@ -157,7 +158,7 @@ describe('moving', () => {
         let today = MON;
         const waiting = () =>
           planCalendar(trainee, today).filter(
-            ({ status }) => status === 'next' || status === 'upcoming',
+            isWaiting,
           );
         for (const { action, which, days } of steps) {
           const { id, week, dayIndex } = waiting()[which].planned;

@@ -32,7 +32,7 @@ export function comeback(
   const loadKg = loadAtMost(exercise, held.loadKg * SHARE_KEPT, trainee.weights);
   if (isLoaded(exercise) && loadKg < held.loadKg) {
     const reason = `${restarts} 20% lighter.`;
-    return { loadKg, amount: held.amount, verdict, reason, change: '−20%', alreadyEased: true };
+    return { loadKg, amount: held.amount, verdict, reason, change: '−20%', keepLoad: true };
   }
   const amount = Math.max(Math.round(held.amount * SHARE_KEPT), 1);
   const reason = `${restarts} at ${formatAmount(exercise, amount)}.`;

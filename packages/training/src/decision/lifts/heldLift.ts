@@ -12,7 +12,7 @@ import type { LiftStep } from './liftStep';
 import { lastOuting, type Outing } from './outings';
 import { amountOf, doseDone, madeAnySet, missedReps } from './performance';
 
-/** Last time's effort again. It is `converted` where that is not the target that it had then. */
+/** As hard as last time. `converted` means that its numbers differ from last time's target. */
 export type HeldStep = LiftStep & Dose & { converted: boolean };
 
 export function heldLift(

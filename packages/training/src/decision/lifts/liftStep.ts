@@ -24,8 +24,8 @@ export interface LiftStep {
   change?: string;
   /** Whether it goes up, where that had to be judged. */
   verdict?: Verdict;
-  /** A Conservative day does not cut its load: it is help, or has had that cut. */
-  alreadyEased?: boolean;
+  /** A Conservative day leaves this load alone: it is assistance, or has been cut already. */
+  keepLoad?: boolean;
 }
 
 export function nextStep(exercise: Exercise, planned: number, situation: Situation): LiftStep {
@@ -68,6 +68,6 @@ function withoutBaseline(
   return {
     ...held,
     verdict: notEarned(because, HIT_EVERY_REP),
-    alreadyEased: latest.session.decision?.kind === 'conservative',
+    keepLoad: latest.session.decision?.kind === 'conservative',
   };
 }

@@ -1,8 +1,8 @@
-import { canEquip } from '../../catalog';
+import { canEquip, stressNames } from '../../catalog';
 import type { Exercise } from '../../model/exercise';
 import type { Stress } from '../../model/vocabulary';
 import type { Situation } from '../situation';
-import { painText, stressNames } from '../words';
+import { painText } from '../words';
 
 /** What rules these exercises out today: `knee pain 4/5`, `today's equipment`. */
 export function obstaclesTo(

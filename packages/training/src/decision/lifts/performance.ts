@@ -17,10 +17,10 @@ export function madeAnySet(lift: LiftLog): boolean {
 }
 
 /**
- * Other apps seldom mark warm-ups. They are told by the second heaviest set that was made, since
- * the heaviest may be a slip of the thumb.
+ * Drops warm-ups that were not marked, as is usual in imports: the sets far lighter than the second
+ * heaviest. The heaviest is no guide, since it may be a typing slip.
  */
-function withoutRamp(sets: readonly SetLog[]): SetLog[] {
+function withoutUnmarkedWarmups(sets: readonly SetLog[]): SetLog[] {
   const made = sets.filter((set) => amountOf(set) > 0).map(({ loadKg }) => loadKg);
   const [, secondHeaviestKg = 0] = made.sort((a, b) => b - a);
   return sets.filter(({ loadKg }) => loadKg >= secondHeaviestKg * LEAST_WORKING_SHARE);
@@ -28,7 +28,7 @@ function withoutRamp(sets: readonly SetLog[]): SetLog[] {
 
 /** The sets that speak for a lift: not extra ones, nor the guess that finds a new lift's load. */
 function judgedSets(lift: LiftLog): SetLog[] {
-  if (!lift.target) return withoutRamp(workingSets(lift));
+  if (!lift.target) return withoutUnmarkedWarmups(workingSets(lift));
   const sets = workingSets(lift).slice(0, lift.target.sets);
   const hadToFindLoad = lift.target.loadKg === undefined;
   return hadToFindLoad && sets.length > 1 ? sets.slice(1) : sets;

@@ -48,7 +48,7 @@ export function liftOutcome(
   scheme: LiftTarget,
   situation: Situation,
 ): LiftOutcome {
-  const { loadKg, amount, alreadyEased, ...step } = nextStep(exercise, amountOf(scheme), situation);
+  const { loadKg, amount, keepLoad, ...step } = nextStep(exercise, amountOf(scheme), situation);
   const target: LiftTarget = {
     sets: scheme.sets,
     ...(exercise.measure === 'seconds' ? { reps: 0, seconds: amount } : { reps: amount }),
@@ -57,7 +57,7 @@ export function liftOutcome(
   };
   const outcome = { ...step, exercise, target, cuts: [] };
   return situation.stance.kind === 'conservative'
-    ? eased(outcome, situation.trainee, alreadyEased)
+    ? eased(outcome, situation.trainee, keepLoad)
     : outcome;
 }
 

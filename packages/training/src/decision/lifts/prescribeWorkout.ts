@@ -8,10 +8,10 @@ import { liftChange } from '../words';
 import { obstaclesTo } from './obstacles';
 import { liftOutcome, schemeFor, type LiftOutcome } from './prescribeLift';
 import { shortened } from './shorten';
-import { fillSlots, type Slot } from './swaps';
+import { selectLifts, type SelectedLift } from './swaps';
 import { HIT_EVERY_REP } from './workoutVerdict';
 
-type Lift = Slot & LiftOutcome;
+type Lift = SelectedLift & LiftOutcome;
 
 const FIRST_TIME = notEarned(
   'these lifts have no recent sets, so today sets your baseline',
@@ -23,8 +23,8 @@ export function prescribeWorkout(
   planned: PlannedStrength,
   situation: Situation,
 ): { decision: Decision; lifts: PrescribedLift[] } {
-  const slots = fillSlots(planned.items, situation);
-  const full = slots.filter(({ removed }) => !removed).map((slot) => liftFor(slot, situation));
+  const picks = selectLifts(planned.items, situation);
+  const full = picks.filter(({ removed }) => !removed).map((pick) => liftFor(pick, situation));
 
   const minutes = situation.choice?.minutes;
   const lifts = minutes ? shortened(full, minutes) : full;
@@ -32,21 +32,21 @@ export function prescribeWorkout(
 
   const changes = [
     ...(situation.light ? ['Light week'] : []),
-    ...slots.flatMap(swapChange),
+    ...picks.flatMap(swapChange),
     ...lifts.flatMap(({ exercise, change }) => (change ? liftChange(exercise, change) : [])),
     ...new Set(lifts.flatMap(({ cuts }) => cuts)),
     ...(isCut ? [`Cut to ${minutes} min`] : []),
   ];
   return {
-    decision: { ...decisionFor(slots, lifts, situation), changes },
+    decision: { ...decisionFor(picks, lifts, situation), changes },
     lifts: lifts.map(prescribed),
   };
 }
 
-function liftFor(slot: Slot, situation: Situation): Lift {
-  const { exercise, item } = slot;
+function liftFor(pick: SelectedLift, situation: Situation): Lift {
+  const { exercise, item } = pick;
   const scheme = exercise.id === item.exerciseId ? item : schemeFor(exercise, item);
-  return { ...slot, ...liftOutcome(exercise, scheme, situation) };
+  return { ...pick, ...liftOutcome(exercise, scheme, situation) };
 }
 
 function prescribed({ exercise, item, target, note, reason, change }: Lift): PrescribedLift {
@@ -59,13 +59,13 @@ function prescribed({ exercise, item, target, note, reason, change }: Lift): Pre
   };
 }
 
-function swapChange({ exercise, ruledOut, removed, promoted }: Slot): string[] {
+function swapChange({ exercise, ruledOut, removed, promoted }: SelectedLift): string[] {
   if (ruledOut) return [`${ruledOut.name} ${removed ? 'removed' : 'swapped'}`];
   return promoted ? [`New: ${exercise.name}`] : [];
 }
 
 function decisionFor(
-  slots: readonly Slot[],
+  picks: readonly SelectedLift[],
   lifts: readonly Lift[],
   situation: Situation,
 ): Pick<Decision, 'kind' | 'reason'> {
@@ -75,7 +75,7 @@ function decisionFor(
   const verdict = verdicts.find(({ earned }) => earned) ?? verdicts[0] ?? FIRST_TIME;
   const { kind, reason } = decide(situation.stance, verdict);
 
-  const ruledOut = slots.flatMap((slot) => slot.ruledOut ?? []);
+  const ruledOut = picks.flatMap((pick) => pick.ruledOut ?? []);
   if (lifts.length === 0) {
     const obstacles = obstaclesTo(ruledOut, situation);
     return { kind, reason: `Rest today: every lift is ruled out by ${formatList(obstacles)}.` };

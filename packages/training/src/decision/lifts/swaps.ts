@@ -22,13 +22,13 @@ export interface Selection {
   promoted?: boolean;
 }
 
-export interface Slot extends Selection {
+export interface SelectedLift extends Selection {
   item: PlannedItem;
 }
 
 type IsFree = (exercise: Exercise) => boolean;
 
-export function fillSlots(items: readonly PlannedItem[], situation: Situation): Slot[] {
+export function selectLifts(items: readonly PlannedItem[], situation: Situation): SelectedLift[] {
   const inSession = new Set(items.map(({ exerciseId }) => exerciseId));
   const isFree: IsFree = ({ id }) => !inSession.has(id);
 

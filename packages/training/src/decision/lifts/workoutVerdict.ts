@@ -1,11 +1,11 @@
-import { exerciseById, stressOverlap } from '../../catalog';
+import { exerciseById, stressNames, stressOverlap } from '../../catalog';
 import type { OwnExercise } from '../../model/exercise';
 import { workingSets, type LiftLog } from '../../model/liftLog';
 import type { StrengthSession } from '../../model/session';
 import { formatCount } from '../../units/format';
 import { sum } from '../../units/numbers';
 import { MAX_RPE_TO_PROGRESS, notEarned, rpeText, type Verdict } from '../verdict';
-import { liftName, stressNames } from '../words';
+import { liftName } from '../words';
 import type { Outing } from './outings';
 import { leftUnfinished, missedReps, wasTakenOver } from './performance';
 

@@ -3,8 +3,7 @@ import type { Day } from '../../model/fields';
 import type { PlannedRun, Program } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
-import { RUNNING_STRESSES } from '../../model/vocabulary';
-import { RUN_WALK_LADDER } from '../../program';
+import { legLimitations, RUN_WALK_LADDER } from '../../program';
 import { clamp } from '../../units/numbers';
 import { hitTarget, normalRuns, type PastRun } from './pastRuns';
 import { atDistance, madeEasy, scaled } from './resize';
@@ -83,7 +82,7 @@ function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget)
   const askedKm = sizeOf(last?.target ?? opening);
   const managedKm = Math.max(...runs.slice(0, 2).map(({ distanceKm }) => distanceKm));
   const km = backedOff ? clamp(managedKm, askedKm * LEAST_SHARE_AFTER_MISSES, askedKm) : askedKm;
-  const hasLegLimitation = profile.limitations.some((area) => RUNNING_STRESSES.includes(area));
+  const hasLegLimitation = legLimitations(profile).length > 0;
   const { runTarget } = planned;
   const shape = runTarget.intervals && hasLegLimitation ? madeEasy(runTarget) : runTarget;
   return { target: atDistance(shape, km, trainee), last, backedOff };

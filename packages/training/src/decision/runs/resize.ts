@@ -1,6 +1,6 @@
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
-import { MIN_RUN_MINUTES, runOfDistance } from '../../program';
+import { downToTenth, MIN_RUN_MINUTES, runOfDistance } from '../../program';
 import { roundTo } from '../../units/numbers';
 import { paceOf } from './pastRuns';
 
@@ -8,11 +8,11 @@ const SHORTEST_KM = 0.5;
 
 /** The same run at another distance, rounded down so that it never passes a limit. */
 export function atDistance({ kind, intervals }: RunTarget, km: number, trainee: Trainee) {
-  const distanceKm = Math.max(Math.floor(roundTo(km * 10, 6)) / 10, SHORTEST_KM);
+  const distanceKm = Math.max(downToTenth(km), SHORTEST_KM);
   return runOfDistance(kind, distanceKm, paceOf(trainee), intervals?.fastM);
 }
 
-/** Timed targets take the same percentages as distances. */
+/** Scales a run's distance, or its minutes where it has no distance. */
 export function scaled(target: RunTarget, share: number, trainee: Trainee): RunTarget {
   const { distanceKm, minutes = MIN_RUN_MINUTES } = target;
   return distanceKm === undefined

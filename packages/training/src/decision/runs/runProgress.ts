@@ -20,18 +20,19 @@ const RUN_NAMES: Record<RunKind, string> = {
   long: 'long run',
 };
 
-export interface RunStep {
+/** A run's target, and why it has grown or not. */
+export interface JudgedRun {
   target: RunTarget;
   verdict: Verdict;
 }
 
-/** A run's step on a day that allows Progress. */
+/** A run's target on a day that allows Progress. */
 export function progressedRun(
   trainee: Trainee,
   planned: PlannedRun,
   held: HeldRun,
   day: Day,
-): RunStep {
+): JudgedRun {
   const step = { target: held.target, verdict: runVerdict(trainee, held) };
   if (!step.verdict.earned) return step;
   const { runWalk } = held.target;
@@ -58,7 +59,7 @@ function runVerdict({ sessions }: Trainee, held: HeldRun): Verdict {
   return { earned: true, because: `you finished your last ${name} at ${rpeText(last.rpe)}` };
 }
 
-function further(trainee: Trainee, limit: DistanceLimit, { target, verdict }: RunStep): RunStep {
+function further(trainee: Trainee, limit: DistanceLimit, { target, verdict }: JudgedRun): JudgedRun {
   const { distanceKm: heldKm = 0 } = target;
   const wanted = atDistance(
     target,

@@ -1,3 +1,4 @@
+import { stressNames } from '../../catalog';
 import type { CheckIn } from '../../model/checkIn';
 import { RUNNING_STRESSES, type BodyArea } from '../../model/vocabulary';
 import type { Situation } from '../situation';
@@ -9,7 +10,7 @@ import {
   SEVERE_PAIN,
   type Stance,
 } from '../stance';
-import { capitalised, painText, stressNames } from '../words';
+import { capitalised, painText } from '../words';
 
 /** Today's pain, as far as it is in the hip, knee or ankle. */
 function legPain({ checkIn }: Situation): Pick<CheckIn, 'pain' | 'painAreas'> | undefined {

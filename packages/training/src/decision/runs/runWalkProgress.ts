@@ -6,7 +6,7 @@ import { notEarned } from '../verdict';
 import { plannedRunsIn } from './heldRun';
 import { AT_PROGRAM_LIMIT, atTimeLimit, MOST_OF_FIRST_WEEK, PROGRESS_SHARE } from './limits';
 import { normalRuns } from './pastRuns';
-import type { RunStep } from './runProgress';
+import type { JudgedRun } from './runProgress';
 
 const FEWEST_RUNS_ON_A_RUNG = 2;
 
@@ -14,8 +14,8 @@ const FEWEST_RUNS_ON_A_RUNG = 2;
 export function withMoreJogging(
   trainee: Trainee,
   runWalk: NonNullable<RunTarget['runWalk']>,
-  { target, verdict }: RunStep,
-): RunStep {
+  { target, verdict }: JudgedRun,
+): JudgedRun {
   const { program, sessions } = trainee;
   const step =
     runWalk.walkSec > 0
@@ -34,7 +34,7 @@ export function withMoreJogging(
 }
 
 /** With no walking left to trade, the time grows. */
-function longerJog({ program, profile }: Trainee, { target, verdict }: RunStep): RunStep {
+function longerJog({ program, profile }: Trainee, { target, verdict }: JudgedRun): JudgedRun {
   const { minutes: held = 0 } = target;
   const opening = plannedRunsIn(program, 1)[0]?.runTarget.minutes ?? held;
   const minutes = Math.floor(

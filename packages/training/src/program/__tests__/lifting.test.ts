@@ -1,7 +1,8 @@
+import { someAnswers } from '../../../../../dev/sample/builders';
 import { describeWeek, liftingSeconds } from '..';
 import { CATALOG } from '../../catalog';
 import { SLOTS } from '../lifting/slots';
-import { aProfile, idsIn, itemsIn, programFor, setsIn, weeksOf } from './programs';
+import { idsIn, itemsIn, programFor, setsIn, weeksOf } from './programs';
 
 const firstWeek = (changes) => weeksOf(programFor(changes))[0];
 const titlesOf = (week) => week.map(({ title }) => title);
@@ -55,7 +56,7 @@ test('Sunday and Monday count as days in a row', () => {
 });
 
 test('with a bad knee, I am told why there are no squats', () => {
-  expect(describeWeek(aProfile({ limitations: ['knee'] })).notes).toEqual([
+  expect(describeWeek(someAnswers({ limitations: ['knee'] })).notes).toEqual([
     'Squat lifts are left out to spare your knee. Smaller exercises take their place.',
   ]);
 });

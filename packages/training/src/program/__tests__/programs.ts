@@ -1,30 +1,16 @@
 import fc from 'fast-check';
 
+import { A_MONDAY, someAnswers } from '../../../../../dev/sample/builders';
 import { generateProgram } from '..';
 import { exerciseById } from '../../catalog';
 import { BODY_AREAS, EQUIPMENT, EXPERIENCES, GOALS, LOCATIONS, SESSION_MINUTES } from '../../model';
 import { groupBy, sum } from '../../units';
 
-const A_MONDAY = '2027-01-04';
-
-export const aProfile = (changes = {}) => ({
-  goal: 'strength',
-  experience: 'intermediate',
-  location: 'gym',
-  equipment: [...EQUIPMENT],
-  weekdays: [1, 3, 5],
-  sessionMinutes: 45,
-  limitations: [],
-  limitationNote: '',
-  weeklyRunKm: 0,
-  ...changes,
-});
-
 export const programFor = (changes, startDate = A_MONDAY) =>
-  generateProgram(aProfile(changes), { id: 'program', startDate });
+  generateProgram(someAnswers(changes), { id: 'program', startDate });
 
 /** All 119 ways to pick two to six weekdays. */
-export const WEEKDAY_PICKS = [1, 2, 3, 4, 5, 6, 7]
+const WEEKDAY_PICKS = [1, 2, 3, 4, 5, 6, 7]
   .reduce((picks, weekday) => picks.flatMap((pick) => [pick, [...pick, weekday]]), [[]])
   .filter((pick) => pick.length >= 2 && pick.length <= 6);
 
@@ -49,7 +35,7 @@ export function manyProfiles(perPick, seed) {
   return fc
     .sample(anyAnswers, { numRuns: perPick * WEEKDAY_PICKS.length, seed, unbiased: true })
     .map((answers, index) =>
-      aProfile({ ...answers, weekdays: WEEKDAY_PICKS[index % WEEKDAY_PICKS.length] }),
+      someAnswers({ ...answers, weekdays: WEEKDAY_PICKS[index % WEEKDAY_PICKS.length] }),
     );
 }
 

@@ -1,5 +1,6 @@
+import { someAnswers } from '../../../../../dev/sample/builders';
 import { describeWeek, easyPaceSecPerKm, nextRunWalk, runOfDistance } from '..';
-import { aProfile, programFor, runsIn, weeksOf } from './programs';
+import { programFor, runsIn, weeksOf } from './programs';
 
 const RUNNER = {
   goal: 'running',
@@ -73,12 +74,12 @@ describe('my week', () => {
 
 describe('what onboarding tells me', () => {
   test('a schedule that holds my running needs no note', () => {
-    expect(describeWeek(aProfile(RUNNER))).toEqual({ lifts: 1, runs: 4, notes: [] });
+    expect(describeWeek(someAnswers(RUNNER))).toEqual({ lifts: 1, runs: 4, notes: [] });
   });
 
   test('three half hours cannot hold 40 km', () => {
     const { notes } = describeWeek(
-      aProfile({ goal: 'running', sessionMinutes: 30, weeklyRunKm: 40 }),
+      someAnswers({ goal: 'running', sessionMinutes: 30, weeklyRunKm: 40 }),
     );
     expect(notes).toEqual([
       'This schedule starts you on about 34% of the running you do now. Add days or time to keep more of it.',
@@ -86,14 +87,14 @@ describe('what onboarding tells me', () => {
   });
 
   test('a weekend holds only one jog for a non-runner', () => {
-    const { notes } = describeWeek(aProfile({ goal: 'running', weekdays: [6, 7] }));
+    const { notes } = describeWeek(someAnswers({ goal: 'running', weekdays: [6, 7] }));
     expect(notes).toContain(
       'New runners need a day between jogs, so your days hold 1 jog a week. Spread your days out to get more.',
     );
   });
 
   test('my ankle is why there are no intervals', () => {
-    const { notes } = describeWeek(aProfile({ ...RUNNER, limitations: ['ankle'] }));
+    const { notes } = describeWeek(someAnswers({ ...RUNNER, limitations: ['ankle'] }));
     expect(notes).toEqual(['Intervals are left out to spare your ankle.']);
   });
 });

@@ -1,8 +1,7 @@
-import { stressOverlap } from '../../catalog';
-import { PATTERN_LABELS, STRESS_LABELS } from '../../model/labels';
+import { stressNames, stressOverlap } from '../../catalog';
+import { PATTERN_LABELS } from '../../model/labels';
 import type { ProfileAnswers } from '../../model/profile';
 import type { Pattern } from '../../model/vocabulary';
-import { formatList } from '../../units/format';
 import { fallsShortOf } from './limits';
 import { repertoireOf } from './selection';
 import { liftsIn, MAIN_PATTERNS, ofPattern, type Workout } from './workout';
@@ -12,7 +11,7 @@ function areasSpared(pattern: Pattern, answers: ProfileAnswers): string {
   const areas = repertoireOf({ ...answers, limitations: [] })
     .filter((exercise) => exercise.pattern === pattern && exercise.compound)
     .flatMap((exercise) => stressOverlap(exercise, answers.limitations));
-  return formatList([...new Set(areas)].map((area) => STRESS_LABELS[area].toLowerCase()));
+  return stressNames([...new Set(areas)]);
 }
 
 function droppedPatternNotes(week: readonly Workout[], answers: ProfileAnswers): string[] {

@@ -21,7 +21,7 @@ const WEEKLY_GROWTH = 0.04;
 /** Rounding can make a short run's step a large share of it. */
 const MOST_GROWTH_IN_A_WEEK = 0.09;
 
-const downToTenth = (km: number) => Math.floor(roundTo(km * 10, 6)) / 10;
+export const downToTenth = (km: number) => Math.floor(roundTo(km * 10, 6)) / 10;
 
 /** The longest run that a weekly distance has prepared for: 7 km on 10 a week, 16 km on 40. */
 const longestRunOn = (weeklyKm: number) => 4 + 0.3 * weeklyKm;

@@ -1,7 +1,7 @@
-import { STRESS_LABELS } from '../../model/labels';
+import { stressNames } from '../../catalog';
 import type { ProfileAnswers } from '../../model/profile';
 import type { RunKind } from '../../model/vocabulary';
-import { formatCount, formatList } from '../../units/format';
+import { formatCount } from '../../units/format';
 import { sum } from '../../units/numbers';
 import { legLimitations, runKindsFor, runsWanted } from '../week/runKinds';
 import { firstWeekDistances } from './distances';
@@ -41,9 +41,9 @@ export function runningNotes(kinds: readonly RunKind[], answers: ProfileAnswers)
       `Some of your runs are short. Walk before and after to make up ${MIN_RUN_MINUTES} minutes.`,
     );
   }
-  const spared = legLimitations(answers).map((area) => STRESS_LABELS[area].toLowerCase());
+  const spared = legLimitations(answers);
   if (spared.length > 0 && runKindsFor({ ...answers, limitations: [] }).includes('interval')) {
-    notes.push(`Intervals are left out to spare your ${formatList(spared)}.`);
+    notes.push(`Intervals are left out to spare your ${stressNames(spared)}.`);
   }
   return notes;
 }

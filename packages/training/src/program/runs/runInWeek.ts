@@ -9,6 +9,8 @@ import { runOfDistance, STRIDES } from './runOfDistance';
 import { isNewToRunning, RUN_WALK_LADDER, STEADY_JOG } from './runWalk';
 
 const LIGHT_WEEK_SHARE = 0.75;
+/** Below this, rounding to a tenth of a kilometre would make the light week's cut too coarse. */
+const VERY_SHORT_KM = 2;
 const MOST_RUN_WALK_MINUTES = 30;
 
 /** The length of an interval repeat, by week. */
@@ -59,7 +61,6 @@ export function runInWeek(
   const km = distancesAfter(weeksOfGrowth(week), kinds, answers)[kind];
   if (week !== LIGHT_WEEK) return runOfDistance(kind, km, pace, fastMetresIn(week, run, answers));
 
-  // A tenth of a kilometre is too coarse a cut for the shortest runs.
-  const lightKm = roundTo(km * LIGHT_WEEK_SHARE, km < 2 ? 2 : 1);
+  const lightKm = roundTo(km * LIGHT_WEEK_SHARE, km < VERY_SHORT_KM ? 2 : 1);
   return runOfDistance(kind === 'interval' ? 'easy' : kind, lightKm, pace);
 }

@@ -1,8 +1,8 @@
 import type { ProfileAnswers } from '../../model/profile';
 import type { RunKind } from '../../model/vocabulary';
+import { isNewToRunning } from '../runs/runWalk';
 import { keyRunWeekdays, layoutAround, weekdaysOf, type Layout, type RunDay } from './layout';
 import { runKindsFor } from './runKinds';
-import { isNewToRunning } from '../runs/runWalk';
 import { backToBackPairs, longestGap, picksOf } from './weekdays';
 
 const SATURDAY = 6;
