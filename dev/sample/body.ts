@@ -56,8 +56,9 @@ function maxKg({ squatKg }: Body, { id, pattern, resistance, compound }: Exercis
 }
 
 function repsPossible(body: Body, exercise: Exercise, loadKg: number): number {
-  if (!isLoaded(exercise))
+  if (!isLoaded(exercise)) {
     return (exercise.harder || !exercise.compound ? 15 : 9) + body.squatKg / 30;
+  }
   return 30 * (maxKg(body, exercise) / loadKg - 1);
 }
 

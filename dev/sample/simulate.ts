@@ -49,10 +49,12 @@ export function simulate({ trainee: starting, body, until, seed = 1, ill }: Scen
   let trainee = starting;
 
   for (let day = starting.program.startDate; day < until; day = shiftDay(day, 1)) {
-    if (day === ill?.from)
+    if (day === ill?.from) {
       trainee = { ...trainee, schedule: pauseProgram(trainee.schedule, 'illness', day) };
-    if (day === ill?.until)
+    }
+    if (day === ill?.until) {
       trainee = { ...trainee, schedule: resumeProgram(trainee.schedule, day) };
+    }
     if (pauseOn(trainee.schedule, day)) continue;
 
     if (

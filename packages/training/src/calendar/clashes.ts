@@ -15,7 +15,8 @@ export function clashBetween(first?: PlannedSession, second?: PlannedSession): s
   if (isNewRunnersJog(first) && isNewRunnersJog(second)) {
     return 'This puts two jogs back to back. New runners need a day between them.';
   }
-  if (sharedPatterns(first, second).length > 0)
+  if (sharedPatterns(first, second).length > 0) {
     return 'This trains the same muscles two days running.';
+  }
   return undefined;
 }

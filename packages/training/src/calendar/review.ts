@@ -80,7 +80,7 @@ function liftImprovement(
   unit: WeightUnit,
 ): Improvement[] {
   if (isAssisted(exercise.id)) return [];
-  const doses = outingsOf(sessions, exercise.id)
+  const doses = outingsOf(sessions, exercise)
     .map(({ lift }) => doseDone(lift))
     .reverse();
   if (doses.some(({ loadKg }) => loadKg === 0)) {

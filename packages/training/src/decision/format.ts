@@ -47,7 +47,9 @@ export function formatRunSize({ distanceKm, minutes = 0 }: RunTarget, unit: Dist
 
 /** `90 s` or `3 min` */
 export function formatSpell(seconds: number): string {
-  return seconds < TOLD_IN_MINUTES_FROM_SEC ? `${seconds} s` : `${formatNumber(seconds / 60, 1)} min`;
+  return seconds < TOLD_IN_MINUTES_FROM_SEC
+    ? `${seconds} s`
+    : `${formatNumber(seconds / 60, 1)} min`;
 }
 
 /** `5.5 km at a talking pace`, `6 km with 4 × 400 m fast` or `25 min: jog 60 s, walk 90 s` */

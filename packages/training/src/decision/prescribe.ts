@@ -3,11 +3,12 @@ import type { Day } from '../model/fields';
 import type { PlannedRef, Prescription } from '../model/prescription';
 import type { PlannedSession } from '../model/program';
 import type { Trainee } from '../model/trainee';
+import { runTitle } from '../program';
 import { liftStance } from './lifts/liftStance';
 import { prescribeWorkout } from './lifts/prescribeWorkout';
 import { PROGRESS_SHARE } from './runs/limits';
 import { prescribeRun } from './runs/prescribeRun';
-import { asksMore, scaled } from './runs/resize';
+import { asksMore, scaled, withinLimitations } from './runs/resize';
 import { runStance } from './runs/runStance';
 import { situationOn, type Situation } from './situation';
 import { noIncrease, type Stance } from './stance';
@@ -39,12 +40,14 @@ export function project(trainee: Trainee, session: PlannedSession, today: Day): 
   );
   if (asItStands.type !== 'run' || session.type !== 'run') return asItStands;
 
+  const forecast = withinLimitations(session.runTarget, trainee);
   const weeksAhead = session.week - programWeekOn(trainee, today);
-  if (weeksAhead <= 0 || !asksMore(session.runTarget, asItStands.target)) return asItStands;
+  if (weeksAhead <= 0 || !asksMore(forecast, asItStands.target)) return asItStands;
 
   const mostInReach = scaled(asItStands.target, PROGRESS_SHARE ** (weeksAhead + 1), trainee);
-  const isOutOfReach = !mostInReach.runWalk && asksMore(session.runTarget, mostInReach);
-  return { ...asItStands, target: isOutOfReach ? mostInReach : session.runTarget };
+  const isOutOfReach = !mostInReach.runWalk && asksMore(forecast, mostInReach);
+  const target = isOutOfReach ? mostInReach : forecast;
+  return { ...asItStands, title: runTitle(target), target };
 }
 
 function prescriptionIn(situation: Situation, session: PlannedSession): Prescription {

@@ -31,7 +31,8 @@ export function isNormal({ state, decision, planned }: Session): boolean {
 /** A day that allows Progress gives it only where the last session earned it. */
 export function decide(stance: Stance, verdict: Verdict): Pick<Decision, 'kind' | 'reason'> {
   if (stance.kind !== 'progress') return { kind: stance.kind, reason: stance.reason };
-  if (verdict.earned)
+  if (verdict.earned) {
     return { kind: 'progress', reason: `${stance.reason}, and ${verdict.because}.` };
+  }
   return { kind: 'hold', reason: `${stance.reason}, but ${verdict.because}. ${verdict.advice}` };
 }

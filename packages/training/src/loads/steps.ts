@@ -30,8 +30,9 @@ export function stepUp(exercise: Exercise, kg: number, weights: WeightsOwned): n
   const step = exercise.resistance === 'barbell' ? fullStep : Math.min(fullStep, largestJump);
 
   const next = loadAbove(exercise, kg, weights);
-  if (next === undefined || next - kg > Math.max(step, largestJump) + SAME_LOAD_KG)
+  if (next === undefined || next - kg > Math.max(step, largestJump) + SAME_LOAD_KG) {
     return undefined;
+  }
   return Math.max(next, loadAtMost(exercise, kg + step, weights));
 }
 

@@ -80,8 +80,9 @@ export function runWalkSteps(totalSec: number, jogSec: number, walkSec: number):
   const mainSec = totalSec - 2 * warmUp;
   const roundSec = walkSec === 0 ? mainSec : jogSec + walkSec;
   const count = Math.floor((mainSec - MIN_JOG_SEC) / roundSec) + 1;
-  if (count <= 1)
+  if (count <= 1) {
     return eased([jog(Math.min(roundSec - walkSec, mainSec))], totalSec, warmUp, 'walk');
+  }
 
   const lastJogSec = Math.min(jogSec, mainSec - (count - 1) * roundSec);
   const main = repeats(count, jog(jogSec), walk(walkSec)).map((step) =>

@@ -156,17 +156,16 @@ describe('moving', () => {
       fc.property(fc.array(step, { minLength: 4, maxLength: 12 }), (steps) => {
         const trainee = { ...fresh };
         let today = MON;
-        const waiting = () =>
-          planCalendar(trainee, today).filter(
-            isWaiting,
-          );
+        const waiting = () => planCalendar(trainee, today).filter(isWaiting);
         for (const { action, which, days } of steps) {
           const { id, week, dayIndex } = waiting()[which].planned;
-          if (action === 'move')
+          if (action === 'move') {
             trainee.schedule = moveSession(trainee, id, shiftDay(today, days), today);
+          }
           if (action === 'skip') trainee.schedule = skipSession(trainee.schedule, id);
-          if (action === 'train')
+          if (action === 'train') {
             trainee.sessions = [...trainee.sessions, did(week, dayIndex + 1, today)];
+          }
           if (action === 'wait') today = shiftDay(today, days);
         }
         const busy = [

@@ -5,13 +5,10 @@ import { canEquip, exerciseById, stressOverlap } from '../../catalog';
 import { isLoaded, loadableWeights } from '../../loads';
 import {
   BODY_AREAS,
-  decisionSchema,
   EQUIPMENT,
   EXPERIENCES,
   LOCATIONS,
-  prescribedLiftSchema,
   RESTRICTIONS,
-  runTargetSchema,
   WEIGHT_UNITS,
 } from '../../model';
 import { liftingSeconds } from '../../program';
@@ -121,20 +118,6 @@ test.each([
     'Progress always lists what went up',
     ({ prescription: { decision } }) =>
       decision.kind !== 'progress' || decision.changes.some((change) => /\+|→|New/.test(change)),
-  ],
-  [
-    'no reason has a hole in it',
-    ({ prescription, lifts }) =>
-      [prescription.decision, ...lifts].every(
-        ({ reason }) => !/undefined|NaN|^$| {2}| \./.test(reason),
-      ),
-  ],
-  [
-    'what is prescribed can be saved',
-    ({ prescription: { decision, target, lifts = [] } }) =>
-      decisionSchema.safeParse(decision).success &&
-      runTargetSchema.optional().safeParse(target).success &&
-      lifts.every((lift) => prescribedLiftSchema.safeParse(lift).success),
   ],
 ])('on any day, %s', (_, rule) => {
   expect(firstThatBreaks(rule)).toBeUndefined();

@@ -38,6 +38,19 @@ test('nor does one imported set typed as 800 kg', () => {
   expect(nextSquat(imported(80, 80, 800)).target.loadKg).toBe(80);
 });
 
+test('an imported minute of push-ups does not become 60 reps', () => {
+  const sessions = [
+    trained(3, [{ exerciseId: 'push-up', sets: [{ reps: 0, seconds: 60, loadKg: 0 }] }]),
+  ];
+  expect(workout([anItem('push-up', { reps: 8 })], { sessions }).lifts[0].target.reps).toBe(8);
+});
+
+test('nor does a plank imported as 1 rep become 1 second', () => {
+  const sessions = [trained(3, [{ exerciseId: 'plank', sets: [{ reps: 1, loadKg: 0 }] }])];
+  const plank = anItem('plank', { reps: 0, seconds: 30 });
+  expect(workout([plank], { sessions }).lifts[0].target.seconds).toBe(30);
+});
+
 test('my squat holds after a workout in which my lower back hurt', () => {
   const sessions = [trained(3, [aLift('back-squat')], { hurts: ['lowerBack'] })];
   expect(workout([anItem('back-squat')], { sessions }).lifts[0].reason).toBe(

@@ -3,6 +3,7 @@ import {
   aCheckIn,
   aLift,
   aPlannedRef,
+  aProgram,
   aRun,
   aTrainee,
   CONSERVATIVE,
@@ -244,6 +245,25 @@ describe('a preview', () => {
 
   test('of a later week shows where the plan is heading', () => {
     expect(previewOf(3)).toBe('30 min: jog 2 min, walk 90 s');
+  });
+});
+
+describe('the preview of a run in week 8', () => {
+  const SURGES = { ...easy(6), intervals: { count: 4, fastM: 200, recoveryM: 200 } };
+  const program = aProgram({ 1: easy(3.5) });
+  const preview = (limitations) =>
+    project(
+      aTrainee({ program, answers: { limitations } }),
+      { ...program.sessions[7], runTarget: SURGES },
+      dayIn(1),
+    );
+
+  test('is named for the surges that it will have by then', () => {
+    expect(preview([]).title).toBe('Easy run with surges');
+  });
+
+  test('has nothing fast once I list a knee limitation', () => {
+    expect(read(preview(['knee']))).toBe('6 km at a talking pace');
   });
 });
 

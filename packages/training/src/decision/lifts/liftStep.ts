@@ -9,7 +9,7 @@ import { firstOuting, fromRecentBest } from './firstOuting';
 import { heldLift } from './heldLift';
 import { withoutLightExtras } from './lightExtras';
 import { afterMiss, isTestOf } from './misses';
-import { lastOuting, outingsOf, type Outing } from './outings';
+import { outingsOf, type Outing } from './outings';
 import { missedReps } from './performance';
 import { progressed } from './progression';
 import { HIT_EVERY_REP } from './workoutVerdict';
@@ -30,11 +30,11 @@ export interface LiftStep {
 
 export function nextStep(exercise: Exercise, planned: number, situation: Situation): LiftStep {
   const { trainee, day, stance } = situation;
-  const outings = withoutLightExtras(outingsOf(trainee.sessions, exercise.id));
-  const [latest] = outings;
-  if (isAssisted(exercise.id))
-    return assistedLift(lastOuting(trainee.sessions, exercise.id), planned);
+  const allOutings = outingsOf(trainee.sessions, exercise);
+  if (isAssisted(exercise.id)) return assistedLift(allOutings[0], planned);
 
+  const outings = withoutLightExtras(allOutings);
+  const [latest] = outings;
   const lastNormal = outings.find(({ session }) => isNormal(session));
   const preference = trainee.liftPreferences.find(({ exerciseId }) => exerciseId === exercise.id);
   const best = preference?.recentBest;

@@ -46,7 +46,8 @@ export function afterMiss(
     };
   }
   // With no load to pick, the first target was only a guess.
-  if (!before && !isLoaded(exercise))
+  if (!before && !isLoaded(exercise)) {
     return { ...shorter, reason: 'Set to what you managed the first time.' };
+  }
   return undefined;
 }

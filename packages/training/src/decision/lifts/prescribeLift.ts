@@ -36,8 +36,9 @@ export function schemeFor(
   const restSec = goesHeavy
     ? Math.max(like?.restSec ?? 0, USUAL_REST_SEC.barbell)
     : Math.min(like?.restSec ?? Infinity, USUAL_REST_SEC.other);
-  if (measure === 'seconds')
+  if (measure === 'seconds') {
     return { sets, reps: 0, seconds: like?.seconds ?? USUAL_SECONDS, restSec };
+  }
 
   const reps = Math.min(like?.reps || USUAL_REPS, MOST_REPS);
   return { sets, reps: goesHeavy ? reps : Math.max(reps, USUAL_REPS), restSec };

@@ -62,7 +62,7 @@ function atCurrentLevel(pick: Selection, situation: Situation, isFree: IsFree): 
   const exercise = harderVariation(pick.exercise, situation);
   if (!exercise || !isDoable(exercise, situation) || !isFree(exercise)) return pick;
 
-  const promoted = outingsOf(situation.trainee.sessions, exercise.id).length === 0;
+  const promoted = outingsOf(situation.trainee.sessions, exercise).length === 0;
   const note = `You have outgrown ${liftName(pick.exercise)}.`;
   return atCurrentLevel({ exercise, note, promoted }, situation, isFree);
 }

@@ -15,9 +15,9 @@ export function harderVariation(
 ): Exercise | undefined {
   if (!exercise.harder) return undefined;
   const harder = exerciseById(exercise.harder);
-  const tried = outingsOf(trainee.sessions, harder.id).some(({ lift }) => lift.swappedFrom);
+  const tried = outingsOf(trainee.sessions, harder).some(({ lift }) => lift.swappedFrom);
 
-  const last = outingsOf(trainee.sessions, exercise.id).find(({ session }) => isNormal(session));
+  const last = outingsOf(trainee.sessions, exercise).find(({ session }) => isNormal(session));
   // The easier one was left so long ago that only the harder is in recent history.
   if (!last) return tried ? harder : undefined;
 

@@ -3,10 +3,10 @@ import type { Day } from '../../model/fields';
 import type { PlannedRun, Program } from '../../model/program';
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
-import { legLimitations, RUN_WALK_LADDER } from '../../program';
+import { RUN_WALK_LADDER } from '../../program';
 import { clamp } from '../../units/numbers';
 import { hitTarget, normalRuns, type PastRun } from './pastRuns';
-import { atDistance, madeEasy, scaled } from './resize';
+import { atDistance, madeEasy, scaled, withinLimitations } from './resize';
 
 /** Two bad days are no reason to lose more than this. */
 const LEAST_SHARE_AFTER_MISSES = 0.7;
@@ -69,7 +69,7 @@ function missedTwice(runs: readonly PastRun[]): boolean {
 }
 
 function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget): HeldRun {
-  const { profile, program, sessions } = trainee;
+  const { program, sessions } = trainee;
   const ids = program.sessions
     .filter(({ weekday }) => weekday === planned.weekday)
     .map(({ id }) => id);
@@ -82,9 +82,7 @@ function heldDistance(trainee: Trainee, planned: PlannedRun, opening: RunTarget)
   const askedKm = sizeOf(last?.target ?? opening);
   const managedKm = Math.max(...runs.slice(0, 2).map(({ distanceKm }) => distanceKm));
   const km = backedOff ? clamp(managedKm, askedKm * LEAST_SHARE_AFTER_MISSES, askedKm) : askedKm;
-  const hasLegLimitation = legLimitations(profile).length > 0;
-  const { runTarget } = planned;
-  const shape = runTarget.intervals && hasLegLimitation ? madeEasy(runTarget) : runTarget;
+  const shape = withinLimitations(planned.runTarget, trainee);
   return { target: atDistance(shape, km, trainee), last, backedOff };
 }
 

@@ -1,6 +1,6 @@
 import type { RunTarget } from '../../model/targets';
 import type { Trainee } from '../../model/trainee';
-import { downToTenth, MIN_RUN_MINUTES, runOfDistance } from '../../program';
+import { downToTenth, legLimitations, MIN_RUN_MINUTES, runOfDistance } from '../../program';
 import { roundTo } from '../../units/numbers';
 import { paceOf } from './pastRuns';
 
@@ -22,6 +22,11 @@ export function scaled(target: RunTarget, share: number, trainee: Trainee): RunT
 
 export function madeEasy({ intervals, ...target }: RunTarget): RunTarget {
   return { ...target, kind: 'easy' };
+}
+
+/** A hip, knee or ankle limitation that is newer than the program takes out its fast repeats. */
+export function withinLimitations(target: RunTarget, { profile }: Trainee): RunTarget {
+  return target.intervals && legLimitations(profile).length > 0 ? madeEasy(target) : target;
 }
 
 export function asksMore(a: RunTarget, b: RunTarget): boolean {

@@ -59,7 +59,11 @@ function runVerdict({ sessions }: Trainee, held: HeldRun): Verdict {
   return { earned: true, because: `you finished your last ${name} at ${rpeText(last.rpe)}` };
 }
 
-function further(trainee: Trainee, limit: DistanceLimit, { target, verdict }: JudgedRun): JudgedRun {
+function further(
+  trainee: Trainee,
+  limit: DistanceLimit,
+  { target, verdict }: JudgedRun,
+): JudgedRun {
   const { distanceKm: heldKm = 0 } = target;
   const wanted = atDistance(
     target,
@@ -68,8 +72,9 @@ function further(trainee: Trainee, limit: DistanceLimit, { target, verdict }: Ju
   );
   const allowed = atDistance(target, limit.km, trainee);
   if (allowed.distanceKm >= wanted.distanceKm) return { target: wanted, verdict };
-  if (allowed.distanceKm < heldKm * LEAST_SHARE_WORTH_A_STEP)
+  if (allowed.distanceKm < heldKm * LEAST_SHARE_WORTH_A_STEP) {
     return { target, verdict: limit.verdict };
+  }
 
   const because = `${verdict.because}. The step is small because ${limit.verdict.because}`;
   return { target: allowed, verdict: { earned: true, because } };

@@ -39,8 +39,9 @@ export function runStance(situation: Situation): Stance {
   const { trainee, day, stance } = situation;
   const pain = legPain(situation);
   const hurts = pain && capitalised(painText(pain));
-  if (isRestAdvised(situation))
+  if (isRestAdvised(situation)) {
     return conservative(`${hurts}, so rest is the better choice today.`);
+  }
   if (stance.kind === 'conservative') return stance;
 
   return mostCareful(
