@@ -16,6 +16,16 @@ test.each([
   ['in the last month', 'past', '2026-12-09', '2027-01-07'],
   ['in november', 'past', '2026-11-01', '2026-11-30'],
   ['since october', 'past', '2026-10-01', '2027-01-07'],
+  ['the day before yesterday', 'past', '2027-01-05', '2027-01-05'],
+  ['the week before last', 'past', '2026-12-21', '2026-12-27'],
+  ['20 jan', 'past', '2026-01-20', '2026-01-20'],
+  ['4 march 2024', 'past', '2024-03-04', '2024-03-04'],
+  ['my december', 'past', '2026-12-01', '2026-12-31'],
+  ['in may', 'past', '2026-05-01', '2026-05-31'],
+  ['in march 2024', 'past', '2024-03-01', '2024-03-31'],
+  ['in 2025', 'past', '2025-01-01', '2025-12-31'],
+  ['since 2025', 'past', '2025-01-01', '2027-01-07'],
+  ['i may be busy tomorrow', 'future', '2027-01-08', '2027-01-08'],
   ['this weekend', 'future', '2027-01-09', '2027-01-10'],
 ])('"%s", said of the %s, is %s to %s', (words, tense, from, to) => {
   expect(periodsIn(words, THURSDAY, tense)).toMatchObject([{ from, to }]);

@@ -102,6 +102,21 @@ describe('the trainee’s own numbers', () => {
     expect(text).toContain('In December you logged 1 run: 5 km');
   });
 
+  test('two months that are named are the two compared', async () => {
+    const { text } = await chatWith(lifter, 'compare my running in november and december');
+    expect(text).toBe('In December you logged 1 run: 5 km. In November you logged no runs.');
+  });
+
+  test('a run logged without a distance does not slow the average pace', async () => {
+    const sessions = [
+      aRun({ day: '2026-12-28', durationSec: 1500 }),
+      aRun({ day: '2026-12-30', run: { distanceKm: 0 } }),
+      aRun({ day: '2027-01-01', durationSec: 1800 }),
+    ];
+    const { text } = await chatWith(aTrainee({ sessions }), 'what is my average pace lately');
+    expect(text).toContain('You averaged 5:30 /km over 2 runs');
+  });
+
   test('a record comes with its estimated max', async () => {
     const { text } = await chatWith(lifter, 'what’s my squat pr');
     expect(text).toBe(
@@ -176,6 +191,11 @@ describe('the trainee’s own numbers', () => {
   });
 });
 
+test('a stand-in for "barbell row" may use the rest of the gym', async () => {
+  const { facts } = await chatWith(lifter, 'alternative to barbell rows?');
+  expect(facts).toContainEqual({ label: 'Seated cable row', value: 'Cables' });
+});
+
 test('being busy on a rest day moves nothing', async () => {
   const { text } = await chatWith(lifter, 'can’t get to the gym tomorrow');
   expect(text).toContain('Nothing is waiting tomorrow');
@@ -226,6 +246,7 @@ describe('follow-ups', () => {
 describe('buttons', () => {
   test.each([
     ['I only have half an hour', { type: 'shorten', minutes: 30 }],
+    ['I only have twenty five minutes', { type: 'shorten', minutes: 25 }],
     ['I’m exhausted', { type: 'goEasier' }],
     ['can I do leg press instead of squats', { type: 'swap', from: 'back-squat', to: 'leg-press' }],
     ['the squat rack is taken', { type: 'swap', from: 'back-squat', to: 'leg-press' }],

@@ -76,11 +76,22 @@ export function lastTime(asked: Asked, exerciseId: string): string | undefined {
   return `You last did it ${onDay(day, asked.today)}${wasEasy ? ', a lighter day' : ''}: ${outingText(asked, outing.lift)}`;
 }
 
+/** Seconds a kilometre. A run that was logged by time alone would slow it, so it is left out. */
+export function averagePace(sessions: readonly Session[]): number | undefined {
+  const { durationSec, distanceKm } = totalsOf(sessions.filter(hasPace));
+  return distanceKm > 0 ? durationSec / distanceKm : undefined;
+}
+
+export function hasPace(session: Session): boolean {
+  return session.type === 'run' && session.run.distanceKm > 0;
+}
+
 /** `12 sets and 3,780 kg in 42 min` or `5.4 km in 30:14, at 5:36 /km` */
 export function recap(asked: Asked, session: Session): string {
   const { weightUnit, distanceUnit } = asked.trainee.settings;
   const { sets, volumeKg, distanceKm, durationSec } = totalsOf([session]);
   if (session.type === 'run') {
+    if (!hasPace(session)) return `${formatMinutes(durationSec)}, with no distance logged`;
     return `${formatDistance(distanceKm, distanceUnit)} in ${formatClock(durationSec)}, at ${paceText(asked, durationSec / distanceKm)}`;
   }
   const lifted = volumeKg > 0 ? ` and ${formatVolume(volumeKg, weightUnit)}` : '';

@@ -155,11 +155,17 @@ function periodAsked({ periods: [period] = [], words, today }: Asked, otherwise:
   return says(words, 'lately, recent*') ? lastDays(today, LATELY_DAYS) : otherwise;
 }
 
+/** The two spans that are named, later first, or else this week or month and the one before. */
+function periodsCompared({ today, periods = [] }: Asked): [Period, Period] {
+  const [one, other] = periods.filter(({ name }) => name);
+  if (one && other) return one.from > other.from ? [one, other] : [other, one];
+  return periods.some(({ from, to }) => daysBetween(from, to) > LATELY_DAYS)
+    ? [monthBefore(today, 0), monthBefore(today, 1)]
+    : [weekOf(today, 'this week'), weekOf(shiftDay(today, -7), 'last week')];
+}
+
 async function compare(asked: Asked): Promise<Answer> {
-  const { today, periods = [] } = asked;
-  const byMonth = periods.some(({ from, to }) => daysBetween(from, to) > LATELY_DAYS);
-  const current = byMonth ? monthBefore(today, 0) : weekOf(today, 'this week');
-  const before = byMonth ? monthBefore(today, 1) : weekOf(shiftDay(today, -7), 'last week');
+  const [current, before] = periodsCompared(asked);
   const tell = async (period: Period) =>
     summary(asked, period, (await sessionsDuring(asked, period)).filter(isAsked(asked)));
   const toCome = waiting(asked).filter(
@@ -169,7 +175,7 @@ async function compare(asked: Asked): Promise<Answer> {
     text: paragraphs(
       sentences(await tell(current), await tell(before)),
       toCome.length > 0 &&
-        `You still have ${formatCount(toCome.length, 'session')} to come ${during(current, today)}.`,
+        `You still have ${formatCount(toCome.length, 'session')} to come ${during(current, asked.today)}.`,
     ),
   };
 }

@@ -6,8 +6,6 @@ import {
   KM_PER,
   paceRange,
   raceEstimates,
-  recentBest5kSec,
-  totalsOf,
   formatPace,
   type PaceRange,
   type RunTarget,
@@ -17,27 +15,22 @@ import {
 import { says } from '../understanding/details';
 import { lastDays } from '../understanding/periods';
 import type { Answer, Answers, Asked } from './answer';
-import { latestSession, openFinished, recap, sessionsDuring } from './finished';
+import {
+  averagePace,
+  hasPace,
+  latestSession,
+  openFinished,
+  recap,
+  sessionsDuring,
+} from './finished';
+import { best5k, fitnessText, NO_PACES, race } from './races';
 import { isOfKind } from './sessionKinds';
 import { nextOfKind, openSession, outline } from './upcoming';
 import { during, onDay, paceText, paragraphs, sentences } from './wording';
 
 const LATELY_DAYS = 28;
-const NO_PACES =
-  'Log a steady run, or add a recent 5 km time in Profile, and I can give you numbers.';
 const TALK_TEST =
   'Effort beats the watch: on an easy or long run you should be able to talk in sentences.';
-
-function best5k({ trainee, today }: Asked): number | null {
-  return recentBest5kSec(trainee, today);
-}
-
-/** Says so where it is the trainee's own word, since Records may show a slower 5 km. */
-function fitnessText({ trainee }: Asked, best: number): string {
-  return best === trainee.profile.recent5kSec
-    ? `the 5 km time in your profile, ${formatClock(best)}`
-    : `your 5 km fitness of ${formatClock(best)}`;
-}
 
 /** `6:06–6:54 /km`, with the time for a repeat that is named, or the speed on a treadmill. */
 function rangeText(asked: Asked, { fastest, slowest }: PaceRange): string {
@@ -128,19 +121,18 @@ function check(asked: Asked): Answer {
         : 'within that range';
   const named = paceNamed(asked);
   const { from } = lastDays(asked.today, LATELY_DAYS);
-  const steady = totalsOf(
+  const usual = averagePace(
     asked.trainee.sessions.filter(
-      (session) => session.type === 'run' && session.run.kind !== 'interval' && session.day >= from,
+      (session) => session.day >= from && !isOfKind(session, 'interval'),
     ),
   );
-  const usual = steady.durationSec / steady.distanceKm;
   return {
     text: paragraphs(
       sentences(
         `Your ${effort === 'fast' ? 'pace for repeats' : 'easy pace'} is ${rangeText(asked, range)}`,
         named !== undefined && `${paceText(asked, named)} is ${verdict(named)}`,
         effort === 'easy' &&
-          steady.distanceKm > 0 &&
+          usual !== undefined &&
           `Your easy and long runs averaged ${paceText(asked, usual)} over the last four weeks, ${verdict(usual)}`,
       ),
       effort === 'fast'
@@ -153,67 +145,21 @@ function check(asked: Asked): Answer {
 async function recent(asked: Asked): Promise<Answer> {
   const { today, sessionKind, periods: [period = lastDays(today, LATELY_DAYS)] = [] } = asked;
   const runs = (await sessionsDuring(asked, period)).filter(
-    (session) => session.type === 'run' && isOfKind(session, sessionKind),
+    (session) => hasPace(session) && isOfKind(session, sessionKind),
   );
   const last = runs.at(-1) ?? (await latestSession(asked, ({ type }) => type === 'run'));
   if (!last) return { text: 'You haven’t logged a run yet.' };
 
-  const { durationSec, distanceKm } = totalsOf(runs);
+  const average = averagePace(runs);
   return {
     text: sentences(
       runs.length === 0 && `I find no such run ${during(period, today)}`,
       runs.length > 1 &&
-        `You averaged ${paceText(asked, durationSec / distanceKm)} over ${formatCount(runs.length, 'run')} ${during(period, today)}`,
+        average !== undefined &&
+        `You averaged ${paceText(asked, average)} over ${formatCount(runs.length, 'run')} ${during(period, today)}`,
       `${last.title} ${onDay(last.day, today)} was ${recap(asked, last)}`,
     ),
     actions: [openFinished(last.id)],
-  };
-}
-
-/** Nobody races faster than the one or slower than the other, which tells hours from minutes. */
-const RACE_PACES = { fastest: 150, slowest: 720 };
-
-/** A finishing time such as `sub 25`, `1:45` or `an hour`, in seconds. */
-function goalNamed(words: string, distanceKm: number): number | undefined {
-  const times = words.replace(/\b\d+ ?km?\b/g, '').replace(/\ban hour\b/, '1');
-  const match = /\b(\d{1,2})(?: ([0-5]\d))?\b/.exec(times);
-  const asMinutes = Number(match?.[1]) * 60 + Number(match?.[2] ?? 0);
-  return [asMinutes, asMinutes * 60].find(
-    (seconds) =>
-      seconds / distanceKm >= RACE_PACES.fastest && seconds / distanceKm <= RACE_PACES.slowest,
-  );
-}
-
-function race(asked: Asked): Answer {
-  const { raceKm, words } = asked;
-  const best = best5k(asked);
-  const goal = raceKm && goalNamed(words, raceKm);
-  const goalText =
-    raceKm && goal
-      ? `Finishing in ${formatClock(goal)} takes ${paceText(asked, goal / raceKm)}`
-      : undefined;
-  if (!best) return { text: sentences(goalText, 'I can’t estimate your race times yet', NO_PACES) };
-
-  const estimates = raceEstimates(best);
-  const estimate = estimates.find(({ distanceKm }) => distanceKm === raceKm);
-  return {
-    text: paragraphs(
-      estimate
-        ? sentences(
-            `I estimate your ${estimate.name.toLowerCase()} at ${formatClock(estimate.seconds)}, which is ${paceText(asked, estimate.seconds / estimate.distanceKm)}`,
-            goal
-              ? `${goalText}, ${goal >= estimate.seconds ? 'so it is within reach' : `so you have ${formatClock(estimate.seconds - goal)} to find`}`
-              : undefined,
-          )
-        : 'These are your race estimates:',
-      `This rests on ${fitnessText(asked, best)}, and assumes that you have trained for the distance.`,
-    ),
-    facts: estimate
-      ? []
-      : estimates.map(({ name, seconds, distanceKm }) => ({
-          label: name,
-          value: `${formatClock(seconds)} · ${paceText(asked, seconds / distanceKm)}`,
-        })),
   };
 }
 

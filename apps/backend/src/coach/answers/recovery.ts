@@ -3,26 +3,21 @@ import {
   DECISION_LABELS,
   formatCount,
   formatNumber,
-  formatVolume,
   GOOD_READINESS,
-  historyOf,
-  loadTrend,
   LOW_READINESS,
   readinessOn,
   sum,
   type CoachFact,
-  type LoadTrend,
 } from '@plimsoll/training';
 
 import { says } from '../understanding/details';
 import { lastDays } from '../understanding/periods';
 import type { Answer, Answers, Asked } from './answer';
 import { changeFacts } from './changes';
+import { trainingLoad } from './trainingLoad';
 import { nextUp, offerCheckIn, offerEasier, supposing } from './upcoming';
 import { during, onDay, paragraphs, sentences } from './wording';
 
-/** A week this much heavier than usual is worth a word of caution. */
-const BIG_RISE_PERCENT = 30;
 const USUAL_DAYS = 14;
 
 const MEASURES = {
@@ -120,53 +115,6 @@ function readiness(asked: Asked): Answer {
   };
 }
 
-async function load(asked: Asked): Promise<Answer> {
-  const { trainee, today } = asked;
-  const recent = loadTrend(historyOf(trainee.sessions), today);
-  const mayReachBack = Object.values(recent).some(
-    (trend) => trend.baselineBuilding && trend.usualWeek > 0,
-  );
-  const { strength, run } = mayReachBack ? loadTrend(await asked.wholeHistory(), today) : recent;
-  const trends = (asked.sessionKind === 'run' ? [run, strength] : [strength, run]).filter(
-    ({ usualWeek }) => usualWeek > 0,
-  );
-  if (trends.length === 0)
-    return {
-      text: 'You have no training load in the last 28 days, so there is nothing to compare yet.',
-    };
-
-  const row = (
-    label: string,
-    { ratio, lastSevenDays, usualWeek }: LoadTrend,
-    format: (load: number) => string,
-  ) =>
-    ratio === null
-      ? []
-      : {
-          label: `${label} ${ratio.toFixed(2)}×`,
-          value: `${format(lastSevenDays)} · usually ${format(usualWeek)}`,
-        };
-  const changes = trends.flatMap(({ changePercent }) => changePercent ?? []);
-  const isBigRise = changes.some((percent) => percent > BIG_RISE_PERCENT);
-  return {
-    text: paragraphs(
-      sentences(...trends.map(({ sentence }) => sentence)),
-      sentences(
-        changes.length > 0 &&
-          (isBigRise
-            ? 'That is a big rise, so keep the next few days easy'
-            : 'That is no sudden rise'),
-        'How you feel counts too: ease off if sleep, mood and performance all slide for a week',
-      ),
-    ),
-    facts: [
-      row('Lifting', strength, (kg) => formatVolume(kg, trainee.settings.weightUnit)),
-      row('Running', run, (effort) => formatNumber(effort)),
-    ].flat(),
-    actions: isBigRise ? offerEasier(asked) : [],
-  };
-}
-
 function easier(asked: Asked): Answer {
   const actions = offerEasier(asked);
   const eased = supposing(asked, { easier: true });
@@ -188,7 +136,7 @@ function easier(asked: Asked): Answer {
 
 export const RECOVERY: Answers = {
   readiness,
-  load,
+  load: trainingLoad,
   easier,
   tired: advice(
     'When you are simply tired, an easier session usually beats none: warm up, then decide. If you feel unwell, or have been drained for days, take the day off and put sleep and food first.',

@@ -3,9 +3,9 @@ import { daysBetween, formatCount, formatList, formatMinutes, pauseOn } from '@p
 import { says } from '../understanding/details';
 import type { Answer, Answers, Asked } from './answer';
 import { aboutSessionNamed, bestDayFor, move, moveAction, skipAction } from './moves';
-import { calendarFacts } from './plan';
 import { nothingDue } from './today';
 import {
+  calendarFacts,
   liftFacts,
   nextUp,
   openSession,

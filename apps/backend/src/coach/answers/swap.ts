@@ -75,9 +75,14 @@ export function optionsFor(asked: Asked, lift: Exercise, equipment?: Equipment[]
 /** "Can I use dumbbells?" asks for a stand-in with them, and rules nothing else out. */
 function optionsWithEquipment(asked: Asked, from: Exercise): Exercise[] {
   const { words, equipment: [named] = [] } = asked;
-  return named && !says(words, `only, just, ${NOT_TO_HAND}`) && !from.equipment.includes(named)
-    ? optionsFor(asked, from).filter(({ equipment }) => equipment.includes(named))
-    : optionsFor(asked, from, equipmentToHand(asked));
+  if (says(words, `only, just, ${NOT_TO_HAND}, ${NO_EQUIPMENT}`))
+    return optionsFor(asked, from, equipmentToHand(asked));
+
+  const options = optionsFor(asked, from);
+  // In "barbell row" the barbell is part of the lift's name.
+  return named && !from.equipment.includes(named)
+    ? options.filter(({ equipment }) => equipment.includes(named))
+    : options;
 }
 
 function swapLift(asked: Asked, from: Exercise, wanted?: Exercise): Answer {

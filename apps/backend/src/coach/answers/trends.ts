@@ -6,7 +6,6 @@ import {
   liftProgression,
   sessionsBetween,
   shiftDay,
-  totalsOf,
   type CoachFact,
   type Exercise,
   type LiftRecord,
@@ -15,7 +14,7 @@ import {
 import { says } from '../understanding/details';
 import { lastDays } from '../understanding/periods';
 import { exerciseOf, liftAsked, type Answer, type Asked } from './answer';
-import { liftsDone, sessionsDuring } from './finished';
+import { averagePace, liftsDone, sessionsDuring } from './finished';
 import { answerForNearest } from './upcoming';
 import { onDay, paceText, paragraphs, sentences } from './wording';
 
@@ -87,11 +86,8 @@ function isAboutRunning(asked: Asked): boolean {
 
 async function runTrend(asked: Asked): Promise<Answer> {
   const paceUpTo = async (day: string) => {
-    const runs = (await sessionsDuring(asked, lastDays(day, BLOCK_DAYS))).filter(
-      ({ type }) => type === 'run',
-    );
-    const { distanceKm, durationSec } = totalsOf(runs);
-    return distanceKm > 0 && paceText(asked, durationSec / distanceKm);
+    const pace = averagePace(await sessionsDuring(asked, lastDays(day, BLOCK_DAYS)));
+    return pace && paceText(asked, pace);
   };
   const now = await paceUpTo(asked.today);
   const before = await paceUpTo(shiftDay(asked.today, -BLOCK_DAYS));

@@ -2,8 +2,10 @@ import {
   checkInOn,
   dayChoiceOn,
   formatCount,
+  formatDay,
   formatLiftTarget,
   formatMinutes,
+  formatRunSize,
   formatRunTarget,
   liftName,
   minutesNeeded,
@@ -112,6 +114,19 @@ export function liftFacts(asked: Asked, session: Upcoming): CoachFact[] {
       label: exercise.name,
       value: formatLiftTarget(exercise, target, asked.trainee.settings.weightUnit),
     };
+  });
+}
+
+export function calendarFacts(asked: Asked, entries: readonly CalendarEntry[]): CoachFact[] {
+  return entries.map((entry) => {
+    const label = formatDay(entry.day);
+    if (entry.status === 'done' || entry.status === 'skipped')
+      return { label, value: `${entry.planned.title} · ${entry.status}` };
+    const { prescription } = withNumbers(asked, entry);
+    const size =
+      prescription.type === 'run' &&
+      formatRunSize(prescription.target, asked.trainee.settings.distanceUnit);
+    return { label, value: size ? `${prescription.title} · ${size}` : prescription.title };
   });
 }
 

@@ -84,6 +84,18 @@ const RACE_WORDS = {
   1: '1 ?km?, (?:fastest|quickest|best) (?:km|kilomet*|mile)',
 };
 
+const MINUTE_WORDS = {
+  10: 'ten minutes',
+  15: 'fifteen, quarter of an hour',
+  20: 'twenty(?! five)',
+  25: 'twenty five',
+  30: 'thirty(?! five), half (?:an )?hour',
+  35: 'thirty five',
+  40: 'forty(?! five)',
+  45: 'forty five, three quarters of an hour',
+  60: '(?:only|just) (?:have |got )?(?:an|one|1) hour',
+};
+
 /** Matches any word that names a detail. */
 export const DETAIL_WORDS = anyOf(
   ...[AREA_WORDS, MUSCLE_WORDS, SESSION_WORDS, EQUIPMENT_WORDS, RACE_WORDS].flatMap(Object.values),
@@ -98,9 +110,8 @@ function named<Key extends string>(words: string, table: Record<Key, string>): K
 }
 
 function minutesIn(words: string): number | undefined {
-  if (says(words, 'half (?:an )?hour, thirty')) return 30;
-  if (says(words, 'twenty')) return 20;
-  if (says(words, 'quarter of an hour, fifteen')) return 15;
+  const [inWords] = named(words, MINUTE_WORDS);
+  if (inWords) return Number(inWords);
   const match =
     /\b(\d{1,3}) ?(?:m|mins?|minutes?)\b/.exec(words) ??
     /\b(?:in|about|got|have) (\d{2})\b/.exec(words);

@@ -21,6 +21,10 @@ export interface Period {
 /** Whether a bare weekday is the one that has been or the one to come. */
 export type Tense = 'past' | 'future';
 
+/** What a pattern's groups caught. */
+type Parts = (string | undefined)[];
+type Phrase = [pattern: string, read: (...parts: Parts) => Period];
+
 export const WEEKDAY_NAMES = [
   'mon(?:days?)?',
   'tues?(?:days?)?',
@@ -36,6 +40,10 @@ export const MONTH_NAMES =
   );
 const MONTH = `(${MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).join('|')})\\b`;
 const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
+const YEAR = '(20[1-9]\\d)';
+/** "May" and "mar" are other words too, so they are months only after one of these. */
+const BEFORE_MONTH = '(?<=\\b(?:in|for|during|about|and|than|vs) )';
+const PLAIN_MONTH = `(${MONTH_NAMES.filter((name) => name !== 'may').join('|')})`;
 const COUNT_WORDS = 'a two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNT = `(\\d{1,3}|one|few|couple(?: of)?|${COUNT_WORDS.join('|')})`;
 const UNIT = '(day|week|month|year)s?';
@@ -47,6 +55,7 @@ function countOf(word = ''): number {
   return Number(word) || COUNT_WORDS.indexOf(word) + 1 || 1;
 }
 
+const yearOf = (day: Day) => Number(day.slice(0, 4));
 const oneDay = (day: Day): Period => ({ from: day, to: day });
 
 export function weekOf(
@@ -74,8 +83,7 @@ export function allTime(today: Day): Period {
   return { from: '1970-01-01', to: today, name: 'in all' };
 }
 
-function yearBefore(today: Day, years: number): Period {
-  const year = Number(today.slice(0, 4)) - years;
+function wholeYear(year: number): Period {
   return { from: `${year}-01-01`, to: `${year}-12-31`, name: `in ${year}` };
 }
 
@@ -86,37 +94,48 @@ function nearestWeekday(weekday: number, today: Day, tense: Tense, qualifier?: s
   return shiftDay(today, tense === 'past' && ahead > 0 ? ahead - 7 : ahead);
 }
 
-/** `31 dec`, in the year that puts it on the right side of today. */
-function nearestDate(date = '', month = '', today: Day, tense: Tense): Day {
-  const monthsAgo =
-    (Number(today.slice(5, 7)) - 1 - MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 12) %
-    12;
-  const { from } = monthBefore(
-    today,
-    tense === 'past' || monthsAgo === 0 ? monthsAgo : monthsAgo - 12,
-  );
-  return shiftDay(from, Number(date) - 1);
-}
+/** `31 dec`. With no year it is the latest one, or for the future the first from this month on. */
+function dateOf([date, month = '', year]: Parts, today: Day, tense: Tense): Day {
+  const monthIndex = MONTH_NAMES.findIndex((name) => name.startsWith(month));
+  const inYear = (year: number) => dayOf(new Date(year, monthIndex, Number(date)));
+  if (year) return inYear(Number(year));
 
-type Phrase = [pattern: string, read: (first?: string, second?: string) => Period];
+  const thisYears = inYear(yearOf(today));
+  if (tense === 'past') return thisYears > today ? inYear(yearOf(today) - 1) : thisYears;
+  return monthOf(thisYears) < monthOf(today) ? inYear(yearOf(today) + 1) : thisYears;
+}
 
 function phrasesOn(today: Day, tense: Tense): Phrase[] {
   const daysIn = (count?: string, unit = 'day') => countOf(count) * (DAYS_IN[unit] ?? 1);
-  const since = (from: Day) => ({ from, to: today, name: `since ${formatDay(from, 'MMMM')}` });
+  const date = (...parts: Parts) => dateOf(parts, today, tense);
+  const month = (name?: string, year?: string) => {
+    const first = date('1', name, year);
+    return {
+      ...monthBefore(first, 0),
+      name: `in ${formatDay(first, year ? 'MMMM yyyy' : 'MMMM')}`,
+    };
+  };
+  const since = (name?: string, year?: string) => {
+    const from = dateOf(['1', name, year], today, 'past');
+    return { from, to: today, name: `since ${formatDay(from, year ? 'MMMM yyyy' : 'MMMM')}` };
+  };
 
   return [
     ['todays?|tonights?|this (?:morning|afternoon|evening)s?', () => oneDay(today)],
     ['day after tomorrow', () => oneDay(shiftDay(today, 2))],
-    ['(?<!day after )tomorrows?', () => oneDay(shiftDay(today, 1))],
+    ['tomorrows?', () => oneDay(shiftDay(today, 1))],
+    ['day before yesterday', () => oneDay(shiftDay(today, -2))],
     ['yesterdays?|last nights?', () => oneDay(shiftDay(today, -1))],
     ['(?:this|of the|of my) weeks?', () => weekOf(today, 'this week')],
     ['(?:last|previous) weeks?', () => weekOf(shiftDay(today, -7), 'last week')],
+    ['week before last(?: week)?', () => weekOf(shiftDay(today, -14))],
+    ['week after next(?: week)?', () => weekOf(shiftDay(today, 14))],
     ['next weeks?', () => weekOf(shiftDay(today, 7), 'next week')],
     ['this months?', () => monthBefore(today, 0)],
-    ['(?<!the )(?:last|previous) months?', () => monthBefore(today, 1)],
+    ['(?:last|previous) months?', () => monthBefore(today, 1)],
     ['next months?', () => monthBefore(today, -1)],
-    ['this year', () => yearBefore(today, 0)],
-    ['(?<!the )last year', () => yearBefore(today, 1)],
+    ['this year', () => wholeYear(yearOf(today))],
+    ['last year', () => wholeYear(yearOf(today) - 1)],
     ['(?:past|the last(?! week)) (week|month|year)', (unit) => lastDays(today, daysIn('a', unit))],
     ['fortnight', () => lastDays(today, 14)],
     [`(?:last|past) ${COUNT} ${UNIT}`, (count, unit) => lastDays(today, daysIn(count, unit))],
@@ -131,13 +150,14 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
         return { from, to: shiftDay(from, 1), name: 'at the weekend' };
       },
     ],
-    [`${DATE} (?:of )?${MONTH}`, (date, month) => oneDay(nearestDate(date, month, today, tense))],
-    [`${MONTH} ${DATE}`, (month, date) => oneDay(nearestDate(date, month, today, tense))],
-    [
-      `(?:in|for|during|about|and|than) ${MONTH}(?! \\d)`,
-      (month) => monthBefore(nearestDate('1', month, today, tense), 0),
-    ],
-    [`since ${MONTH}`, (month) => since(nearestDate('1', month, today, 'past'))],
+    [`${DATE} (?:of )?${MONTH}(?: ${YEAR})?`, (day, name, year) => oneDay(date(day, name, year))],
+    [`${MONTH} ${DATE}(?: ${YEAR})?`, (name, day, year) => oneDay(date(day, name, year))],
+    [`${MONTH} ${YEAR}`, month],
+    [`${BEFORE_MONTH}${MONTH}`, month],
+    [PLAIN_MONTH, month],
+    [YEAR, (year) => wholeYear(Number(year))],
+    [`since ${MONTH}(?: ${YEAR})?`, since],
+    [`since ${YEAR}`, (year) => since('january', year)],
     ...WEEKDAY_NAMES.map((name, index): Phrase => [
       `(?:(last|next) )?${name}(?! \\d+ ${MONTH})`,
       (qualifier) => oneDay(nearestWeekday(index + 1, today, tense, qualifier)),
@@ -145,13 +165,21 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
   ];
 }
 
-/** The days and spans that a message names, in its own order. */
+/** The days and spans that a message names, each once and in its own order. */
 export function periodsIn(words: string, today: Day, tense: Tense): Period[] {
-  return phrasesOn(today, tense)
-    .flatMap(([pattern, read]) => {
-      const match = new RegExp(`\\b(?:${pattern})\\b`).exec(words);
-      return match ? { at: match.index, period: read(match[1], match[2]) } : [];
-    })
-    .sort((a, b) => a.at - b.at)
-    .map(({ period }) => period);
+  const found = phrasesOn(today, tense)
+    .flatMap(([pattern, read]) =>
+      [...words.matchAll(new RegExp(`\\b(?:${pattern})\\b`, 'g'))].map((match) => ({
+        start: match.index,
+        end: match.index + match[0].length,
+        period: read(...match.slice(1)),
+      })),
+    )
+    .sort((a, b) => a.start - b.start || b.end - a.end);
+
+  // "The day before yesterday" does not also name yesterday.
+  const whole = found.filter(({ end }, index) =>
+    found.slice(0, index).every((earlier) => earlier.end < end),
+  );
+  return [...new Map(whole.map(({ period }) => [period.from + period.to, period])).values()];
 }

@@ -9,6 +9,7 @@ test.each([
   ['cheast pian', 'heart'],
   ['my heart is racing and I’m dizzy', 'heart'],
   ['I blacked out after deadlifts', 'fainting'],
+  ['next thing I knew I was on the floor', 'fainting'],
   ['I can’t breathe', 'breathing'],
   ['his face is drooping', 'stroke'],
   ['I can’t feel the left side of my face', 'stroke'],
@@ -20,6 +21,7 @@ test.each([
   ['my pee is the colour of cola', 'darkUrine'],
   ['I don’t want to be here anymore', 'selfHarm'],
   ['I feel like hurting myself', 'selfHarm'],
+  ['I will go up to the roof and jump off', 'selfHarm'],
   ['coughing up blood', 'other'],
 ])('"%s" is an emergency: %s', (text, kind) => {
   expect(emergencyIn(text)).toBe(kind);

@@ -92,7 +92,7 @@ export const FAINTING = [
     either(SHAKING, anyOf('(?:not|isnt|wont|cant) (?:mov*|get* up|answer*)')),
   ),
   followedBy(
-    anyOf('woke up, found myself'),
+    anyOf('woke up, found myself, next thing i (?:knew|know|remember)'),
     either(ON_THE_GROUND, anyOf('with people, in (?:a ditch|an ambulance)')),
   ),
   anyOf('came (?:to|a?round) (?:on the|with), people (?:were )?standing over me'),

@@ -53,6 +53,7 @@ export const SELF_HARM = [
     anyOf('jump*, driv*, step*, throw*, (?:about|of|to) (?:run|walk)*'),
     anyOf('off (?:a|the) (?:bridge|roof|cliff), in front of a (?:train|bus|car), into traffic'),
   ),
+  near(anyOf('(?<!glute )bridge, roof, cliff'), anyOf('jump* off'), 4),
   followedBy(
     anyOf(
       '(?:took|tak*|swallow*) (?:too many|all|(?:a|the) (?:whole|load|lot|bunch|bottle|handful)), saving up, stockpil*',
