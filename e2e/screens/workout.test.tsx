@@ -297,6 +297,15 @@ describe('changing the workout', () => {
     expect(trainee().sessions.at(-1).lifts[0].note).toBe('Pins at 8');
   });
 
+  test('a half-typed note stays with its lift when the wrist moves on to the next', async () => {
+    const { fromWrist, workout } = await openPlayer([ONE_SQUAT_SET, BENCH]);
+    await fromMenu('Add a note');
+    await type('Exercise note', 'Pins at 8');
+    await fromWrist({ type: 'logSet' });
+    await tap('Save note');
+    expect(workout()).toMatchObject({ liftIndex: 1, lifts: [{ note: 'Pins at 8' }, {}] });
+  });
+
   test('closing a note that is half typed asks first', async () => {
     await openPlayer([SQUAT]);
     await fromMenu('Add a note');

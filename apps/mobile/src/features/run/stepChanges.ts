@@ -46,7 +46,7 @@ export function withoutGps(run: ActiveRun, now: number): ActiveRun {
 
 export type PainResponse = 'walk' | 'jog' | 'stop';
 
-/** The pain goes in the run's notes, and later targets do not build on this run. */
+/** Each pain goes in the run's notes once, and later targets do not build on this run. */
 export function withPain(
   run: ActiveRun,
   area: BodyArea,
@@ -54,9 +54,10 @@ export function withPain(
   now: number,
 ): ActiveRun {
   const note = `${STRESS_LABELS[area]} hurt at ${formatClock(activeSeconds(run, now))}.`;
+  const notes = run.notes ? `${run.notes} ${note}` : note;
   const noted: ActiveRun = {
     ...hurting(run, area),
-    notes: run.notes ? `${run.notes} ${note}` : note,
+    notes: run.hurts.includes(area) ? run.notes : notes,
     planned: run.planned && { ...run.planned, cut: true },
   };
   if (response === 'stop') return noted;

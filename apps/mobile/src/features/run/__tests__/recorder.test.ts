@@ -117,6 +117,13 @@ describe('saving', () => {
     expect((await finish()).hurts).toEqual(['knee']);
   });
 
+  test('a pain that is reported twice is noted once', async () => {
+    const { change, finish } = await startRun();
+    await change((run, now) => withPain(run, 'knee', 'stop', now));
+    await change((run, now) => withPain(run, 'knee', 'stop', now));
+    expect((await finish()).notes).toBe('Knee hurt at 0:00.');
+  });
+
   test('a discarded run leaves no position on the phone', async () => {
     const { phone, runFor, send } = await startRun();
     await runFor(600);

@@ -1,5 +1,4 @@
 import { exerciseById, MAX_SETS_PER_LIFT } from '@plimsoll/training';
-import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
 import { Button, Card, Divider, IconButton, Row } from '../../../ui';
@@ -7,7 +6,7 @@ import type { ActiveLift } from '../activeWorkout';
 import type { EntrySlot } from '../sets/SetEntry';
 import { SetTable } from '../sets/SetTable';
 import { Warmups } from '../sets/Warmups';
-import { LiftSheet, type LiftSheetName } from '../sheets/LiftSheet';
+import type { LiftSheetName } from '../sheets/LiftSheet';
 import { LiftHeading } from './LiftHeading';
 import { LiftNotes } from './LiftNotes';
 import { LiftTarget } from './LiftTarget';
@@ -16,13 +15,12 @@ import { usePlayer } from './PlayerContext';
 interface LiftCardProps {
   lift: ActiveLift;
   entry: EntrySlot;
-  onFinish: () => void;
+  onOpen: (sheet: LiftSheetName) => void;
 }
 
 /** The lift on show. */
-export function LiftCard({ lift, entry, onFinish }: LiftCardProps) {
+export function LiftCard({ lift, entry, onOpen }: LiftCardProps) {
   const { workout, send } = usePlayer();
-  const [sheet, setSheet] = useState<LiftSheetName | null>(null);
   const { liftIndex } = workout;
   const exercise = exerciseById(lift.exerciseId, useTrainee().ownExercises);
   const shown = { liftIndex, lift, exercise };
@@ -30,8 +28,8 @@ export function LiftCard({ lift, entry, onFinish }: LiftCardProps) {
     <Card padding="md">
       <LiftHeading {...shown} />
       <Divider />
-      <LiftTarget {...shown} onRecentBest={() => setSheet('recentBest')} />
-      <LiftNotes lift={lift} onEdit={() => setSheet('note')} />
+      <LiftTarget {...shown} onRecentBest={() => onOpen('recentBest')} />
+      <LiftNotes lift={lift} onEdit={() => onOpen('note')} />
       <Warmups {...shown} />
       <SetTable {...shown} entry={entry} />
       <Row>
@@ -42,7 +40,7 @@ export function LiftCard({ lift, entry, onFinish }: LiftCardProps) {
           tone="danger"
           compact
           grow
-          onPress={() => setSheet('hurts')}
+          onPress={() => onOpen('hurts')}
         />
         <Button
           label="Add set"
@@ -57,10 +55,9 @@ export function LiftCard({ lift, entry, onFinish }: LiftCardProps) {
           icon="ellipsis-horizontal"
           label="Swap, skip or note"
           variant="outline"
-          onPress={() => setSheet('menu')}
+          onPress={() => onOpen('menu')}
         />
       </Row>
-      {sheet && <LiftSheet {...shown} name={sheet} onOpen={setSheet} onFinish={onFinish} />}
     </Card>
   );
 }

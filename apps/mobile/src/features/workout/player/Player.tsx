@@ -9,6 +9,7 @@ import type { SetEntryHandle } from '../sets/SetEntry';
 import { AbandonSheet } from '../sheets/AbandonSheet';
 import { AddLiftSheet } from '../sheets/AddLiftSheet';
 import { FinishDialog } from '../sheets/FinishDialog';
+import { LiftSheet, type LiftSheetName } from '../sheets/LiftSheet';
 import { JustDone } from './JustDone';
 import { LiftCard } from './LiftCard';
 import { LiftList } from './LiftList';
@@ -22,6 +23,9 @@ export function Player() {
   const { device } = useServices();
   const { workout, send } = usePlayer();
   const [sheet, setSheet] = useState<'add' | 'finish' | 'abandon' | null>(null);
+  const [liftSheet, setLiftSheet] = useState<{ liftIndex: number; name: LiftSheetName } | null>(
+    null,
+  );
   const entryRef = useRef<SetEntryHandle>(null);
   const inView = useCurrentSetInView(workout.liftIndex);
   useEffect(() => device.keepAwake(), [device]);
@@ -50,7 +54,7 @@ export function Player() {
               key={`${workout.liftIndex}/${lift.exerciseId}`}
               lift={lift}
               entry={{ ref: entryRef, frame: inView.row }}
-              onFinish={finish}
+              onOpen={(name) => setLiftSheet({ liftIndex: workout.liftIndex, name })}
             />
           </View>
           <AlertPermission missed="when a rest is over" />
@@ -68,6 +72,13 @@ export function Player() {
           icon="barbell"
           title="Your own workout"
           message="Add an exercise to begin. It counts toward your history, records and load."
+        />
+      )}
+      {liftSheet && (
+        <LiftSheet
+          {...liftSheet}
+          onOpen={(name) => setLiftSheet(name && { ...liftSheet, name })}
+          onFinish={finish}
         />
       )}
       {sheet === 'add' && <AddLiftSheet onClose={close} />}

@@ -1,7 +1,7 @@
-import { prescribeLift, type Trainee } from '@plimsoll/training';
+import { exerciseById, prescribeLift, type Trainee } from '@plimsoll/training';
 
+import { useTrainee } from '../../../context/useRecords';
 import { SwapSheet } from '../../exercises/SwapSheet';
-import type { ShownLift } from '../currentSet';
 import { swapContext, targetLeft } from '../liftChanges';
 import { usePlayer } from '../player/PlayerContext';
 import { HurtsSheet } from './HurtsSheet';
@@ -11,16 +11,22 @@ import { RecentBestSheet } from './RecentBestSheet';
 
 export type LiftSheetName = 'menu' | 'hurts' | 'swap' | 'note' | 'recentBest';
 
-interface LiftSheetProps extends ShownLift {
+interface LiftSheetProps {
+  liftIndex: number;
   name: LiftSheetName;
   onOpen: (name: LiftSheetName | null) => void;
   onFinish: () => void;
 }
 
-/** Whichever sheet is open for the lift on show. */
-export function LiftSheet({ name, onOpen, onFinish, ...shown }: LiftSheetProps) {
+/** Whichever sheet is open for a lift. It stays with that lift when the player moves on. */
+export function LiftSheet({ liftIndex, name, onOpen, onFinish }: LiftSheetProps) {
   const { workout, attempt } = usePlayer();
-  const { liftIndex, lift, exercise } = shown;
+  const { ownExercises } = useTrainee();
+  const lift = workout.lifts[liftIndex];
+  if (!lift) return null;
+
+  const exercise = exerciseById(lift.exerciseId, ownExercises);
+  const shown = { liftIndex, lift, exercise };
   const close = () => onOpen(null);
 
   const retarget = (trainee: Trainee) => {
