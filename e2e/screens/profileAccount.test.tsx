@@ -176,6 +176,13 @@ describe('deleting the account', () => {
   });
 });
 
+test('a paywall that goes offline after its prices came needs a connection', async () => {
+  const { phone } = await openApp({ entries: entriesOf(aTrainee()), member: false });
+  await screen.findByText('Yearly');
+  await settle(() => phone.network.online.setState(false));
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
 test('a screen that crashes is reported, and the way back finds the workout intact', async () => {
   const { phone } = await withOneSetLogged();
   const fault = new Error('The player broke');

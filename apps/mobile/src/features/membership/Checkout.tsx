@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { NeedsConnectionError } from '../../api/errors';
 import { useToday } from '../../context/useClock';
+import { useOnline } from '../../context/useOnline';
 import type { Plan } from '../../services';
 import { Button, Notice, Stack, Text } from '../../ui';
 import { FailureNotice } from '../signIn/FailureNotice';
@@ -10,6 +12,7 @@ import { usePurchase } from './useBilling';
 
 export function Checkout({ plans, suggested }: { plans: Plan[]; suggested: Plan }) {
   const today = useToday();
+  const isOnline = useOnline();
   const purchase = usePurchase();
   const [chosenId, setChosenId] = useState(suggested.id);
   const chosen = plans.find(({ id }) => id === chosenId) ?? suggested;
@@ -17,7 +20,7 @@ export function Checkout({ plans, suggested }: { plans: Plan[]; suggested: Plan 
   return (
     <Stack gap="sm">
       <FailureNotice
-        error={purchase.error}
+        error={isOnline ? purchase.error : new NeedsConnectionError()}
         offlineAdvice="Try again when you are online. If you have paid, use Restore purchase."
       />
       {purchase.data === 'cancelled' && <Notice message="Cancelled. You have not been charged." />}
