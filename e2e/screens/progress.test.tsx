@@ -5,6 +5,7 @@ import { aLift, aPlannedRef, aProgram, aRun, aWorkout } from '../../dev/sample';
 import { MONDAY, onServer } from '../support/phones';
 import { openProgress } from '../support/progress';
 import { settle, tap, type } from '../support/screens';
+import { setTextScale } from '../support/textSize';
 
 const squats = (day, loadKg, more = {}) =>
   aWorkout({ title: 'Squats', day, lifts: [aLift('back-squat', { sets: 1, loadKg })], ...more });
@@ -203,6 +204,13 @@ describe('editing', () => {
 });
 
 describe('logging afterwards', () => {
+  test('with large text, the sheet still says what it is for', async () => {
+    setTextScale(2);
+    await openProgress({});
+    await tap('Log a past session');
+    expect(screen.getByText('For training that you did without the app.')).toBeOnTheScreen();
+  });
+
   test('a forgotten run joins History', async () => {
     await openProgress();
     await tap('Log a past session');

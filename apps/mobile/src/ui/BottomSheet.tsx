@@ -8,6 +8,7 @@ import { Overlay } from './Overlay';
 import { closeTopLayer } from './overlayStack';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -34,6 +35,8 @@ export function BottomSheet({ visible, ...sheet }: SheetProps & { visible: boole
 function Sheet({ title, subtitle, onClose, footer, scroll = true, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { slide, panHandlers } = useSheetMotion(closeTopLayer);
+  // Pinned in large text, it would leave a field no room above the keyboard.
+  const subtitleScrolls = useLargeText() && scroll;
   const safeArea = { marginTop: insets.top + spacing.sm, paddingBottom: insets.bottom };
   return (
     <KeyboardAvoidingView
@@ -45,14 +48,17 @@ function Sheet({ title, subtitle, onClose, footer, scroll = true, children }: Sh
         <View {...panHandlers}>
           <View style={styles.handle} />
           <ScreenHeader title={title} onClose={onClose} />
-          {subtitle ? (
+          {subtitle && !subtitleScrolls ? (
             <Text tone="muted" style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}
         </View>
         {scroll ? (
-          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+          <FormScroll contentStyle={styles.content}>
+            {subtitle && subtitleScrolls ? <Text tone="muted">{subtitle}</Text> : null}
+            {children}
+          </FormScroll>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
