@@ -58,10 +58,10 @@ export function MainTabs() {
         ),
       })}
     >
-      <Tab.Screen name="Today" getComponent={() => TodayScreen} layout={membersOnly} />
-      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
-      <Tab.Screen name="Coach" getComponent={() => CoachScreen} layout={membersOnly} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} layout={membersOnly} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} layout={membersOnly} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

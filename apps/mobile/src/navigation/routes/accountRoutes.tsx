@@ -10,7 +10,7 @@ export type AccountRoutes = {
 /** Open to anyone who is signed in, with or without a profile or a membership. */
 export const accountRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="Export" getComponent={() => ExportScreen} />
-    <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <RootStack.Screen name="Export" component={ExportScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </RootStack.Group>
 );

@@ -9,7 +9,7 @@ export type ExerciseRoutes = {
 
 export const exerciseRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="Catalog" getComponent={() => CatalogScreen} />
-    <RootStack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
+    <RootStack.Screen name="Catalog" component={CatalogScreen} />
+    <RootStack.Screen name="Exercise" component={ExerciseScreen} />
   </RootStack.Group>
 );

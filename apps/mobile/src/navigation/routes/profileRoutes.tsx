@@ -21,13 +21,13 @@ export type ProfileRoutes = {
 
 export const profileRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
-    <RootStack.Screen name="Units" getComponent={() => UnitsScreen} />
-    <RootStack.Screen name="Weights" getComponent={() => WeightsScreen} />
-    <RootStack.Screen name="Partners" getComponent={() => PartnersScreen} />
-    <RootStack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
-    <RootStack.Screen name="Membership" getComponent={() => MembershipScreen} />
-    <RootStack.Screen name="Sync" getComponent={() => SyncScreen} />
-    <RootStack.Screen name="Import" getComponent={() => ImportScreen} />
+    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+    <RootStack.Screen name="Units" component={UnitsScreen} />
+    <RootStack.Screen name="Weights" component={WeightsScreen} />
+    <RootStack.Screen name="Partners" component={PartnersScreen} />
+    <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+    <RootStack.Screen name="Membership" component={MembershipScreen} />
+    <RootStack.Screen name="Sync" component={SyncScreen} />
+    <RootStack.Screen name="Import" component={ImportScreen} />
   </RootStack.Group>
 );

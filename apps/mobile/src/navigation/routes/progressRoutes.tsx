@@ -19,13 +19,13 @@ export type ProgressRoutes = {
 
 export const progressRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
-    <RootStack.Screen name="EditSession" getComponent={() => EditSessionScreen} />
-    <RootStack.Screen name="LogSession" getComponent={() => LogSessionScreen} />
+    <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <RootStack.Screen name="EditSession" component={EditSessionScreen} />
+    <RootStack.Screen name="LogSession" component={LogSessionScreen} />
     {/* From iOS 26 a swipe anywhere goes back, and would take a drag along the chart. */}
     <RootStack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-      <RootStack.Screen name="LiftRecord" getComponent={() => LiftRecordScreen} />
-      <RootStack.Screen name="RunRecord" getComponent={() => RunRecordScreen} />
+      <RootStack.Screen name="LiftRecord" component={LiftRecordScreen} />
+      <RootStack.Screen name="RunRecord" component={RunRecordScreen} />
     </RootStack.Group>
   </RootStack.Group>
 );

@@ -14,15 +14,15 @@ export type RunRoutes = {
 
 export const runRoutes = (
   <RootStack.Group>
-    <RootStack.Screen name="RunSetup" getComponent={() => RunSetupScreen} />
+    <RootStack.Screen name="RunSetup" component={RunSetupScreen} />
     <RootStack.Screen
       name="Run"
-      getComponent={() => RunScreen}
+      component={RunScreen}
       options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
     />
     <RootStack.Screen
       name="RunSummary"
-      getComponent={() => RunSummaryScreen}
+      component={RunSummaryScreen}
       options={{ gestureEnabled: false }}
     />
   </RootStack.Group>

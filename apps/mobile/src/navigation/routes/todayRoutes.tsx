@@ -17,11 +17,11 @@ export const todayRoutes = (
     {/* The swipe back would take a drag along a slider for itself. */}
     <RootStack.Screen
       name="CheckIn"
-      getComponent={() => CheckInScreen}
+      component={CheckInScreen}
       options={{ gestureEnabled: false }}
     />
-    <RootStack.Screen name="Plan" getComponent={() => PlanScreen} />
-    <RootStack.Screen name="PlanDay" getComponent={() => PlanDayScreen} />
-    <RootStack.Screen name="Review" getComponent={() => ReviewScreen} />
+    <RootStack.Screen name="Plan" component={PlanScreen} />
+    <RootStack.Screen name="PlanDay" component={PlanDayScreen} />
+    <RootStack.Screen name="Review" component={ReviewScreen} />
   </RootStack.Group>
 );

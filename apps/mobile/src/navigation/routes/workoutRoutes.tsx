@@ -11,9 +11,9 @@ export const workoutRoutes = (
   <RootStack.Group>
     <RootStack.Screen
       name="Workout"
-      getComponent={() => WorkoutScreen}
+      component={WorkoutScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
-    <RootStack.Screen name="WorkoutSummary" getComponent={() => WorkoutSummaryScreen} />
+    <RootStack.Screen name="WorkoutSummary" component={WorkoutSummaryScreen} />
   </RootStack.Group>
 );
