@@ -5,6 +5,6 @@ export { pastImports, type PastImport } from './merge/pastImports';
 export { previewImport, type Held, type Preview, type UnmatchedName } from './merge/preview';
 export { importedBy, redoEntries } from './merge/undo';
 export type { OnProgress } from './progress';
-export { MAX_FILE_MB, readImport, type PickedFile, type Reading } from './readImport';
+export { MAX_FILE_MB, readImport, type PickedFile } from './readImport';
 export { historyCsv } from './write/historyCsv';
 export { runGpx } from './write/runGpx';

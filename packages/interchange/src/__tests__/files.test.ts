@@ -46,6 +46,7 @@ test.each([
   ['a bank statement', 'Date,Payee,Amount\n2024-03-15,Gym,30', 'not a Strong or Hevy CSV'],
   ['a zip file', 'PK\u0003\u0004\u0000\uFFFD', 'not a Strong or Hevy CSV'],
   ['a TCX file', '<?xml version="1.0"?><TrainingCenterDatabase/>', 'not a Strong or Hevy CSV'],
+  ['a log of one’s own', 'Date,Lift,Sets,Reps,RPE\n', 'Pick a file as Strong or Hevy exports it'],
   ['a file without weights', 'Date,Exercise Name,Set Order,Reps\n', 'no column for “weight”'],
 ])('%s is refused', async (_, text, message) => {
   expect(await read(text)).toEqual({

@@ -59,6 +59,7 @@ test.each([
   ['at a cyclist’s speed', gpx(segment({ speed: 7 })), 'At 25 km/h this is a ride'],
   ['of a swim', gpx(`<type>swimming</type>${segment()}`), 'This is “swimming”, not a run.'],
   ['without times', gpx(segment().replace(/<time>.*?<\/time>/g, '')), 'has no times'],
+  ['dated 1970', gpx(segment().replaceAll('<time>2024', '<time>1970')), 'clock was never set'],
   ['that never moves', gpx(segment({ speed: 0 })), 'covers no distance'],
   ['cut short', gpx(segment()).slice(0, 3000), 'damaged or cut short'],
 ])('a track %s is refused', async (_, text, message) => {

@@ -28,7 +28,7 @@ export function findHeader(text: string): Header {
       if (!alsoMissing) {
         message = `This file has no column for ${quoted(missing)}. Export it again, with the app set to English.`;
       } else if (columns.rpe) {
-        message = `The headings on line ${index + 1} are not ones that Plimsoll knows. Set Strong or Hevy to English and export again.`;
+        message = `The headings on line ${index + 1} are not ones that Plimsoll knows. Pick a file as Strong or Hevy exports it, with that app set to English.`;
       }
     }
   }

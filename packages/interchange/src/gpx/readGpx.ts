@@ -10,7 +10,7 @@ import { otherSport } from './sport';
 import { pointsIn, slicesOf, tracksIn, type GpxTrack } from './xml';
 
 const NO_TIMES =
-  'This GPX file has no times, so it is a planned route and not a run. Export the activity itself.';
+  'This GPX track has no times, or its clock was never set. If it is a planned route, export the run itself.';
 
 /** Some apps write a track for each lap. */
 const SAME_RUN_WITHIN_MS = 30 * millisecondsInMinute;

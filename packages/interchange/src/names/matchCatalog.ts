@@ -4,7 +4,7 @@ import { plainWords } from '../words';
 import { SAME_LIFTS } from './sameLifts';
 
 /** The same for `Bench Press (Barbell)` and `barbell bench press`, and for `Dip` and `Dips`. */
-export function wordSetOf(name: string): string {
+function wordSetOf(name: string): string {
   const words = plainWords(name).split(' ');
   return words
     .map((word) => word.replace(/s$/, ''))
