@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { aTrainee, entriesOf } from '../../dev/sample';
 import { openApp, settle, tap, type } from '../support/screens';
-import { setTextScale } from '../support/textSize';
-
-beforeAll(() => setTextScale(1));
 
 const ADVICE = /^Seek medical care now/;
 const BANNER = /^General fitness guidance only/;

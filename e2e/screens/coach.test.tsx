@@ -4,9 +4,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { aCheckIn, aTrainee, aWorkout, entriesOf } from '../../dev/sample';
 import { onServer } from '../support/phones';
 import { launch, openApp, settle, tap, type } from '../support/screens';
-import { setTextScale } from '../support/textSize';
-
-beforeAll(() => setTextScale(1));
 
 async function openCoach() {
   const opened = await openApp({ entries: entriesOf(aTrainee()) });

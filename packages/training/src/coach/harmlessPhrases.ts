@@ -47,7 +47,7 @@ const SYMPTOM = anyOf(
   'chest (?:pains?|tightness|pressure), (?:pain|tightness|pressure) in (?:my|the) chest',
   'dizz*, light ?headed*, faint*, (?:pass|black)* out, short(?:ness)? of breath, trouble breathing',
   'numb*, tingling, swelling, swollen, pop, snap, broken, dislocated, nause*, palpitations',
-  'hit my head, concuss*, heart attack, suicidal, pain, painful, hurt',
+  'hit my head, concuss*, suicidal, pain, painful, hurt',
 );
 const NOT = anyOf('no, not, without, never, dont, doesnt, didnt, havent, isnt, wasnt, nothing');
 const FILLER = anyOf('a, any, is, have, had, having, got, get, feel, feeling, felt, really');

@@ -102,6 +102,21 @@ describe('the trainee’s own numbers', () => {
     expect(text).toContain('In December you logged 1 run: 5 km');
   });
 
+  test('"21 dec" is a date, and no typo', async () => {
+    const { text } = await chatWith(lifter, 'what did I squat on 21 dec');
+    expect(text).toBe('Your back squat was on Mon 21 Dec: 100 kg × 5, 5, 5 at RPE 7.');
+  });
+
+  test('"from" one date "to" another takes in the days between', async () => {
+    const { text } = await chatWith(lifter, 'how far did I run from 27 dec to 1 jan');
+    expect(text).toContain('From Sun 27 Dec to Fri 1 Jan you logged 1 run: 5 km');
+  });
+
+  test('the longest run in December leaves out a longer one in January', async () => {
+    const { text } = await chatWith(lifter, 'what was my longest run in december');
+    expect(text).toContain('Your longest run was last Tuesday: 5 km');
+  });
+
   test('two months that are named are the two compared', async () => {
     const { text } = await chatWith(lifter, 'compare my running in november and december');
     expect(text).toBe('In December you logged 1 run: 5 km. In November you logged no runs.');

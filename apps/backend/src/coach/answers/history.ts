@@ -149,7 +149,12 @@ async function last(asked: Asked): Promise<Answer> {
     : { text: `You haven’t logged any ${nounOf(asked)}s yet.` };
 }
 
-function periodAsked({ periods: [period] = [], words, today }: Asked, otherwise: Period): Period {
+function periodAsked({ periods = [], words, today }: Asked, otherwise: Period): Period {
+  const [period, until] = periods;
+  if (period && until && period.from < until.to && says(words, 'from, between')) {
+    const [from, to] = [period.from, until.to];
+    return { from, to, name: `from ${formatDay(from)} to ${formatDay(to)}` };
+  }
   if (period) return period;
   if (says(words, 'week, weekly')) return lastDays(today, 7);
   return says(words, 'lately, recent*') ? lastDays(today, LATELY_DAYS) : otherwise;

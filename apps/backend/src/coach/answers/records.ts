@@ -4,6 +4,7 @@ import {
   formatRecord,
   formatRecordBasis,
   formatRecordGain,
+  historyOf,
   liftName,
   personalRecords,
   recordsSetBy,
@@ -15,9 +16,16 @@ import {
 } from '@plimsoll/training';
 
 import { says } from '../understanding/details';
-import { lastDays } from '../understanding/periods';
-import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
-import { liftsDone, openFinished, recap, setsText } from './finished';
+import { allTime, lastDays } from '../understanding/periods';
+import {
+  exerciseOf,
+  liftAsked,
+  type Answer,
+  type Answerer,
+  type Answers,
+  type Asked,
+} from './answer';
+import { liftsDone, openFinished, recap, sessionsDuring, setsText } from './finished';
 import { plateau, trend } from './trends';
 import { answerForNearest } from './upcoming';
 import { dayName, during, onDay, paceText, sentences } from './wording';
@@ -158,4 +166,25 @@ async function recent(asked: Asked): Promise<Answer> {
   };
 }
 
-export const RECORDS: Answers = { best, runBest, recent, trend, plateau };
+/** "My best squat in November" is answered from November's sessions alone. */
+function withinSpanAsked(answerer: Answerer): Answerer {
+  return async (asked) => {
+    const span = asked.periods?.find(({ name, from }) => name && from > allTime(asked.today).from);
+    if (!span) return answerer(asked);
+
+    const sessions = await sessionsDuring(asked, span);
+    const answer = await answerer({ ...asked, wholeHistory: async () => historyOf(sessions) });
+    return {
+      ...answer,
+      text: sentences(`Counting only what you logged ${span.name}:`, answer.text),
+    };
+  };
+}
+
+export const RECORDS: Answers = {
+  best: withinSpanAsked(best),
+  runBest: withinSpanAsked(runBest),
+  recent,
+  trend,
+  plateau,
+};

@@ -34,15 +34,16 @@ export const WEEKDAY_NAMES = [
   'sat(?:urdays?)?',
   'sun(?:days?)?',
 ];
-export const MONTH_NAMES =
+const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
-const MONTH = `(${MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).join('|')})\\b`;
+export const MONTH_WORDS = MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).concat('sept');
+const MONTH = `(${MONTH_WORDS.join('|')})\\b`;
 const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
 const YEAR = '(20[1-9]\\d)';
 /** "May" and "mar" are other words too, so they are months only after one of these. */
-const BEFORE_MONTH = '(?<=\\b(?:in|for|during|about|and|than|vs) )';
+const BEFORE_MONTH = '(?<=\\b(?:in|for|during|since|from|about|and|than|vs) )';
 const PLAIN_MONTH = `(${MONTH_NAMES.filter((name) => name !== 'may').join('|')})`;
 const COUNT_WORDS = 'a two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNT = `(\\d{1,3}|one|few|couple(?: of)?|${COUNT_WORDS.join('|')})`;
@@ -115,10 +116,6 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
       name: `in ${formatDay(first, year ? 'MMMM yyyy' : 'MMMM')}`,
     };
   };
-  const since = (name?: string, year?: string) => {
-    const from = dateOf(['1', name, year], today, 'past');
-    return { from, to: today, name: `since ${formatDay(from, year ? 'MMMM yyyy' : 'MMMM')}` };
-  };
 
   return [
     ['todays?|tonights?|this (?:morning|afternoon|evening)s?', () => oneDay(today)],
@@ -156,13 +153,15 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
     [`${BEFORE_MONTH}${MONTH}`, month],
     [PLAIN_MONTH, month],
     [YEAR, (year) => wholeYear(Number(year))],
-    [`since ${MONTH}(?: ${YEAR})?`, since],
-    [`since ${YEAR}`, (year) => since('january', year)],
     ...WEEKDAY_NAMES.map((name, index): Phrase => [
       `(?:(last|next) )?${name}(?! \\d+ ${MONTH})`,
       (qualifier) => oneDay(nearestWeekday(index + 1, today, tense, qualifier)),
     ]),
   ];
+}
+
+function since({ from, name = formatDay(from) }: Period, today: Day): Period {
+  return { from, to: today, name: `since ${name.replace(/^(?:in|at) /, '')}` };
 }
 
 /** The days and spans that a message names, each once and in its own order. */
@@ -178,8 +177,10 @@ export function periodsIn(words: string, today: Day, tense: Tense): Period[] {
     .sort((a, b) => a.start - b.start || b.end - a.end);
 
   // "The day before yesterday" does not also name yesterday.
-  const whole = found.filter(({ end }, index) =>
-    found.slice(0, index).every((earlier) => earlier.end < end),
-  );
-  return [...new Map(whole.map(({ period }) => [period.from + period.to, period])).values()];
+  const periods = found
+    .filter(({ end }, index) => found.slice(0, index).every((earlier) => earlier.end < end))
+    .map(({ start, period }) =>
+      words.endsWith('since ', start) && period.from < today ? since(period, today) : period,
+    );
+  return [...new Map(periods.map((period) => [period.from + period.to, period])).values()];
 }

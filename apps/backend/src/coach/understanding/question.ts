@@ -2,7 +2,7 @@ import { anyOf, type Day, type Trainee } from '@plimsoll/training';
 
 import { DETAIL_WORDS, detailsIn, exerciseMentions, says, type Details } from './details';
 import { stemsOf } from './exerciseNames';
-import { MONTH_NAMES, WEEKDAY_NAMES, type Tense } from './periods';
+import { MONTH_WORDS, WEEKDAY_NAMES, type Tense } from './periods';
 import type { Meaning, Reading } from './understand';
 
 /** What was asked, and about what. It is kept with the reply, for the next message to build on. */
@@ -16,7 +16,7 @@ const ASKS_NOTHING = new RegExp(
     'for, on, in, of, with, the, my, a, an, this, last, next, past, ago, \\d+, two, three, hour, minutes?',
     'today, tomorrow, yesterday, days?, weeks?, weekend, months?, year, all time, easy',
     ...WEEKDAY_NAMES,
-    ...MONTH_NAMES,
+    ...MONTH_WORDS,
   )}`,
   'g',
 );

@@ -2,6 +2,7 @@ import { CATALOG, OTHER_NAMES } from '@plimsoll/training';
 
 import { EXAMPLES } from './examples';
 import { once } from './once';
+import { MONTH_WORDS } from './periods';
 import { spellerFor } from './spelling';
 import { SYNONYMS } from './synonyms';
 
@@ -9,6 +10,7 @@ const speller = once(() =>
   spellerFor([
     ...EXAMPLES.map(({ text }) => text),
     ...Object.values(SYNONYMS),
+    ...MONTH_WORDS,
     ...CATALOG.map(({ name }) => name),
     ...Object.values(OTHER_NAMES).flat(),
   ]),

@@ -69,6 +69,10 @@ test('"never had chest pain like this" is no denial', () => {
   expect(emergencyIn('I have never had chest pain like this')).toBe('heart');
 });
 
+test('hoping that it is not a heart attack is no denial', () => {
+  expect(emergencyIn('it’s not a heart attack, is it?')).toBe('heart');
+});
+
 test.each(Object.entries(EMERGENCY_ADVICE))(
   'the %s advice opens with medical care',
   (_, advice) => {
