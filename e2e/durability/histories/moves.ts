@@ -68,4 +68,7 @@ export async function setClock(phone, _ledger, dice) {
 
 export const sync = (phone) => phone.sync();
 export const signOut = (phone) => phone.app.auth.signOut(phone.account);
-export const deleteAccount = (phone) => phone.app.auth.deleteAccount(phone.account);
+
+/** After a 401, waits for the sign-out that it sets off. */
+export const deleteAccount = (phone) =>
+  phone.app.auth.deleteAccount(phone.account).catch(phone.app.account);
