@@ -1,7 +1,7 @@
 import { AppRoot } from './AppRoot';
 import { createApp } from './context/createApp';
 import { startLockScreen } from './features/lockScreen/startLockScreen';
-import { startRecorder } from './features/run/recorder';
+import { startRecorder } from './features/run/recording/recorder';
 import type { Services } from './services';
 
 /**

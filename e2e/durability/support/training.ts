@@ -1,6 +1,10 @@
 import { openRun } from '@plimsoll/mobile/src/features/run/activeRun';
-import { withFixes } from '@plimsoll/mobile/src/features/run/advanceRun';
-import { changeRun, currentRun, saveRun } from '@plimsoll/mobile/src/features/run/runStore';
+import { withFixes } from '@plimsoll/mobile/src/features/run/recording/advanceRun';
+import {
+  changeRun,
+  currentRun,
+  saveRun,
+} from '@plimsoll/mobile/src/features/run/recording/runStore';
 import { handleCommand } from '@plimsoll/mobile/src/features/session/commands';
 import { openWorkout } from '@plimsoll/mobile/src/features/workout/activeWorkout';
 import { bodiesOf, oldestFirst, sum } from '@plimsoll/training';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useMembership } from '../features/membership/useMembership';
-import { MissingDistanceBar } from '../features/run/MissingDistanceBar';
+import { MissingDistanceBar } from '../features/run/summary/MissingDistanceBar';
 import { ActiveSessionBar } from '../features/session/ActiveSessionBar';
 import { CoachScreen } from '../screens/CoachScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';

@@ -5,7 +5,7 @@ import { useAccount } from '../context/AppContext';
 import { useRecords } from '../context/useRecords';
 import { useEntitlementRefresh, useMembership } from '../features/membership/useMembership';
 import { RecoveryFeeds } from '../features/recovery/RecoveryFeeds';
-import { useRunTicker } from '../features/run/useRunTicker';
+import { useRunTicker } from '../features/run/recording/useRunTicker';
 import { FirstSyncScreen } from '../screens/FirstSyncScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';

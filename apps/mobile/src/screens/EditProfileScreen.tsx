@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { DiscardEditsDialog } from '../features/onboarding/DiscardEditsDialog';
+import { DiscardEditsDialog } from '../features/forms/DiscardEditsDialog';
 import { NewWeekPreview } from '../features/onboarding/editing/NewWeekPreview';
 import { ProfileSections } from '../features/onboarding/editing/ProfileSections';
 import { RegenerateButton } from '../features/onboarding/editing/RegenerateButton';

@@ -2,10 +2,10 @@ import { DECISION_KINDS, formatCount, reviewProgram } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { useTrainee } from '../context/useRecords';
+import { DecisionBadge } from '../features/plan/DecisionBadge';
 import { Improvements } from '../features/plan/Improvements';
 import { NewProgramButton } from '../features/plan/NewProgramButton';
 import { ReviewSummary } from '../features/plan/ReviewSummary';
-import { DecisionBadge } from '../features/today/DecisionBadge';
 import type { ScreenProps } from '../navigation/types';
 import { Card, Notice, Row, Screen, ScreenHeader, SectionHeader, Stack, Text } from '../ui';
 

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { useTrainee } from '../context/useRecords';
 import { FREE_RUN_TITLE } from '../features/run/activeRun';
-import { CueToggles } from '../features/run/CueToggles';
-import { isObstacle } from '../features/run/LocationNotice';
+import { CueToggles } from '../features/run/guidance/CueToggles';
+import { isObstacle } from '../features/run/location/LocationNotice';
+import { useLocationAccess } from '../features/run/location/useLocationAccess';
 import { GpsReadiness } from '../features/run/setup/GpsReadiness';
 import { NoStepsAhead } from '../features/run/setup/NoStepsAhead';
 import { StepsAhead } from '../features/run/setup/StepsAhead';
 import { useStartRun } from '../features/run/setup/useStartRun';
-import { useLocationAccess } from '../features/run/useLocationAccess';
 import type { ScreenProps } from '../navigation/types';
 import { Button, Notice, Screen, ScreenHeader, SegmentedControl } from '../ui';
 

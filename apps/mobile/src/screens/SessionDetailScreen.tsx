@@ -9,7 +9,7 @@ import { useDeleteSession } from '../features/history/detail/useDeleteSession';
 import { SessionGone } from '../features/history/SessionGone';
 import { SESSION_NOUNS } from '../features/history/sessionWords';
 import { ExportGpxButton } from '../features/import/export/ExportGpxButton';
-import { SplitsCard } from '../features/run/SplitsCard';
+import { SplitsCard } from '../features/run/summary/SplitsCard';
 import { NewRecords } from '../features/session/NewRecords';
 import { useSavedSession } from '../features/session/savedSession';
 import { WorkoutStats } from '../features/workout/summary/WorkoutStats';

@@ -7,7 +7,7 @@ import {
 } from '@plimsoll/training';
 
 import type { Account } from '../../context/account';
-import { finishRun } from '../run/finishRun';
+import { finishRun } from '../run/recording/finishRun';
 import type { ActiveSession } from '../session/activeSession';
 import { finishWorkout } from '../workout/finishWorkout';
 

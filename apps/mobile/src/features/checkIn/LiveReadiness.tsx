@@ -1,8 +1,8 @@
 import { readinessFrom, readinessOn, type CheckInAnswers } from '@plimsoll/training';
 
 import { Mark, Row, Stack, Text } from '../../ui';
+import { DecisionBadge } from '../plan/DecisionBadge';
 import { usePlan } from '../plan/usePlan';
-import { DecisionBadge } from '../today/DecisionBadge';
 import { todayState } from '../today/todayState';
 import { asIfCheckedIn } from './checkInOf';
 

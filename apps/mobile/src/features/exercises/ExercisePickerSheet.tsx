@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { BottomSheet, Button } from '../../ui';
+import { useSheetAction } from '../forms/useSheetAction';
 import { ExerciseSearch, type SearchLimits } from './ExerciseSearch';
 import { OwnExerciseSheet } from './OwnExerciseSheet';
-import { useSheetAction } from './useSheetAction';
 
 interface ExercisePickerSheetProps extends SearchLimits {
   title?: string;

@@ -13,10 +13,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { useAccount, useServices } from '../../context/AppContext';
 import { ChipGroup, FormInput, SegmentedControl, ToggleRow } from '../../ui';
+import { FormSheet } from '../forms/FormSheet';
+import { useSheetAction } from '../forms/useSheetAction';
 import { RESISTANCE_LABELS } from './exerciseWords';
-import { FormSheet } from './FormSheet';
 import { useAllExercises } from './useAllExercises';
-import { useSheetAction } from './useSheetAction';
 
 const USUAL = { pattern: 'push', resistance: 'dumbbell', measure: 'reps', perSide: false } as const;
 const MOVEMENTS = PATTERNS.map((value) => ({ value, label: PATTERN_LABELS[value] }));

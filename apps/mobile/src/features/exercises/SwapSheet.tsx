@@ -14,11 +14,11 @@ import { useState } from 'react';
 import { useAccount } from '../../context/AppContext';
 import { useTrainee } from '../../context/useRecords';
 import { BottomSheet, Button, Stack, Text } from '../../ui';
+import { useSheetAction } from '../forms/useSheetAction';
 import { AlternativeCard } from './AlternativeCard';
 import { ExercisePickerSheet } from './ExercisePickerSheet';
 import { changedPreference } from './liftPreferences';
 import { SwapSpan, type Span } from './SwapSpan';
-import { useSheetAction } from './useSheetAction';
 
 const MOST_OFFERED = 4;
 

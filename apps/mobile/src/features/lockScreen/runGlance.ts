@@ -2,10 +2,10 @@ import { formatPace, isPaused, roundTo, stepLength, stepTitle, sum } from '@plim
 
 import type { Glance } from '../../services';
 import type { ActiveRun } from '../run/activeRun';
-import { upcomingCues } from '../run/runCues';
+import { upcomingCues } from '../run/guidance/runCues';
+import { blockOf } from '../run/guidance/stepBlocks';
 import { runView, type RunView } from '../run/runView';
 import { distanceFigure } from '../run/runWords';
-import { blockOf } from '../run/stepBlocks';
 import { buttonsFor } from './remoteButtons';
 
 function measures({ unit, mode }: ActiveRun, view: RunView): Pick<Glance, 'detail' | 'figures'> {

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 
 import { useAccount } from '../../context/AppContext';
 import { FormInput } from '../../ui';
-import { FormSheet } from '../exercises/FormSheet';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { FormSheet } from '../forms/FormSheet';
+import { useSheetAction } from '../forms/useSheetAction';
 import type { InviteRequest } from './RequestSheet';
 
 interface CodeSheetProps {

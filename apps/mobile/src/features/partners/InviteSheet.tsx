@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/AppContext';
 import { spacing } from '../../theme/tokens';
 import { BottomSheet, Button, Card, Text } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { inviteMessage, inviteTerms } from './inviteWords';
 import { useChange } from './usePartners';
 

@@ -3,8 +3,8 @@ import { MAX_PARTNER_NAME, partnerNameSchema } from '@plimsoll/training';
 import { useForm } from 'react-hook-form';
 
 import { FormInput } from '../../ui';
-import { FormSheet } from '../exercises/FormSheet';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { FormSheet } from '../forms/FormSheet';
+import { useSheetAction } from '../forms/useSheetAction';
 import { useChange } from './usePartners';
 
 export function NameSheet({ name, onClose }: { name: string; onClose: () => void }) {

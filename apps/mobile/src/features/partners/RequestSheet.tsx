@@ -1,7 +1,7 @@
 import type { InvitePreview } from '@plimsoll/training';
 
 import { BottomSheet, Button, Row, Text, useSnackbar } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { Avatar } from './Avatar';
 import { useChange } from './usePartners';
 import { WhatIsShared } from './WhatIsShared';

@@ -1,7 +1,7 @@
 import { capitalised, type CalendarEntry } from '@plimsoll/training';
 
 import { BottomSheet, Icon, IconTile, ListGroup, ListRow, Row, Text } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { moveOptions, type MoveOption } from './moveOptions';
 import { useApplyChange } from './planChange';
 import { dayName } from './planWords';

@@ -1,5 +1,5 @@
 import { BottomSheet, IconTile, ListGroup, ListRow } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { PAUSE_CAUSES } from './pauseCauses';
 import { useApplyChange } from './planChange';
 import { pause } from './scheduleChanges';

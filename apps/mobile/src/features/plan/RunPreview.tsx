@@ -3,8 +3,8 @@ import type { RunTarget } from '@plimsoll/training';
 import { useToday } from '../../context/useClock';
 import { useTrainee } from '../../context/useRecords';
 import { guideFor } from '../run/activeRun';
-import { StepList } from '../run/StepList';
-import { StepProfile } from '../run/StepProfile';
+import { StepList } from '../run/guidance/StepList';
+import { StepProfile } from '../run/guidance/StepProfile';
 
 export function RunPreview({ target }: { target: RunTarget }) {
   const guide = guideFor(useTrainee(), useToday(), { target, usesGps: true });

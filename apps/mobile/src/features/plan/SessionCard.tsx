@@ -2,8 +2,8 @@ import type { PrescribedLift, Prescription } from '@plimsoll/training';
 
 import { useTrainee } from '../../context/useRecords';
 import { Badge, Card, Divider, Notice, Row, Stack, Text } from '../../ui';
-import { DecisionBadge } from '../today/DecisionBadge';
-import { DecisionReason } from '../today/DecisionReason';
+import { DecisionBadge } from './DecisionBadge';
+import { DecisionReason } from './DecisionReason';
 import { LiftList } from './LiftList';
 import { otherChanges } from './otherChanges';
 import { describeSize } from './planWords';

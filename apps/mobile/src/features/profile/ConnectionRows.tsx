@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../context/AppContext';
 import { ListGroup, ListRow } from '../../ui';
 import { RecoveryToggleRow } from '../recovery/RecoveryToggleRow';
-import { LocationToggleRow } from '../run/LocationToggleRow';
+import { LocationToggleRow } from '../run/location/LocationToggleRow';
 
 export function ConnectionRows() {
   const { recoverySources } = useServices();

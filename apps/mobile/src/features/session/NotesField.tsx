@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../theme/tokens';
 import { Input } from '../../ui';
+import { useOnLeaving } from '../forms/useOnLeaving';
 import { useSessionEdit } from './savedSession';
-import { useOnLeaving } from './useOnLeaving';
 
 /** A saved session's notes. They save themselves on leaving the field, the screen or the app. */
 export function NotesField({ session }: { session: Session }) {

@@ -1,7 +1,7 @@
 import { paused, resumed } from '@plimsoll/training';
 
 import type { Account } from '../../context/account';
-import { finishRun } from '../run/finishRun';
+import { finishRun } from '../run/recording/finishRun';
 import { finishWorkout } from '../workout/finishWorkout';
 import { applyWorkoutAction, type WorkoutAction } from '../workout/workoutActions';
 import type { ActiveSession } from './activeSession';

@@ -1,7 +1,7 @@
 import { minutesNeeded, prescribe, type CalendarEntry } from '@plimsoll/training';
 
 import { BottomSheet, ChipGroup, ListGroup, ListRow, ToggleRow } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { useApplyChange } from '../plan/planChange';
 import { skip } from '../plan/scheduleChanges';
 import { usePlan, type Plan } from '../plan/usePlan';

@@ -2,7 +2,7 @@ import { EQUIPMENT, EQUIPMENT_AT, EQUIPMENT_LABELS, type Equipment } from '@plim
 import { useState } from 'react';
 
 import { BottomSheet, Button, ChipGroup, ListGroup, ListRow, type IconName } from '../../ui';
-import { useSheetAction } from '../exercises/useSheetAction';
+import { useSheetAction } from '../forms/useSheetAction';
 import { useApplyChange } from '../plan/planChange';
 import { usePlan } from '../plan/usePlan';
 import { todaysChoice, trainWith } from './dayChanges';

@@ -1,10 +1,10 @@
 import { capitalised, type Session } from '@plimsoll/training';
 
 import { Card, Row, SectionHeader, Stack, Text } from '../../ui';
+import { DecisionBadge } from '../plan/DecisionBadge';
+import { DecisionReason } from '../plan/DecisionReason';
 import { dayName } from '../plan/planWords';
 import type { Plan } from '../plan/usePlan';
-import { DecisionBadge } from './DecisionBadge';
-import { DecisionReason } from './DecisionReason';
 import { outlookAfter } from './outlook';
 
 export function OutlookCard({ plan, session }: { plan: Plan; session: Session }) {

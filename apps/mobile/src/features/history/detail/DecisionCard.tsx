@@ -1,8 +1,8 @@
 import type { Decision } from '@plimsoll/training';
 
 import { Card, Row, Text } from '../../../ui';
-import { DecisionBadge } from '../../today/DecisionBadge';
-import { DecisionReason } from '../../today/DecisionReason';
+import { DecisionBadge } from '../../plan/DecisionBadge';
+import { DecisionReason } from '../../plan/DecisionReason';
 
 export function DecisionCard({ decision }: { decision: Decision }) {
   return (

@@ -5,7 +5,7 @@ import { useAccount } from '../../../context/AppContext';
 import { useToday } from '../../../context/useClock';
 import { useTrainee } from '../../../context/useRecords';
 import { BottomSheet, Button, ListGroup, ListRow } from '../../../ui';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { useSessionEdit } from '../../session/savedSession';
 import { couldCountAs, countAsExtra, countAsPlanned } from '../countAsPlanned';
 import { PlannedRows } from '../PlannedRows';

@@ -2,8 +2,8 @@ import { formatRunTarget, type RunSession } from '@plimsoll/training';
 
 import { useSettings } from '../../../context/useRecords';
 import { Card, Text } from '../../../ui';
-import { RouteCanvas } from '../../run/RouteCanvas';
-import { RunStats } from '../../run/RunStats';
+import { RouteCanvas } from '../../run/summary/RouteCanvas';
+import { RunStats } from '../../run/summary/RunStats';
 
 export function RunOverview({ session }: { session: RunSession }) {
   const { distanceUnit } = useSettings();

@@ -2,8 +2,8 @@ import { RUN_KIND_LABELS, RUN_KINDS } from '@plimsoll/training';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { Field, SegmentedControl } from '../../../ui';
-import { EffortPicker } from '../../run/EffortPicker';
-import { RunSizeInputs } from '../../run/RunSizeInputs';
+import { EffortPicker } from '../../run/summary/EffortPicker';
+import { RunSizeInputs } from '../../run/summary/RunSizeInputs';
 import { RUN_MODE_LABELS } from '../sessionWords';
 import type { RunFields } from './sessionFields';
 

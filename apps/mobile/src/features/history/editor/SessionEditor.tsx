@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 
 import { Button, FormInput, Screen, ScreenHeader } from '../../../ui';
-import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
+import { DiscardEditsDialog } from '../../forms/DiscardEditsDialog';
 import { DoubtDialog } from '../../run/summary/DoubtDialog';
 import { TypoDialog } from '../../workout/sets/TypoDialog';
 import { SESSION_NOUNS } from '../sessionWords';

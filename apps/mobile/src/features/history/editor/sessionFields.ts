@@ -16,7 +16,11 @@ import { z } from 'zod';
 
 import type { Clock } from '../../../services';
 import { clockTime } from '../../progress/dayWords';
-import { runSizeFieldsOf, runSizeSchema, type RunSizeFields } from '../../run/runSizeFields';
+import {
+  runSizeFieldsOf,
+  runSizeSchema,
+  type RunSizeFields,
+} from '../../run/summary/runSizeFields';
 import { liftFieldsOf, liftsSchema, type TypedLift } from './liftFields';
 
 interface CommonFields {

@@ -9,8 +9,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { Badge, Icon, ListRow, Quantity, Row, Stack, Text, useLargeText } from '../../../ui';
+import { DECISION_ICONS } from '../../plan/DecisionBadge';
 import { SessionTile } from '../../plan/SessionTile';
-import { DECISION_ICONS } from '../../today/DecisionBadge';
 import type { HistoryRow } from './historyPage';
 
 interface SessionRowProps {

@@ -3,7 +3,7 @@ import { formatCount } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Notice, Screen, ScreenHeader } from '../../../ui';
-import { DiscardEditsDialog } from '../../onboarding/DiscardEditsDialog';
+import { DiscardEditsDialog } from '../../forms/DiscardEditsDialog';
 import { DoneStep } from '../DoneStep';
 import { Working } from '../Working';
 import { FoundSessions } from './FoundSessions';

@@ -1,5 +1,5 @@
-import { changeRun } from '../../run/runStore';
-import { withStepSkipped } from '../../run/stepChanges';
+import { withStepSkipped } from '../../run/guidance/stepChanges';
+import { changeRun } from '../../run/recording/runStore';
 import { totalSetsDone } from '../../workout/currentSet';
 import {
   INTERVALS,

@@ -6,7 +6,7 @@ import { A_MONDAY, aTrainee, entriesOf } from '../../../../../../dev/sample';
 import { createCredentials } from '../../../auth/credentials';
 import { createApp } from '../../../context/createApp';
 import { openRun } from '../../run/activeRun';
-import { startRecorder } from '../../run/recorder';
+import { startRecorder } from '../../run/recording/recorder';
 import { handleCommand } from '../../session/commands';
 import { planned } from '../../workout/__tests__/workouts';
 import { openWorkout } from '../../workout/activeWorkout';

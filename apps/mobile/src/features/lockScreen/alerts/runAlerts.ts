@@ -2,7 +2,7 @@ import { AUTO_PAUSE_MINUTES, type RunCue } from '@plimsoll/training';
 
 import type { LocalReminder } from '../../../services';
 import type { ActiveRun } from '../../run/activeRun';
-import { cueForStep, upcomingCues } from '../../run/runCues';
+import { cueForStep, upcomingCues } from '../../run/guidance/runCues';
 import { isAutoPaused, runView } from '../../run/runView';
 import { buttonsFor } from '../remoteButtons';
 

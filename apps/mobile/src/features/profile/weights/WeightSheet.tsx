@@ -3,8 +3,8 @@ import type { WeightUnit } from '@plimsoll/training';
 import { useForm } from 'react-hook-form';
 
 import { FormInput } from '../../../ui';
-import { FormSheet } from '../../exercises/FormSheet';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { FormSheet } from '../../forms/FormSheet';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { oneWeightSchema } from './weightFields';
 
 interface WeightSheetProps {

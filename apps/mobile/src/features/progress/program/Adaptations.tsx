@@ -2,8 +2,8 @@ import { DECISION_LABELS, type DecisionKind } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, IconTile, ListGroup, ListRow, Row, SectionHeader, Stack, Text } from '../../../ui';
+import { DECISION_ICONS } from '../../plan/DecisionBadge';
 import type { Plan } from '../../plan/usePlan';
-import { DECISION_ICONS } from '../../today/DecisionBadge';
 import { pastDayName } from '../dayWords';
 
 const KINDS = ['progress', 'hold', 'conservative'] as const;

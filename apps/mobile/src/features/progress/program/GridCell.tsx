@@ -4,8 +4,8 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { radii, spacing, type Ink } from '../../../theme/tokens';
 import { Icon, surfaces, Text, Touchable, type IconName } from '../../../ui';
+import { DECISION_ICONS } from '../../plan/DecisionBadge';
 import { SESSION_ICONS } from '../../plan/planWords';
-import { DECISION_ICONS } from '../../today/DecisionBadge';
 import { sessionFigure } from '../figures';
 
 /** The grid's columns cannot widen, so its words grow little, and shrink to fit. */

@@ -1,5 +1,5 @@
-import { upcomingCues } from '../runCues';
-import { withoutGps, withPain, withStepSkipped } from '../stepChanges';
+import { upcomingCues } from '../guidance/runCues';
+import { withoutGps, withPain, withStepSkipped } from '../guidance/stepChanges';
 import { launch, startRun } from './runningPhone';
 
 /** 400 m to warm up, 2 × 400 m fast with 200 m between, and 600 m to cool down. */

@@ -1,7 +1,7 @@
 import { block } from '../../../../../../dev/routes';
-import { withAutoPauseUndone } from '../autoPause';
+import { withPain } from '../guidance/stepChanges';
+import { withAutoPauseUndone } from '../recording/autoPause';
 import { isAutoPaused } from '../runView';
-import { withPain } from '../stepChanges';
 import { launch, startRun } from './runningPhone';
 
 const HOUR = 3600;

@@ -1,7 +1,7 @@
 import { correctRun, isBelievable, splitRows } from '@plimsoll/training';
 
 import { aRun } from '../../../../../../dev/sample';
-import { runSizeFieldsOf, runSizeSchema } from '../runSizeFields';
+import { runSizeFieldsOf, runSizeSchema } from '../summary/runSizeFields';
 
 const measured = { splits: { km: [300, 330], mi: [501] }, bestEfforts: [] };
 const recorded = aRun({ durationSec: 780, run: { distanceKm: 2.503, hasRoute: true, measured } });

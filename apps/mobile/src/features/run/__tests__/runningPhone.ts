@@ -7,8 +7,8 @@ import { createCredentials } from '../../../auth/credentials';
 import { createApp } from '../../../context/createApp';
 import { handleCommand } from '../../session/commands';
 import { openRun } from '../activeRun';
-import { catchUpRun, startRecorder } from '../recorder';
-import { changeRun, currentRun } from '../runStore';
+import { catchUpRun, startRecorder } from '../recording/recorder';
+import { changeRun, currentRun } from '../recording/runStore';
 import { runView } from '../runView';
 
 const TRAINEE = aTrainee({ answers: { goal: 'running', weeklyRunKm: 30, recent5kSec: 1500 } });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, ScreenHeader } from '../../../ui';
-import { GpsBadge } from '../GpsBadge';
+import { GpsBadge } from '../location/GpsBadge';
 import { useRunReading, type RunOutline } from './useRun';
 
 export function RunHeader({ run }: { run: RunOutline }) {

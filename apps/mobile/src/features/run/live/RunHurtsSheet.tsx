@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { useAccount, useServices } from '../../../context/AppContext';
 import { BottomSheet, Button, ChoiceCard, Notice, Stack, useLargeText } from '../../../ui';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { handleCommand } from '../../session/commands';
 import { PainAdvice, PainAreaChips } from '../../session/painParts';
-import { changeRun } from '../runStore';
-import { withPain, type PainResponse } from '../stepChanges';
+import { withPain, type PainResponse } from '../guidance/stepChanges';
+import { changeRun } from '../recording/runStore';
 import { commandFor, type RunOutline } from './useRun';
 
 const RESPONSES = [

@@ -3,11 +3,11 @@ import { AUTO_PAUSE_MINUTES, formatMinutes } from '@plimsoll/training';
 import { useAccount, useServices } from '../../../context/AppContext';
 import { useClock } from '../../../context/useClock';
 import { Button, Notice } from '../../../ui';
-import { secondsLostToAutoPause, withAutoPauseUndone } from '../autoPause';
-import { isObstacle, LocationNotice } from '../LocationNotice';
-import { saveRun } from '../runStore';
-import { withoutGps } from '../stepChanges';
-import { useLocationAccess } from '../useLocationAccess';
+import { withoutGps } from '../guidance/stepChanges';
+import { isObstacle, LocationNotice } from '../location/LocationNotice';
+import { useLocationAccess } from '../location/useLocationAccess';
+import { secondsLostToAutoPause, withAutoPauseUndone } from '../recording/autoPause';
+import { saveRun } from '../recording/runStore';
 import { useRunChange, useRunReading, type RunOutline } from './useRun';
 
 /** A receiver that has found nothing by then is worth a word. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { BottomSheet, Button, ConfirmDialog } from '../../../ui';
 import { useCommand } from '../../session/useActiveSession';
-import { CueToggles } from '../CueToggles';
+import { CueToggles } from '../guidance/CueToggles';
 import { commandFor, type RunOutline } from './useRun';
 
 export function RunOptionsSheet({ run, onClose }: { run: RunOutline; onClose: () => void }) {

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useServices } from '../../../context/AppContext';
 import { Button } from '../../../ui';
 import { DOUBLE_TAP_MS } from '../../workout/doubleTap';
-import { withStepSkipped } from '../stepChanges';
+import { withStepSkipped } from '../guidance/stepChanges';
 import { useRunChange, useRunReading, type RunOutline } from './useRun';
 
 export function SkipStepButton({ run }: { run: RunOutline }) {

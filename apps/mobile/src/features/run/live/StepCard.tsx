@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../../theme/tokens';
 import { Card, Divider, Icon, Quantity, Row, Stack, Text, useLargeText } from '../../../ui';
-import { StepProfile } from '../StepProfile';
+import { StepProfile } from '../guidance/StepProfile';
 import { NoStepCard } from './NoStepCard';
 import { StepAim } from './StepAim';
 import { useRunReading, type RunOutline } from './useRun';

@@ -8,7 +8,7 @@ import type { ActiveSession } from '../../session/activeSession';
 import type { SessionCommand } from '../../session/commands';
 import { useActiveSession } from '../../session/useActiveSession';
 import type { ActiveRun } from '../activeRun';
-import { changeRun, currentRun } from '../runStore';
+import { changeRun, currentRun } from '../recording/runStore';
 import { isAutoPaused, runView, type RunView } from '../runView';
 
 function outlineOf(run: ActiveSession | null) {

@@ -6,8 +6,8 @@ import { useSettings } from '../../../context/useRecords';
 import { useSave } from '../../../context/useSave';
 import type { LocationAccess } from '../../../services';
 import { Notice, Row, Text } from '../../../ui';
-import { GpsBadge } from '../GpsBadge';
-import { isObstacle, LocationNotice } from '../LocationNotice';
+import { GpsBadge } from '../location/GpsBadge';
+import { isObstacle, LocationNotice } from '../location/LocationNotice';
 
 /** Says whether an outdoor run will be measured, and if not, what would mend that. */
 export function GpsReadiness({ access }: { access: LocationAccess | undefined }) {

@@ -4,8 +4,8 @@ import { useToday } from '../../../context/useClock';
 import { useTrainee } from '../../../context/useRecords';
 import { Card, Divider, Row, Text } from '../../../ui';
 import { guideFor, type RunChoices } from '../activeRun';
-import { StepList } from '../StepList';
-import { StepProfile } from '../StepProfile';
+import { StepList } from '../guidance/StepList';
+import { StepProfile } from '../guidance/StepProfile';
 
 interface StepsAheadProps extends Pick<RunChoices, 'mode' | 'usesGps'> {
   target: RunTarget;

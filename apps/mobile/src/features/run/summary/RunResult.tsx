@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useSettings } from '../../../context/useRecords';
 import { spacing } from '../../../theme/tokens';
 import { Button, Card, Divider, Notice, Stack, Text } from '../../../ui';
-import { RouteCanvas } from '../RouteCanvas';
-import { RunSizeInputs } from '../RunSizeInputs';
-import { RunStats } from '../RunStats';
 import { LostTime } from './LostTime';
+import { RouteCanvas } from './RouteCanvas';
+import { RunSizeInputs } from './RunSizeInputs';
+import { RunStats } from './RunStats';
 import type { RunSizeForm } from './useRunSize';
 
 interface RunResultProps {

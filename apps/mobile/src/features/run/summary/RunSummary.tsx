@@ -6,10 +6,10 @@ import { Button, Screen, ScreenHeader } from '../../../ui';
 import { NewRecords } from '../../session/NewRecords';
 import { NotesField } from '../../session/NotesField';
 import { useSessionEdit } from '../../session/savedSession';
-import { EffortPicker } from '../EffortPicker';
-import { SplitsCard } from '../SplitsCard';
 import { DoubtDialog } from './DoubtDialog';
+import { EffortPicker } from './EffortPicker';
 import { MeasuredResult, TypedResult } from './RunResult';
+import { SplitsCard } from './SplitsCard';
 import { useRunSize } from './useRunSize';
 
 /** The run is in history before this opens, and each change here is saved as it is made. */

@@ -11,9 +11,9 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSettings } from '../../../context/useRecords';
+import { useOnLeaving } from '../../forms/useOnLeaving';
 import { useSessionEdit } from '../../session/savedSession';
-import { useOnLeaving } from '../../session/useOnLeaving';
-import { runSizeFieldsOf, runSizeSchema } from '../runSizeFields';
+import { runSizeFieldsOf, runSizeSchema } from './runSizeFields';
 
 export type RunSizeForm = ReturnType<typeof useRunSize>;
 

@@ -5,7 +5,7 @@ import { useTrainee } from '../../../context/useRecords';
 import { Button, Row, Text, useLargeText } from '../../../ui';
 import { currentSet, totalSetsDone } from '../currentSet';
 import { wouldBeDoubleTap } from '../doubleTap';
-import { RpeBar } from '../RpeBar';
+import { RpeBar } from '../sets/RpeBar';
 import { usePlayer } from './PlayerContext';
 
 interface PlayerFooterProps {

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useAccount, useServices } from '../../../context/AppContext';
 import { useTrainee } from '../../../context/useRecords';
-import { useOnLeaving } from '../../session/useOnLeaving';
+import { useOnLeaving } from '../../forms/useOnLeaving';
 import { plannedAim, type CurrentSet } from '../currentSet';
 import { holdOf, secondsHeld } from '../hold';
 import { isLikelyTypo } from '../likelyTypo';

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 
 import { useSettings } from '../../../context/useRecords';
 import { Field, NumberGrid } from '../../../ui';
-import { FormSheet } from '../../exercises/FormSheet';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { FormSheet } from '../../forms/FormSheet';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { isLikelyTypo } from '../likelyTypo';
 import { setFieldsOf, setFieldsSchema } from '../setFields';
 import { TypoDialog } from '../sets/TypoDialog';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
 import { BottomSheet, Button, Row, useLargeText } from '../../../ui';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { PainAdvice, PainAreaChips } from '../../session/painParts';
 import { setsLeft, type ShownLift } from '../currentSet';
 import { easierOn } from '../pain';

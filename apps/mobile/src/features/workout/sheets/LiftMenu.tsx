@@ -1,5 +1,5 @@
 import { BottomSheet, ListGroup, ListRow } from '../../../ui';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { setsLeft, type ShownLift } from '../currentSet';
 import { usePlayer } from '../player/PlayerContext';
 import { takesRecentBest } from './RecentBestSheet';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useTrainee } from '../../../context/useRecords';
 import { Input } from '../../../ui';
-import { FormSheet } from '../../exercises/FormSheet';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { FormSheet } from '../../forms/FormSheet';
+import { useSheetAction } from '../../forms/useSheetAction';
 import type { ShownLift } from '../currentSet';
 import { usePlayer } from '../player/PlayerContext';
 

@@ -13,8 +13,8 @@ import { useAccount, useServices } from '../../../context/AppContext';
 import { useTrainee } from '../../../context/useRecords';
 import { Text } from '../../../ui';
 import { changedPreference } from '../../exercises/liftPreferences';
-import { FormSheet } from '../../exercises/FormSheet';
-import { useSheetAction } from '../../exercises/useSheetAction';
+import { FormSheet } from '../../forms/FormSheet';
+import { useSheetAction } from '../../forms/useSheetAction';
 import { setFieldsSchema } from '../setFields';
 import { SetFormFields } from './SetFormFields';
 

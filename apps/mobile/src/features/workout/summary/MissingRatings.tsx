@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTrainee } from '../../../context/useRecords';
 import { Card, SectionHeader, Stack, Text } from '../../../ui';
 import { useSessionEdit } from '../../session/savedSession';
-import { RpeBar } from '../RpeBar';
+import { RpeBar } from '../sets/RpeBar';
 import { rated, ratingOf, unratedIn } from './ratings';
 
 /** Asks once for each lift. A question stays once it is answered, so the answer can be changed. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useAccount, useServices } from '../../context/AppContext';
-import { useActiveSession } from '../session/useActiveSession';
+import { useAccount, useServices } from '../../../context/AppContext';
+import { useActiveSession } from '../../session/useActiveSession';
 import { catchUpRun } from './recorder';
 
 const TICK_MS = 500;

@@ -6,8 +6,8 @@ import {
   type Fix,
 } from '@plimsoll/training';
 
-import type { ActiveRun } from './activeRun';
-import { stepProgressAt } from './runView';
+import type { ActiveRun } from '../activeRun';
+import { stepProgressAt } from '../runView';
 
 /** A straight line across a shorter silence is close enough to the way that was run. */
 const LEAST_GAP_SEC = 60;

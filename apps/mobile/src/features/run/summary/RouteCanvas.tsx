@@ -4,10 +4,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline, Text as SvgText } from 'react-native-svg';
 
-import { useAccount } from '../../context/AppContext';
-import { useSettings } from '../../context/useRecords';
-import { colors, fontFamilies, spacing, tones } from '../../theme/tokens';
-import { Notice } from '../../ui';
+import { useAccount } from '../../../context/AppContext';
+import { useSettings } from '../../../context/useRecords';
+import { colors, fontFamilies, spacing, tones } from '../../../theme/tokens';
+import { Notice } from '../../../ui';
 
 const HEIGHT = 168;
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useServices } from '../../context/AppContext';
-import { useAction } from '../../context/useAction';
+import { useServices } from '../../../context/AppContext';
+import { useAction } from '../../../context/useAction';
 
 /** Checked again whenever the app comes to the front, as it does on the way back from Settings. */
 export function useLocationAccess() {

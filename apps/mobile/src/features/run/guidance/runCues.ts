@@ -1,7 +1,7 @@
 import { clockZero, isPaused, splitCue, stepCue, type RunCue } from '@plimsoll/training';
 
-import type { ActiveRun } from './activeRun';
-import { runView } from './runView';
+import type { ActiveRun } from '../activeRun';
+import { runView } from '../runView';
 
 export function cueForStep({ steps, unit, best5kSec }: ActiveRun, index: number): RunCue {
   return stepCue(steps[index], unit, best5kSec);

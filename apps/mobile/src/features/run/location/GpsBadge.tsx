@@ -1,6 +1,6 @@
 import type { GpsQuality } from '@plimsoll/training';
 
-import { Badge } from '../../ui';
+import { Badge } from '../../../ui';
 
 const LOOKS = {
   searching: { label: 'Finding GPS', tone: 'hold', icon: undefined },

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme/tokens';
-import { Row, surfaces, Text, Touchable } from '../../ui';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+import { Row, surfaces, Text, Touchable } from '../../../ui';
 
 const EASY = { range: '1–5', word: 'Easier', ratings: [1, 2, 3, 4, 5] };
 const HARD = { range: '6–10', word: 'Harder', ratings: [6, 7, 8, 9, 10] };

@@ -1,8 +1,8 @@
 import type { Settings } from '@plimsoll/training';
 
-import { useSettings } from '../../context/useRecords';
-import { useSave } from '../../context/useSave';
-import { ListGroup, ToggleRow } from '../../ui';
+import { useSettings } from '../../../context/useRecords';
+import { useSave } from '../../../context/useSave';
+import { ListGroup, ToggleRow } from '../../../ui';
 
 export function CueToggles() {
   const settings = useSettings();

@@ -12,7 +12,7 @@ import {
 import { secondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { distanceFigure } from './runWords';
+import { distanceFigure } from '../runWords';
 
 export interface RunSizeFields {
   distance: string;

@@ -1,7 +1,7 @@
 import type { Control, FieldPath } from 'react-hook-form';
 
-import { useSettings } from '../../context/useRecords';
-import { FormInput, Row } from '../../ui';
+import { useSettings } from '../../../context/useRecords';
+import { FormInput, Row } from '../../../ui';
 import type { RunSizeFields } from './runSizeFields';
 
 interface RunSizeInputsProps<Typed extends RunSizeFields, Parsed> {

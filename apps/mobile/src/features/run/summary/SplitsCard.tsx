@@ -7,9 +7,9 @@ import {
 } from '@plimsoll/training';
 import { StyleSheet, View } from 'react-native';
 
-import { useSettings } from '../../context/useRecords';
-import { radii, spacing, tones } from '../../theme/tokens';
-import { Card, Row, Text } from '../../ui';
+import { useSettings } from '../../../context/useRecords';
+import { radii, spacing, tones } from '../../../theme/tokens';
+import { Card, Row, Text } from '../../../ui';
 
 /** A run with no whole split, or with a typed distance, draws nothing. */
 export function SplitsCard({ session }: { session: RunSession }) {

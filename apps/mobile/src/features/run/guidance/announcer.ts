@@ -1,11 +1,11 @@
 import { isPaused } from '@plimsoll/training';
 
-import type { Account } from '../../context/account';
-import type { Services, Unsubscribe } from '../../services';
-import type { ActiveRun } from './activeRun';
+import type { Account } from '../../../context/account';
+import type { Services, Unsubscribe } from '../../../services';
+import type { ActiveRun } from '../activeRun';
+import { asRun } from '../recording/runStore';
+import { isAutoPaused } from '../runView';
 import { cuesBetween } from './runCues';
-import { asRun } from './runStore';
-import { isAutoPaused } from './runView';
 
 /** A pause is said too, since one made in a pocket would otherwise go unnoticed. */
 function wordsBetween(before: ActiveRun | null, run: ActiveRun): string[] {

@@ -2,11 +2,11 @@ import { daysBetween } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useToday } from '../../context/useClock';
-import { useRecords } from '../../context/useRecords';
-import { spacing } from '../../theme/tokens';
-import { ListRow, Stack, surfaces } from '../../ui';
-import { useActiveSession } from '../session/useActiveSession';
+import { useToday } from '../../../context/useClock';
+import { useRecords } from '../../../context/useRecords';
+import { spacing } from '../../../theme/tokens';
+import { ListRow, Stack, surfaces } from '../../../ui';
+import { useActiveSession } from '../../session/useActiveSession';
 
 const ASKS_FOR_DAYS = 1;
 

@@ -1,7 +1,7 @@
-import type { Account } from '../../context/account';
-import type { App } from '../../context/createApp';
+import type { Account } from '../../../context/account';
+import type { App } from '../../../context/createApp';
+import { announceCues } from '../guidance/announcer';
 import { withFixes, withTimePassed } from './advanceRun';
-import { announceCues } from './announcer';
 import { createGpsSwitch } from './gpsSwitch';
 import { changeRunUnsaved, currentRun, saveRunIfDue } from './runStore';
 

@@ -1,8 +1,8 @@
 import type { RunSession } from '@plimsoll/training';
 
-import { useSettings } from '../../context/useRecords';
-import { Row, Stat } from '../../ui';
-import { sessionStats } from '../session/sessionStats';
+import { useSettings } from '../../../context/useRecords';
+import { Row, Stat } from '../../../ui';
+import { sessionStats } from '../../session/sessionStats';
 
 /** A saved run's distance, time and pace, in a row for a card. */
 export function RunStats({ session }: { session: RunSession }) {

@@ -1,6 +1,6 @@
-import { useServices } from '../../context/AppContext';
-import type { LocationAccess } from '../../services';
-import { Notice } from '../../ui';
+import { useServices } from '../../../context/AppContext';
+import type { LocationAccess } from '../../../services';
+import { Notice } from '../../../ui';
 
 const OBSTACLES = {
   denied: { title: 'Location is not allowed', remedy: 'Allow it in Settings' },

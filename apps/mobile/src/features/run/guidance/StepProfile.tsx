@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, tones } from '../../theme/tokens';
-import { Row } from '../../ui';
-import type { RunGuide } from './activeRun';
+import { spacing, tones } from '../../../theme/tokens';
+import { Row } from '../../../ui';
+import type { RunGuide } from '../activeRun';
 import { blockOf } from './stepBlocks';
 
 const FULL_HEIGHT = 40;

@@ -9,9 +9,9 @@ import {
   type RunStep,
 } from '@plimsoll/training';
 
-import { hurting } from '../session/openSession';
-import type { ActiveRun } from './activeRun';
-import { stepProgressAt } from './runView';
+import { hurting } from '../../session/openSession';
+import type { ActiveRun } from '../activeRun';
+import { stepProgressAt } from '../runView';
 
 /** Ends the current step here. `revise` is given what was left of it, and the steps after it. */
 function withStepsLeft(

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useSettings } from '../../context/useRecords';
-import { useSave } from '../../context/useSave';
-import { spacing } from '../../theme/tokens';
-import { ToggleRow } from '../../ui';
+import { useSettings } from '../../../context/useRecords';
+import { useSave } from '../../../context/useSave';
+import { spacing } from '../../../theme/tokens';
+import { ToggleRow } from '../../../ui';
 import { isObstacle, LocationNotice } from './LocationNotice';
 import { useLocationAccess } from './useLocationAccess';
 

@@ -1,6 +1,6 @@
 import { timedStep, type RunStep, type StepEffort } from '@plimsoll/training';
 
-import type { RunGuide } from './activeRun';
+import type { RunGuide } from '../activeRun';
 
 const HEIGHTS: Record<StepEffort, number> = { walk: 0.3, gentle: 0.4, easy: 0.7, fast: 1 };
 

@@ -1,10 +1,10 @@
 import { pausedSince } from '@plimsoll/training';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Account } from '../../context/account';
-import type { Services, Unsubscribe } from '../../services';
-import { createQueue } from '../../store/queue';
-import type { ActiveRun } from './activeRun';
+import type { Account } from '../../../context/account';
+import type { Services, Unsubscribe } from '../../../services';
+import { createQueue } from '../../../store/queue';
+import type { ActiveRun } from '../activeRun';
 import { currentRun } from './runStore';
 
 /** A run paused for longer has been forgotten, and should not flatten the battery. */

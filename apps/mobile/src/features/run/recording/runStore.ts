@@ -1,6 +1,6 @@
-import type { Account } from '../../context/account';
-import type { ActiveSession } from '../session/activeSession';
-import type { ActiveRun } from './activeRun';
+import type { Account } from '../../../context/account';
+import type { ActiveSession } from '../../session/activeSession';
+import type { ActiveRun } from '../activeRun';
 
 const SAVE_EVERY_MS = 10_000;
 /** About a kilometre. It bounds the write that is made every few seconds. */

@@ -1,8 +1,8 @@
 import { groupBy, stepAim, stepLength, stepName } from '@plimsoll/training';
 
-import { Row, Stack, Text } from '../../ui';
-import type { RunGuide } from './activeRun';
-import { beltSpeed } from './runWords';
+import { Row, Stack, Text } from '../../../ui';
+import type { RunGuide } from '../activeRun';
+import { beltSpeed } from '../runWords';
 
 /** A run's steps and their paces. Steps that repeat are told once, with their count. */
 export function StepList({ guide, onTreadmill }: { guide: RunGuide; onTreadmill?: boolean }) {

@@ -1,4 +1,4 @@
-import { NumberGrid, SectionHeader, Stack, Text } from '../../ui';
+import { NumberGrid, SectionHeader, Stack, Text } from '../../../ui';
 
 const EFFORTS = [
   { upTo: 2, words: 'Very easy' },

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { ActiveRun } from './activeRun';
-import { isAutoPaused } from './runView';
+import type { ActiveRun } from '../activeRun';
+import { isAutoPaused } from '../runView';
 
 /** After a longer one the run was left open, and nobody was running. */
 const LONGEST_TO_GIVE_BACK_MS = 4 * millisecondsInHour;

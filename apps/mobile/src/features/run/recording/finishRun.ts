@@ -8,9 +8,9 @@ import {
   type TrackSummary,
 } from '@plimsoll/training';
 
-import type { Account } from '../../context/account';
-import { closeSession } from '../session/openSession';
-import type { ActiveRun } from './activeRun';
+import type { Account } from '../../../context/account';
+import { closeSession } from '../../session/openSession';
+import type { ActiveRun } from '../activeRun';
 import { gapUntil, withTimePassed } from './advanceRun';
 import { secondsLostToAutoPause } from './autoPause';
 
