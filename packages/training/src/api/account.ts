@@ -37,7 +37,9 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, NOT_AN_ADDRESS)
-  .pipe(z.email(NOT_AN_ADDRESS));
+  // What a browser's e-mail field takes, so long as the domain has an ending.
+  .regex(/\.[^.@]{2,}$/, NOT_AN_ADDRESS)
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: NOT_AN_ADDRESS }));
 
 /** POST /auth/email */
 export const codeRequestSchema = z.object({ email: emailSchema });
