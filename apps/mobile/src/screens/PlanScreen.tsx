@@ -1,11 +1,10 @@
-import { groupBy, pauseOn } from '@plimsoll/training';
+import { groupBy, isWaiting, pauseOn } from '@plimsoll/training';
 import { useState } from 'react';
 
 import { PauseSheet } from '../features/plan/PauseSheet';
 import { PlanWeek } from '../features/plan/PlanWeek';
 import { ProgramNotes } from '../features/plan/ProgramNotes';
 import { usePlan } from '../features/plan/usePlan';
-import { isWaiting } from '../features/plan/week';
 import type { ScreenProps } from '../navigation/types';
 import { ListGroup, ListRow, Screen, ScreenHeader, Stack } from '../ui';
 

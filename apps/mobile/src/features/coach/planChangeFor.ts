@@ -1,10 +1,9 @@
-import { exerciseById, liftName, type CoachChange } from '@plimsoll/training';
+import { exerciseById, isWaiting, liftName, type CoachChange } from '@plimsoll/training';
 
 import { changedPreference, preferenceFor } from '../exercises/liftPreferences';
 import type { PlanChange } from '../plan/planChange';
 import { move, pause, skip } from '../plan/scheduleChanges';
 import type { Plan } from '../plan/usePlan';
-import { isWaiting } from '../plan/week';
 import { fitInto, goEasier, swapLift, trainWith } from '../today/dayChanges';
 
 function swapForGood({ trainee }: Plan, from: string, to: string): PlanChange {

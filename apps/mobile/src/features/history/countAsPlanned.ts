@@ -1,4 +1,5 @@
 import {
+  isWaiting,
   planCalendar,
   project,
   type Day,
@@ -6,8 +7,6 @@ import {
   type Session,
   type Trainee,
 } from '@plimsoll/training';
-
-import { isWaiting } from '../plan/week';
 
 /** The next week's worth of the plan's sessions that are neither done nor skipped. */
 export function openSessions(trainee: Trainee, today: Day): PlannedSession[] {

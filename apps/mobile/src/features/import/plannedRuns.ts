@@ -1,7 +1,11 @@
 import type { FoundRun, FoundSession } from '@plimsoll/interchange';
-import { groupBy, planCalendar, type PlannedSession, type Trainee } from '@plimsoll/training';
-
-import { isWaiting } from '../plan/week';
+import {
+  groupBy,
+  isWaiting,
+  planCalendar,
+  type PlannedSession,
+  type Trainee,
+} from '@plimsoll/training';
 
 export interface PlannedRun {
   run: FoundRun;

@@ -1,4 +1,10 @@
-import { capitalised, formatMinutes, pauseOn, type CalendarEntry } from '@plimsoll/training';
+import {
+  capitalised,
+  formatMinutes,
+  isWaiting,
+  pauseOn,
+  type CalendarEntry,
+} from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, ListRow } from '../../ui';
@@ -6,7 +12,6 @@ import { dayName, describeSize } from './planWords';
 import { previewOf } from './preview';
 import { SessionTile } from './SessionTile';
 import type { Plan } from './usePlan';
-import { isWaiting } from './week';
 
 /** One session of the plan. It opens what was done, or else a preview. */
 export function PlanRow({ plan, entry }: { plan: Plan; entry: CalendarEntry }) {

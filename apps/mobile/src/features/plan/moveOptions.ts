@@ -1,5 +1,6 @@
 import {
   canMoveTo,
+  isWaiting,
   moveWarning,
   shiftDay,
   type CalendarEntry,
@@ -8,7 +9,6 @@ import {
 } from '@plimsoll/training';
 
 import type { Plan } from './usePlan';
-import { isWaiting } from './week';
 
 const DAYS_OFFERED = 7;
 const MOST_DAYS_EARLIER = 3;

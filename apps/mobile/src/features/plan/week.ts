@@ -1,4 +1,5 @@
 import {
+  isWaiting,
   mondayOf,
   pauseOn,
   shiftDay,
@@ -33,10 +34,6 @@ export function thisWeek({ trainee, calendar, today }: Plan): WeekDay[] {
       paused,
     };
   });
-}
-
-export function isWaiting({ status }: CalendarEntry): boolean {
-  return status === 'next' || status === 'upcoming';
 }
 
 export function finishedOn({ sessions }: Trainee, day: Day): Session[] {

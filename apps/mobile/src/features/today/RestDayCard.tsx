@@ -1,7 +1,6 @@
-import type { CalendarEntry } from '@plimsoll/training';
+import { isWaiting, type CalendarEntry } from '@plimsoll/training';
 
 import type { Plan } from '../plan/usePlan';
-import { isWaiting } from '../plan/week';
 import { StatusCard } from './StatusCard';
 import { whenNext } from './waitingWords';
 

@@ -1,4 +1,5 @@
 import {
+  isWaiting,
   NORMAL_CHECK_IN,
   prescribe,
   shiftDay,
@@ -10,7 +11,6 @@ import {
 
 import { asIfCheckedIn } from '../checkIn/checkInOf';
 import type { Plan } from '../plan/usePlan';
-import { isWaiting } from '../plan/week';
 
 /** Any further ahead, the rules would take the days not yet trained for time off. */
 const MOST_DAYS_AHEAD = 7;

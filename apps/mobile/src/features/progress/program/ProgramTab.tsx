@@ -1,9 +1,8 @@
-import { formatDay, pauseOn, PROGRAM_WEEKS, reviewProgram } from '@plimsoll/training';
+import { formatDay, isWaiting, pauseOn, PROGRAM_WEEKS, reviewProgram } from '@plimsoll/training';
 
 import { ProgressSegments, Quantity, Row, Stack, Text } from '../../../ui';
 import { Improvements } from '../../plan/Improvements';
 import { usePlan } from '../../plan/usePlan';
-import { isWaiting } from '../../plan/week';
 import { TabPage } from '../TabPage';
 import { Adaptations } from './Adaptations';
 import { ProgramGrid } from './ProgramGrid';

@@ -1,4 +1,5 @@
 import {
+  isWaiting,
   NORMAL_CHECK_IN,
   planCalendar,
   prescribe,
@@ -9,7 +10,6 @@ import {
 } from '@plimsoll/training';
 
 import { asIfCheckedIn } from '../../checkIn/checkInOf';
-import { isWaiting } from '../../plan/week';
 
 /** Two weeks of the fullest schedule, within which every main lift comes round. */
 const SESSIONS_AHEAD = 12;
