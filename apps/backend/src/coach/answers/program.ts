@@ -8,7 +8,7 @@ import {
   type CalendarEntry,
 } from '@plimsoll/training';
 
-import { type Answer, type Asked } from './answer';
+import type { Answer, Asked } from './answer';
 import { SESSION_NOUNS } from './sessionKinds';
 import { calendarFacts, NO_RUNS, waiting, withNumbers } from './upcoming';
 import { onDay, paragraphs, sentences } from './wording';

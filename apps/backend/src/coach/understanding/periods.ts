@@ -41,6 +41,8 @@ const MONTH_NAMES =
 export const MONTH_WORDS = MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).concat('sept');
 const MONTH = `(${MONTH_WORDS.join('|')})\\b`;
 const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
+/** "The 3rd", but not "the 3rd set". */
+const LONE_ORDINAL = 'the (\\d{1,2})(?:st|nd|rd|th)(?= to| and| instead| please| \\.|$)';
 const YEAR = '(20[1-9]\\d)';
 /** "May" and "mar" are other words too, so they are months only after one of these. */
 const BEFORE_MONTH = '(?<=\\b(?:in|for|during|since|from|about|and|than|vs) )';
@@ -106,6 +108,13 @@ function dateOf([date, month = '', year]: Parts, today: Day, tense: Tense): Day 
   return monthOf(thisYears) < monthOf(today) ? inYear(yearOf(today) + 1) : thisYears;
 }
 
+/** `the 15th`, in the month that puts it on the right side of today. */
+function nearestOrdinal(date: number, today: Day, tense: Tense): Day {
+  const monthsAgo = (months: number) => shiftDay(monthBefore(today, months).from, date - 1);
+  if (tense === 'past') return monthsAgo(monthsAgo(0) > today ? 1 : 0);
+  return monthsAgo(monthsAgo(0) < today ? -1 : 0);
+}
+
 function phrasesOn(today: Day, tense: Tense): Phrase[] {
   const daysIn = (count?: string, unit = 'day') => countOf(count) * (DAYS_IN[unit] ?? 1);
   const date = (...parts: Parts) => dateOf(parts, today, tense);
@@ -152,6 +161,7 @@ function phrasesOn(today: Day, tense: Tense): Phrase[] {
     [`${MONTH} ${YEAR}`, month],
     [`${BEFORE_MONTH}${MONTH}`, month],
     [PLAIN_MONTH, month],
+    [LONE_ORDINAL, (day) => oneDay(nearestOrdinal(Number(day), today, tense))],
     [YEAR, (year) => wholeYear(Number(year))],
     ...WEEKDAY_NAMES.map((name, index): Phrase => [
       `(?:(last|next) )?${name}(?! \\d+ ${MONTH})`,
