@@ -1,7 +1,7 @@
 import { aWorkout } from '../../dev/sample';
 import { aNewEmail } from '../support/phones';
 import { aSyncedPhone, sessionIdsIn } from './support/phone';
-import { loseAccount, recordsOnServer, revokeTokens } from './support/server';
+import { backUp, loseAccount, recordsOnServer, revokeTokens } from './support/server';
 import { ONBOARDED, send, startWorkout } from './support/training';
 
 const syncUntilRefused = (phone) => phone.sync().catch(() => undefined);
@@ -104,4 +104,17 @@ test("the next user finds none of the last one's replies in the cache", async ()
   phone.email = aNewEmail();
   await phone.signIn();
   expect(phone.app.queryClient.getQueryData(['coach'])).toBeUndefined();
+});
+
+test('signing out just after a restore keeps the only copy of a workout', async () => {
+  const phone = await aSyncedPhone();
+  const restore = await backUp(phone.userId);
+  await phone.save(aWorkout({ id: 'lost' }));
+  await phone.sync();
+  await restore();
+
+  await phone.app.auth.signOut(phone.account);
+  await phone.signIn();
+  await phone.sync();
+  expect(sessionIdsIn(await recordsOnServer(phone.userId))).toEqual(['lost']);
 });

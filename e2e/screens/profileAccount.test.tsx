@@ -1,6 +1,6 @@
 import { openRun } from '@plimsoll/mobile/src/features/run/activeRun';
 import { planned } from '@plimsoll/mobile/src/features/workout/__tests__/workouts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { signInThroughInbox } from '../../dev/fakes/testLogin';
 import { aTrainee, aWorkout, entriesOf } from '../../dev/sample';
@@ -66,7 +66,7 @@ describe('signing out', () => {
     const { phone } = await openProfile();
     await tap('Sign out');
     await screen.findByText(WELCOME);
-    expect(await phone.storage.getAllKeys()).toEqual([]);
+    await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
   });
 
   test('it warns of unsent work, which is there at the next sign-in', async () => {

@@ -26,7 +26,8 @@ export const PRIVACY_PAGE = page(
 
   <h2>On your phone</h2>
   <p>The app keeps a copy of your training, so that it works offline. Signing out removes that copy,
-  unless some of it has not synced: it then stays until you sign in there again or remove the app.
+  unless you are offline or some of it has not synced: it then stays until you sign in there again
+  or remove the app.
   A file that you export goes only where you send it.</p>
 
   <h2>Who else sees it</h2>

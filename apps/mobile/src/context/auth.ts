@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { createQueue } from '../store/queue';
 import { checkStorageWorks, dropUnreadable } from '../store/repair';
 import { createUserStorage } from '../store/userStorage';
+import { serverKnowsMark } from '../sync/pullChanges';
 import { openAccount, type Account } from './account';
 import type { Refusal } from './refusals';
 
@@ -58,9 +59,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
       if (!signedInTo(account)) return;
       await account.close();
       // The credentials go last, so that a wipe that is cut short is told again to finish.
-      if (cause === 'deleted' || (cause === 'chosen' && !account.hasUnsentWork())) {
-        await account.wipe();
-      }
+      if (cause === 'deleted') await account.wipe();
       services.files.removeCopies();
       await credentials.clear();
       show({ status: 'signedOut', cause });
@@ -103,12 +102,19 @@ export function createAuth(services: Services, queryClient: QueryClient) {
         await enterStored();
       }).catch(fail),
 
-    /** Unsent work stays on the phone for this user's next sign-in. */
+    /** The training stays for this user's next sign-in, unless the server is sure to hold it all. */
     async signOut(account: Account): Promise<void> {
       // The token may by now be the next user's.
       if (!signedInTo(account)) return;
       const api = createApi(services.network, await services.tokenStore.read());
       await leave(account, 'chosen');
+
+      const signedOut = state.getState();
+      if (!account.hasUnsentWork() && (await serverKnowsMark(account.records.replica, api))) {
+        await inTurn(async () => {
+          if (state.getState() === signedOut) await account.wipe();
+        });
+      }
       // Signing out must work offline too. The only copy of the token is gone either way.
       void api('POST', '/auth/sign-out').catch(() => undefined);
     },

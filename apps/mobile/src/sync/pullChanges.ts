@@ -12,6 +12,14 @@ function nextPagePath(replica: Replica): string {
   return `/sync?${query}`;
 }
 
+/** False where the server cannot be asked, or has lost changes to a restore. */
+export function serverKnowsMark(replica: Replica, api: Api): Promise<boolean> {
+  return api('GET', nextPagePath(replica)).then(
+    () => true,
+    () => false,
+  );
+}
+
 export async function pullChanges(replica: Replica, api: Api, clock: Clock): Promise<void> {
   if (replica.index().pullAgain) await replica.changeIndex({ pullAgain: false, cursor: null });
 
