@@ -44,24 +44,15 @@ export const isRunner = ({ goal, runsNow }: Pick<ProfileFields, 'goal' | 'runsNo
 const weeklyKmOf = ({ weeklyDistance, distanceUnit }: ProfileFields) =>
   toKm(parseDecimal(weeklyDistance) ?? 0, distanceUnit);
 
-function checkRunning(fields: ProfileFields, context: z.RefinementCtx): void {
-  const refuse = (field: keyof ProfileFields, message: string) =>
-    context.addIssue({ code: 'custom', path: [field], message });
-
-  if (includesRunning(fields.goal) && !fields.runsNow) refuse('runsNow', 'Say whether you run now');
-  if (!isRunner(fields)) return;
-
+function distanceProblem(fields: ProfileFields): string | undefined {
   const km = weeklyKmOf(fields);
-  if (km === 0) {
-    refuse('weeklyDistance', 'Enter a distance, like 15');
-  } else if (!weeklyRunKm.safeParse(km).success) {
-    const most = formatDistance(weeklyRunKm.maxValue ?? km, fields.distanceUnit, 0);
-    refuse('weeklyDistance', `Enter at most ${most}`);
-  }
-  if (fields.recent5k.trim() && !recent5kSec.safeParse(parseClock(fields.recent5k)).success) {
-    refuse('recent5k', 'Enter a 5 km time, like 27:30');
-  }
+  if (km === 0) return 'Enter a distance, like 15';
+  if (weeklyRunKm.safeParse(km).success) return undefined;
+  return `Enter at most ${formatDistance(weeklyRunKm.maxValue ?? km, fields.distanceUnit, 0)}`;
 }
+
+const isBlankOr5kTime = (text: string) =>
+  text.trim() === '' || recent5kSec.safeParse(parseClock(text)).success;
 
 /** Answers to questions that are no longer asked, such as a lifter's running, are left out. */
 export function answersOf(fields: ProfileFields): ProfileAnswers {
@@ -76,8 +67,25 @@ export function answersOf(fields: ProfileFields): ProfileAnswers {
   };
 }
 
-// Without `when`, zod would hold this check back until the later steps had their answers too.
-export const profileFieldsSchema = fieldsSchema.superRefine(checkRunning, { when: () => true });
+// Without this, zod would hold a check back until the later steps had their answers too.
+const when = () => true;
+
+export const profileFieldsSchema = fieldsSchema
+  .refine(({ goal, runsNow }) => !includesRunning(goal) || runsNow, {
+    path: ['runsNow'],
+    error: 'Say whether you run now',
+    when,
+  })
+  .refine((fields) => !isRunner(fields) || !distanceProblem(fields), {
+    path: ['weeklyDistance'],
+    error: ({ input }) => distanceProblem(input as ProfileFields),
+    when,
+  })
+  .refine((fields) => !isRunner(fields) || isBlankOr5kTime(fields.recent5k), {
+    path: ['recent5k'],
+    error: 'Enter a 5 km time, like 27:30',
+    when,
+  });
 
 export function blankFields(units: Units): Partial<ProfileFields> {
   return {
