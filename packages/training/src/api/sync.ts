@@ -37,7 +37,10 @@ export const recordEnvelopeSchema = z.object({
   kind: z.enum(RECORD_KINDS),
   id: idSchema,
   day: daySchema.nullable(),
-  version: z.int32().min(1),
+  version: z
+    .int()
+    .min(1)
+    .max(2 ** 31 - 1),
   editId: idSchema,
   body: z.unknown(),
 });

@@ -4,7 +4,9 @@ import { WEIGHT_UNITS, type WeightUnit } from './vocabulary';
 
 export const MAX_PLATE_PAIRS = 12;
 
-export const weightSchema = z.number('Enter a weight from 0.25 to 250').min(0.25).max(250);
+const NOT_A_WEIGHT = 'Enter a weight from 0.25 to 250';
+
+export const weightSchema = z.number(NOT_A_WEIGHT).min(0.25, NOT_A_WEIGHT).max(250, NOT_A_WEIGHT);
 
 const rackSchema = (most: number) =>
   z
