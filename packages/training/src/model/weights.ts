@@ -8,6 +8,11 @@ const NOT_A_WEIGHT = 'Enter a weight from 0.25 to 250';
 
 export const weightSchema = z.number(NOT_A_WEIGHT).min(0.25, NOT_A_WEIGHT).max(250, NOT_A_WEIGHT);
 
+const pairsSchema = z
+  .int()
+  .min(1)
+  .max(MAX_PLATE_PAIRS, `List at most ${MAX_PLATE_PAIRS} pairs of one plate`);
+
 const rackSchema = (most: number) =>
   z
     .array(weightSchema)
@@ -19,7 +24,7 @@ export const weightsOwnedSchema = z.strictObject({
   unit: z.enum(WEIGHT_UNITS),
   bar: weightSchema,
   plates: z
-    .array(z.strictObject({ weight: weightSchema, pairs: z.int().min(1).max(MAX_PLATE_PAIRS) }))
+    .array(z.strictObject({ weight: weightSchema, pairs: pairsSchema }))
     .max(16, 'List at most 16 sizes of plate'),
   dumbbells: rackSchema(80),
   kettlebells: rackSchema(40),

@@ -82,3 +82,11 @@ test('a planned session cannot be moved to before its program', () => {
   const planned = aWorkout({ planned: aPlannedRef(1, 1) });
   expect(edit(planned, { day: '2026-01-04' })).toEqual(['day: Your program began on 4 Jan']);
 });
+
+test('a date in 1926 is refused beside the date', () => {
+  expect(edit(aRun(), { day: '1926-12-30' })).toEqual(['day: That is too long ago']);
+});
+
+test('an emptied title is the only thing that is marked', () => {
+  expect(edit(aRun(), { title: ' ' })).toEqual(['title: Give it a title']);
+});

@@ -74,6 +74,7 @@ function commonSchema(session: Session, { program }: Trainee, clock: Clock) {
       path: ['start'],
       error: 'That is in the future',
     })
+    .refine(({ startedAt }) => startedAt >= 0, { path: ['day'], error: 'That is too long ago' })
     .refine(({ day }) => !isInProgram || day === session.day || day >= program.startDate, {
       path: ['day'],
       error: `Your program began on ${formatDay(program.startDate, 'd MMM')}`,

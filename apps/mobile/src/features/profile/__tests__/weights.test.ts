@@ -1,4 +1,4 @@
-import { DEFAULT_WEIGHTS } from '@plimsoll/training';
+import { DEFAULT_WEIGHTS, weightsOwnedSchema } from '@plimsoll/training';
 
 import { isStandardSet, withPairsAdded } from '../weights/weightChanges';
 import { oneWeightSchema, rangeSchema } from '../weights/weightFields';
@@ -37,4 +37,10 @@ test('a set that is changed and changed back is standard again', () => {
   const changed = withPairsAdded(DEFAULT_WEIGHTS.kg, 15, 1);
   expect(isStandardSet(changed)).toBe(false);
   expect(isStandardSet(withPairsAdded(changed, 15, -1))).toBe(true);
+});
+
+test('a thirteenth pair of one plate is refused', () => {
+  const [issue] = weightsOwnedSchema.safeParse(withPairsAdded(DEFAULT_WEIGHTS.kg, 25, 13)).error
+    .issues;
+  expect(issue.message).toBe('List at most 12 pairs of one plate');
 });
