@@ -33,7 +33,7 @@ export function sharedStats(session: SharedSession, units: Units): SharedStat[] 
   const lifted = formatNumber(fromKg(session.volumeKg, weightUnit));
   const work = [
     { label: 'Sets', value: formatNumber(session.sets) },
-    { label: 'Time', value: formatMinutes(session.durationSec) },
+    { label: 'Time', value: session.durationSec > 0 ? formatMinutes(session.durationSec) : '–' },
   ];
   if (session.volumeKg === 0) return work;
   return [{ label: 'Lifted', value: lifted, unit: weightUnit }, ...work];

@@ -28,7 +28,7 @@ function workoutStats(session: StrengthSession, unit: WeightUnit): SessionStat[]
     volumeKg > 0
       ? { label: 'Volume', value: formatNumber(fromKg(volumeKg, unit)), unit }
       : { label: 'Exercises', value: lifts.length },
-    { label: 'Time', value: formatClock(session.durationSec) },
+    { label: 'Time', value: session.durationSec > 0 ? formatClock(session.durationSec) : '–' },
     { label: 'Sets', value: lifts.flat().length },
   ];
 }

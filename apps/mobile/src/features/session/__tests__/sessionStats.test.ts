@@ -13,3 +13,8 @@ test('a lift that was only warmed up for is not counted as an exercise done', ()
   const workout = aWorkout({ lifts: [warmedUp, aLift('push-up', { loadKg: 0 })] });
   expect(sessionStats(workout, METRIC)[0]).toEqual({ label: 'Exercises', value: 1 });
 });
+
+test('a workout that was logged without a duration does not claim 0:00', () => {
+  const workout = aWorkout({ durationSec: 0 });
+  expect(sessionStats(workout, METRIC)[1]).toEqual({ label: 'Time', value: '–' });
+});
