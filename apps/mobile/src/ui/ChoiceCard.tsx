@@ -17,20 +17,17 @@ interface ChoiceCardProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** In place of the icon, such as a picture. */
   leading?: ReactNode;
-  /** Before the tick, such as a price. */
-  trailing?: ReactNode;
   tone?: Tone;
   selected: boolean;
 }
 
-/** One of several answers. Give it `role="checkbox"` where more than one may be chosen. */
+/** One of several answers. */
 export function ChoiceCard({
   title,
   subtitle,
   tag,
   icon,
   leading,
-  trailing,
   tone = 'accent',
   selected,
   style,
@@ -59,7 +56,6 @@ export function ChoiceCard({
           </Text>
         ) : null}
       </Stack>
-      {trailing}
       <Icon
         name={selected ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}

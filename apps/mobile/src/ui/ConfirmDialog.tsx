@@ -15,7 +15,6 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  loading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -27,7 +26,6 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive,
-  loading,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -45,7 +43,6 @@ export function ConfirmDialog({
             <Button
               label={confirmLabel}
               variant={destructive ? 'danger' : 'primary'}
-              loading={loading}
               onPress={onConfirm}
             />
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />

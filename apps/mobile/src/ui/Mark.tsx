@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import { colors, inkColor, tones, type Ink } from '../theme/tokens';
+import { colors, tones } from '../theme/tokens';
 
 const WIDTH = 120;
 const HEIGHT = 96;
@@ -15,17 +15,12 @@ interface MarkProps {
   size: number;
   /** How full of water the ring is, from 0 to 1. Without one it is the plain logo. */
   level?: number;
-  tone?: Ink;
   stroke?: keyof typeof STROKES;
 }
 
 /** A ship's load line: a ring with a bar through it. */
-export function Mark({
-  size,
-  level,
-  tone = level === undefined ? 'accent' : 'text',
-  stroke = level === undefined ? 'bold' : 'thin',
-}: MarkProps) {
+export function Mark({ size, level, stroke = level === undefined ? 'bold' : 'thin' }: MarkProps) {
+  const ink = level === undefined ? tones.accent.solid : colors.text;
   const barEnd = (WIDTH - STROKES[stroke]) / 2;
   return (
     <View aria-hidden>
@@ -35,7 +30,7 @@ export function Mark({
         viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
       >
         {level !== undefined && <Water level={level} />}
-        <G fill="none" stroke={inkColor(tone)} strokeWidth={STROKES[stroke]}>
+        <G fill="none" stroke={ink} strokeWidth={STROKES[stroke]}>
           <Circle r={RADIUS} />
           <Path d={`M${-barEnd} 0H${barEnd}`} strokeLinecap="round" />
         </G>

@@ -1,7 +1,7 @@
 import { clamp } from '@plimsoll/training';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones, type Tone } from '../theme/tokens';
+import { colors, radii, spacing, tones } from '../theme/tokens';
 import { Row } from './layout';
 
 interface ProgressSegmentsProps {
@@ -11,21 +11,17 @@ interface ProgressSegmentsProps {
   count: number;
   /** How many are full, where 1.5 half fills the second. Or each one's own share, from 0 to 1. */
   filled: number | readonly number[];
-  tone?: Tone;
 }
 
-export function ProgressSegments({ label, count, filled, tone = 'accent' }: ProgressSegmentsProps) {
+export function ProgressSegments({ label, count, filled }: ProgressSegmentsProps) {
   return (
     <Row accessible role="progressbar" aria-label={label} gap="xs">
       {Array.from({ length: count }, (_, index) => {
         const share = typeof filled === 'number' ? filled - index : (filled[index] ?? 0);
-        const fill = {
-          width: `${100 * clamp(share, 0, 1)}%`,
-          backgroundColor: tones[tone].solid,
-        } as const;
+        const length = { width: `${100 * clamp(share, 0, 1)}%` } as const;
         return (
           <View key={index} style={styles.segment}>
-            <View style={fill} />
+            <View style={[styles.fill, length]} />
           </View>
         );
       })}
@@ -42,4 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  fill: { backgroundColor: tones.accent.solid },
 });

@@ -5,6 +5,7 @@ import type { Account } from '../../context/account';
 import { useAccount, useApp, useUser } from '../../context/AppContext';
 import { useAction } from '../../context/useAction';
 import { ConfirmDialog } from '../../ui';
+import { SESSION_NOUNS } from '../history/sessionWords';
 
 interface Warning {
   title: string;
@@ -16,7 +17,7 @@ function warningFor(account: Account, email: string): Warning | null {
   const untilThen = `on this phone only, until you sign in here again as ${email}.`;
   if (session) {
     return {
-      title: `Your ${session.type === 'run' ? 'run' : 'workout'} is still open`,
+      title: `Your ${SESSION_NOUNS[session.type]} is still open`,
       message: `What you have done so far stays ${untilThen}`,
     };
   }

@@ -3,7 +3,7 @@ import type { Day } from '@plimsoll/training';
 import type { Tone } from '../../../theme/tokens';
 
 /** One bar or point. */
-export interface ChartMark {
+interface ChartMark {
   day: Day;
   /** In the trainee's units. */
   value: number;
