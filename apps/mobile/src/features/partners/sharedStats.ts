@@ -1,6 +1,5 @@
 import {
   formatClock,
-  formatMinutes,
   formatNumber,
   formatPace,
   fromKg,
@@ -8,6 +7,8 @@ import {
   type SharedSession,
   type Units,
 } from '@plimsoll/training';
+
+import { timeTaken } from '../history/sessionWords';
 
 interface SharedStat {
   label: string;
@@ -33,7 +34,7 @@ export function sharedStats(session: SharedSession, units: Units): SharedStat[] 
   const lifted = formatNumber(fromKg(session.volumeKg, weightUnit));
   const work = [
     { label: 'Sets', value: formatNumber(session.sets) },
-    { label: 'Time', value: session.durationSec > 0 ? formatMinutes(session.durationSec) : '–' },
+    { label: 'Time', value: timeTaken(session) ?? '–' },
   ];
   if (session.volumeKg === 0) return work;
   return [{ label: 'Lifted', value: lifted, unit: weightUnit }, ...work];

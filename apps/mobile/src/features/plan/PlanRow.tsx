@@ -1,13 +1,8 @@
-import {
-  capitalised,
-  formatMinutes,
-  isWaiting,
-  pauseOn,
-  type CalendarEntry,
-} from '@plimsoll/training';
+import { capitalised, isWaiting, pauseOn, type CalendarEntry } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, ListRow } from '../../ui';
+import { timeTaken } from '../history/sessionWords';
 import { dayName, describeSize } from './planWords';
 import { previewOf } from './preview';
 import { SessionTile } from './SessionTile';
@@ -22,7 +17,7 @@ export function PlanRow({ plan, entry }: { plan: Plan; entry: CalendarEntry }) {
   const hasNoDay = isWaiting(entry) && pauseOn(trainee.schedule, day);
   const when = hasNoDay ? 'Waiting' : capitalised(dayName(day, today));
   const size = session
-    ? formatMinutes(session.durationSec)
+    ? timeTaken(session)
     : describeSize(previewOf(plan, entry).prescription, trainee);
   const open = () =>
     session
@@ -32,7 +27,7 @@ export function PlanRow({ plan, entry }: { plan: Plan; entry: CalendarEntry }) {
   return (
     <ListRow
       title={planned.title}
-      subtitle={`${when} · ${size}`}
+      subtitle={size ? `${when} · ${size}` : when}
       leading={<SessionTile type={planned.type} />}
       badge={
         <>

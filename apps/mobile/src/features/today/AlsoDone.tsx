@@ -1,7 +1,7 @@
-import { formatMinutes } from '@plimsoll/training';
 import { useNavigation } from '@react-navigation/native';
 
 import { ListGroup, ListRow } from '../../ui';
+import { timeTaken } from '../history/sessionWords';
 import { SessionTile } from '../plan/SessionTile';
 import type { Plan } from '../plan/usePlan';
 import { finishedOn } from '../plan/week';
@@ -21,7 +21,7 @@ export function AlsoDone({ plan, state }: { plan: Plan; state: TodayState }) {
           key={id}
           title={title}
           leading={<SessionTile type={type} />}
-          value={formatMinutes(durationSec)}
+          value={timeTaken({ durationSec })}
           onPress={() => navigation.navigate('SessionDetail', { sessionId: id })}
         />
       ))}
