@@ -259,7 +259,7 @@ describe('the preview of a run in week 8', () => {
     );
 
   test('is named for the surges that it will have by then', () => {
-    expect(preview([]).title).toBe('Easy run with surges');
+    expect(preview([]).title).toBe('Easy + surges');
   });
 
   test('has nothing fast once I list a knee limitation', () => {

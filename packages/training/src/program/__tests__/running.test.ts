@@ -45,7 +45,7 @@ describe('my week', () => {
     const hybrid = { goal: 'hybrid', weekdays: [1, 2, 4, 6], weeklyRunKm: 12 };
     expect(titlesIn(1, hybrid)).toEqual([
       'Full body A',
-      'Easy run with strides',
+      'Easy + strides',
       'Full body B',
       'Long run',
     ]);
@@ -61,7 +61,7 @@ describe('my week', () => {
 
   test('it has no intervals where even 15 minutes would be over a fifth of my running', () => {
     const fast = { goal: 'running', sessionMinutes: 30, weeklyRunKm: 25, recent5kSec: 867 };
-    expect(titlesIn(1, fast)).toEqual(['Easy run with strides', 'Easy run', 'Easy run']);
+    expect(titlesIn(1, fast)).toEqual(['Easy + strides', 'Easy run', 'Easy run']);
   });
 
   test('as a non-runner, my jogs go from one minute to nine', () => {

@@ -22,7 +22,7 @@ function nameOf(workout: Workout): string {
   const legs = setsOf('hinge', lifts) > 0;
   const push = setsOf('push', lifts) > 0;
   const pull = setsOf('pull', lifts) > 0;
-  if (legs && workout.lightLegs) return 'Upper body, light legs';
+  if (legs && workout.lightLegs) return 'Upper focus';
   if (legs) return push || pull ? 'Full body' : 'Lower body';
   if (push) return pull ? 'Upper body' : 'Push';
   return pull ? 'Pull' : 'Core';

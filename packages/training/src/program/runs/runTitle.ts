@@ -10,6 +10,6 @@ export function burstsName(fastM: number): string {
 export function runTitle({ kind, intervals, runWalk }: RunTarget): string {
   if (runWalk && runWalk.walkSec > 0) return 'Run and walk';
   return kind === 'easy' && intervals
-    ? `Easy run with ${burstsName(intervals.fastM)}`
+    ? `Easy + ${burstsName(intervals.fastM)}`
     : RUN_KIND_LABELS[kind];
 }
