@@ -1,8 +1,19 @@
+import { deleteSession } from '@plimsoll/mobile/src/features/history/sessionChanges';
+import { bodiesOf } from '@plimsoll/training';
+
 import { aWorkout } from '../../dev/sample';
 import { aSyncedPhone, sessionIdsIn } from './support/phone';
 import { aProcess } from './support/process';
 import { recordsOnServer } from './support/server';
-import { describeTraining, ONBOARDED, send, startWorkout } from './support/training';
+import {
+  describeTraining,
+  ONBOARDED,
+  saveTheRun,
+  send,
+  sessionsOn,
+  startRun,
+  startWorkout,
+} from './support/training';
 
 const CUT_OFF = '[{"kind":"sess';
 
@@ -90,6 +101,89 @@ describe('an older month that cannot be read', () => {
     await damage('month/2026-08');
     await expect(phone.sync()).rejects.toThrow('could not be read');
     expect(await onServer()).toContain('2027-01');
+  });
+});
+
+describe('after iOS once fails to read a month with unsent work', () => {
+  async function aPhoneThatMisread(beforehand) {
+    const { phone } = await aPhoneWithFiveMonths();
+    await phone.save(aWorkout({ id: 'unsent', day: '2026-08-20' }));
+    await phone.launch();
+    await beforehand?.(phone);
+    phone.process.arm('failed read', 0);
+    await phone.records.loadHistory();
+    return phone;
+  }
+
+  test('starting a workout asks for a restart', async () => {
+    const phone = await aPhoneThatMisread();
+    await expect(startWorkout(phone)).rejects.toThrow('Restart the app');
+  });
+
+  test.each([
+    ['starting a workout', startWorkout],
+    ['signing out', (phone) => phone.app.auth.signOut(phone.account)],
+  ])('%s does not lose that work', async (_, carryOn) => {
+    const phone = await aPhoneThatMisread();
+    await Promise.allSettled([carryOn(phone)]);
+    await phone.launch().then(phone.signIn);
+    expect(await phone.sessionIds()).toEqual([...MONTHS, 'unsent']);
+  });
+
+  test('the workout under way still saves its sets', async () => {
+    const phone = await aPhoneThatMisread(startWorkout);
+    await send(phone, 'logSet');
+    await phone.launch();
+    expect(await describeTraining(phone)).toContain('open workout, 1 sets');
+  });
+
+  test('the run under way still saves its points', async () => {
+    const phone = await aPhoneThatMisread((phone) => startRun(phone, 1300));
+    await expect(saveTheRun(phone)).resolves.toBeUndefined();
+  });
+
+  test('a repair lets the trainee carry on without a restart', async () => {
+    const phone = await aPhoneThatMisread();
+    await phone.app.auth.repair();
+    await startWorkout(phone);
+    await phone.sync();
+    expect(await phone.sessionIds()).toEqual(MONTHS);
+  });
+});
+
+describe('a route that reached the server without its run', () => {
+  const routesOnServer = async ({ userId }) => bodiesOf('route', await recordsOnServer(userId));
+
+  async function aPhoneOnARun() {
+    const { phone } = await aPhoneWithFiveMonths();
+    await phone.save(workoutIn('2027-01'));
+    await startRun(phone, 300);
+    return phone;
+  }
+
+  test('is deleted at the next launch, where the disk filled as the run was deleted', async () => {
+    const phone = await aPhoneOnARun();
+    await send(phone, 'finish').then(phone.sync);
+    const run = (await sessionsOn(phone)).find(({ type }) => type === 'run');
+    // Two writes of the index and the month fit. The route's deletion does not.
+    phone.process.arm('full disk', 3);
+    await expect(deleteSession(phone.records, run)).rejects.toThrow('Not saved');
+
+    await phone.launch().then(phone.sync);
+    expect(await routesOnServer(phone)).toEqual([]);
+  });
+
+  test('is deleted at the next launch, where Finish failed and the run was discarded', async () => {
+    const phone = await aPhoneOnARun();
+    // Two writes of the index, the route and the manifest fit. The month does not.
+    phone.process.arm('full disk', 4);
+    await expect(send(phone, 'finish')).rejects.toThrow('Not saved');
+    await phone.launch().then(phone.sync);
+    expect(await routesOnServer(phone)).toHaveLength(1);
+
+    await send(phone, 'discard');
+    await phone.launch().then(phone.sync);
+    expect(await routesOnServer(phone)).toEqual([]);
   });
 });
 

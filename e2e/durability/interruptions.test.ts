@@ -5,6 +5,7 @@ import {
   restoreSession,
 } from '@plimsoll/mobile/src/features/history/sessionChanges';
 import { saveImport } from '@plimsoll/mobile/src/features/import/saveImport';
+import { remembered } from '@plimsoll/training';
 
 import { aWorkout } from '../../dev/sample';
 import { atEveryChance } from './support/everyChance';
@@ -78,8 +79,10 @@ const JOURNEYS = {
 
   async 'moving a run to another month'(phone) {
     const run = await aFinishedRun(phone);
+    // As in the form, a second try has the same id unless the app was restarted.
+    const idIn = remembered(() => phone.fakes.newId());
     const act = () =>
-      replaceSession(phone.records, run, { ...run, id: 'moved', day: '2026-12-30' });
+      replaceSession(phone.records, run, { ...run, id: idIn(phone.process), day: '2026-12-30' });
     return { act, before: SAVED_RUN, after: 'Free run 2026-12-30, with route' };
   },
 

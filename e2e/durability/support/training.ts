@@ -58,7 +58,8 @@ const setsIn = ({ lifts }) => `${sum(lifts.map(({ sets }) => sets.length))} sets
 export async function describeTraining(phone) {
   const { active, records } = phone.account;
   const parts = [];
-  for (const session of await sessionsOn(phone)) {
+  const sessions = await sessionsOn(phone);
+  for (const session of sessions) {
     const route = await records.readRoute(session.id);
     const size = session.lifts ? setsIn(session) : route ? 'with route' : 'no route';
     parts.push(`${session.title} ${session.day}, ${size}`);
@@ -69,5 +70,10 @@ export async function describeTraining(phone) {
   if (open?.type === 'run') {
     parts.push(`open run, ${(await active.readPieces(open)).length + open.points.length} points`);
   }
+
+  const ids = [open?.id, ...sessions.map(({ id }) => id)];
+  const routes = bodiesOf('route', await records.readAll());
+  if (routes.some(({ sessionId }) => !ids.includes(sessionId))) parts.push('a stray route');
+  if (!open && phone.keysOf(`${phone.userId}/active/`).length > 0) parts.push('stray points');
   return parts.join(' + ') || 'nothing';
 }

@@ -29,7 +29,7 @@ export function createLeftovers(storage: KeyValueStorage) {
   }
 
   return {
-    /** Needed at each launch: a sign-out that is cut short wipes the note but leaves the user in. */
+    /** Needed at each launch: a kill just after a wipe leaves the user signed in, with no note. */
     async noteOwner(user: User): Promise<void> {
       const theirs = createUserStorage(storage, user.id);
       if (!(await theirs.read(OWNER))) await theirs.write(OWNER, user);

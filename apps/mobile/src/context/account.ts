@@ -23,6 +23,8 @@ export async function openAccount(
   const storage = createUserStorage(services.storage, userId);
   const records = await openRecordStore(storage, services.newId);
   const active = await openActiveStore<ActiveSession>(storage, records);
+  // A full disk must not stop the app from opening.
+  await records.deleteStrayRoutes(active.state.getState().session?.id).catch(() => undefined);
   const refusals = watchRefusals(active, { onRefused, askAgain: (): void => sync.request() });
   const api = createSignedInApi(services, refusals.hear);
   const sync = startSyncSchedule(queryClient, records, api.call, services.clock);
@@ -40,10 +42,11 @@ export async function openAccount(
     isDamaged: () => storage.unreadable().length > 0,
 
     /** Whether this phone holds work that the server does not. */
-    hasUnsentWork: () =>
-      records.replica.index().unsentPages.length > 0 ||
-      records.replica.index().resendPages.length > 0 ||
-      active.state.getState().session !== null,
+    hasUnsentWork(): boolean {
+      const { unsentPages, resendPages, routesInDoubt = [] } = records.replica.index();
+      const waiting = unsentPages.length + resendPages.length + routesInDoubt.length;
+      return waiting > 0 || active.state.getState().session !== null;
+    },
 
     async close(): Promise<void> {
       refusals.stop();

@@ -6,6 +6,7 @@ import { createApi } from '../api/client';
 import { createCredentials } from '../auth/credentials';
 import { createLeftovers, type LeftoverChoice } from '../auth/leftovers';
 import type { Services } from '../services';
+import type { GuardedStorage } from '../store/guardStorage';
 import { createQueue } from '../store/queue';
 import { checkStorageWorks, dropUnreadable } from '../store/repair';
 import { createUserStorage } from '../store/userStorage';
@@ -25,7 +26,10 @@ export type AuthState =
 export type Auth = ReturnType<typeof createAuth>;
 
 /** Opens and closes the account as the user signs in and out. */
-export function createAuth(services: Services, queryClient: QueryClient) {
+export function createAuth(
+  services: Services & { storage: GuardedStorage },
+  queryClient: QueryClient,
+) {
   const state = createStore<AuthState>(() => ({ status: 'starting' }));
   const show = (next: AuthState) => state.setState(next, true);
   const fail = (error: Error) => show({ status: 'failed', error });
@@ -58,7 +62,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
     return inTurn(async () => {
       if (!signedInTo(account)) return;
       await account.close();
-      // The credentials go last, so that a wipe that is cut short is told again to finish.
+      // The credentials go last: if the wipe is cut short, the next sync hears of the deletion again.
       if (cause === 'deleted') await account.wipe();
       services.files.removeCopies();
       await credentials.clear();
@@ -96,6 +100,7 @@ export function createAuth(services: Services, queryClient: QueryClient) {
         show({ status: 'starting' });
         if (before.status === 'signedIn') await before.account.close();
 
+        services.storage.giveUpOnUnreadable();
         await checkStorageWorks(services.storage);
         const user = await credentials.readUser().catch(credentials.clear);
         if (user) await dropUnreadable(createUserStorage(services.storage, user.id));

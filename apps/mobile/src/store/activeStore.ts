@@ -2,12 +2,13 @@ import type { Day, Entry } from '@plimsoll/training';
 import { createStore } from 'zustand/vanilla';
 
 import { StorageError } from './jsonStorage';
+import { ACTIVE } from './pages';
 import { createQueue } from './queue';
 import type { RecordStore } from './recordStore';
 import type { UserStorage } from './userStorage';
 
-const ACTIVE = 'active';
 const pieceName = (index: number) => `${ACTIVE}/${index}`;
+const pieceNames = (count = 0) => Array.from({ length: count }, (_, index) => pieceName(index));
 
 interface Storable {
   /** The id and day that the session will have in history. */
@@ -35,10 +36,10 @@ export async function openActiveStore<T extends Storable>(
   const state = createStore<{ session: T | null }>(() => ({ session: ended ? null : stored }));
   const inTurn = createQueue();
 
-  const pieceNames = (session: T) =>
-    Array.from({ length: session.pieces ?? 0 }, (_, index) => pieceName(index));
-  const forget = (session: T) =>
-    storage.inOrder(() => storage.remove([ACTIVE, ...pieceNames(session)]));
+  // A save that was cut short can leave one piece more than the session counts. The pieces go
+  // first, since nothing else knows of them.
+  const forget = ({ pieces = 0 }: T) =>
+    storage.inOrder(() => storage.remove([...pieceNames(pieces + 1), ACTIVE]));
   // The session is safe in history, and the next launch tries again.
   const forgetSaved = (session: T) => forget(session).catch(() => undefined);
   if (ended) await forgetSaved(stored);
@@ -90,7 +91,9 @@ export async function openActiveStore<T extends Storable>(
       storage.inOrder(() => storage.write(pieceName(index), piece)),
 
     async readPieces<P>(session: T): Promise<P[]> {
-      const pieces = await Promise.all(pieceNames(session).map(storage.read<P[]>));
+      const pieces = await storage.inOrder(() =>
+        Promise.all(pieceNames(session.pieces).map(storage.read<P[]>)),
+      );
       return pieces.flatMap((piece) => piece ?? []);
     },
   };

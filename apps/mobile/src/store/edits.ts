@@ -8,8 +8,17 @@ import {
 
 import { StorageError } from './jsonStorage';
 import type { StoredRecord } from './pages';
+import type { StoreIndex } from './storeIndex';
 
 export type Edit = Omit<SyncRecord, 'version' | 'editId'>;
+
+/** What a change that takes several writes works with. */
+export interface Editor {
+  index(): StoreIndex;
+  changeIndex(fields: Partial<StoreIndex>): Promise<void>;
+  find(key: RecordKey): Promise<StoredRecord | undefined>;
+  edit(edits: readonly Edit[]): Promise<void>;
+}
 
 /** Refuses what the server would refuse, while the trainee can still put it right. */
 export function checkedEdit(entry: Entry): Edit {

@@ -1,15 +1,37 @@
 import type { KeyValueStorage } from '../services';
+import { UnreadableError } from './jsonStorage';
+import { ACTIVE, isPage } from './pages';
 
 /** Any short value will do: writing one always saves iOS's manifest. */
 const NUDGE_KEY = 'nudge';
 
+const RESTART_FIRST =
+  'Not saved, since some training could not be read. Restart the app. If that does not help, see Profile › Sync.';
+
+export interface GuardedStorage extends KeyValueStorage {
+  /** From now on a file that could not be read counts as empty, and may be lost. */
+  giveUpOnUnreadable(): void;
+}
+
+function holdsTraining(key: string): boolean {
+  const [, name = ''] = key.split('/');
+  return name === ACTIVE || isPage(name);
+}
+
 /**
- * On iOS, AsyncStorage keeps each long value in a file, and a manifest of the keys that exist.
- * After a failure the two disagree, and a second try reports a false success. This prevents that.
+ * On iOS, AsyncStorage keeps each long value in a file, and a manifest of the keys that exist. It
+ * holds the manifest in memory, and saves it whenever a key is added or removed. A failed read or
+ * write leaves the copy in memory wrong, and this stops that from losing a value.
  */
-export function guardStorage(storage: KeyValueStorage): KeyValueStorage {
+export function guardStorage(storage: KeyValueStorage): GuardedStorage {
   const unreadableFiles = new Set<string>();
   let manifestInDoubt = false;
+
+  /** Only the saved manifest still names these, so it must stay as it is until a restart. */
+  const trainingAtRisk = () => [...unreadableFiles].filter(holdsTraining);
+
+  const wouldSaveManifest = async (key: string) =>
+    manifestInDoubt || !(await storage.getAllKeys()).includes(key);
 
   return {
     getAllKeys: async () => [...new Set([...(await storage.getAllKeys()), ...unreadableFiles])],
@@ -26,6 +48,9 @@ export function guardStorage(storage: KeyValueStorage): KeyValueStorage {
 
     /** iOS tries only once to add a key to the manifest. Without it, a restart loses the value. */
     async setItem(key, value) {
+      if (trainingAtRisk().length > 0 && (await wouldSaveManifest(key))) {
+        throw new UnreadableError(RESTART_FIRST);
+      }
       try {
         await storage.setItem(key, value);
         if (manifestInDoubt) await storage.setItem(NUDGE_KEY, NUDGE_KEY);
@@ -37,8 +62,13 @@ export function guardStorage(storage: KeyValueStorage): KeyValueStorage {
     },
 
     async multiRemove(keys) {
+      if (trainingAtRisk().some((key) => !keys.includes(key))) {
+        throw new UnreadableError(RESTART_FIRST);
+      }
       await storage.multiRemove(keys);
       for (const key of keys) unreadableFiles.delete(key);
     },
+
+    giveUpOnUnreadable: () => unreadableFiles.clear(),
   };
 }

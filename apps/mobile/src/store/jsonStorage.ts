@@ -7,16 +7,10 @@ const MAX_VALUE_BYTES = 1_900_000;
 
 export class StorageError extends Error {}
 
-export class UnreadableError extends StorageError {
-  constructor(options: ErrorOptions) {
-    super(
-      'Your training could not be read from this phone. Try again, or restart the app.',
-      options,
-    );
-  }
-}
+export class UnreadableError extends StorageError {}
 
 function notSaved(cause: unknown): never {
+  if (cause instanceof StorageError) throw cause;
   throw new StorageError('Not saved. Free some space on this phone, then try again.', { cause });
 }
 
@@ -30,7 +24,10 @@ export async function readJson<T>(storage: KeyValueStorage, key: string): Promis
     const text = await storage.getItem(key);
     return text === null ? null : (JSON.parse(text) as T);
   } catch (cause) {
-    throw new UnreadableError({ cause });
+    throw new UnreadableError(
+      'Your training could not be read from this phone. Try again, or restart the app.',
+      { cause },
+    );
   }
 }
 

@@ -11,6 +11,7 @@ export interface StoredRecord extends SyncRecord {
 export type Page = readonly StoredRecord[];
 
 export const INDEX = 'index';
+export const ACTIVE = 'active';
 export const SETUP_PAGE = 'setup';
 
 export function pageNameOf({ kind, id, day }: RecordKey): string {

@@ -23,6 +23,7 @@ import {
 } from './pages';
 import { openReplacer } from './replacer';
 import type { StoreIndex } from './storeIndex';
+import { watchRoutes } from './strayRoutes';
 import type { UserStorage } from './userStorage';
 import { findBestsAhead, historyInMemory, readTrainee } from './views';
 
@@ -37,6 +38,8 @@ export interface RecordsState {
 }
 
 export type RecordStore = Awaited<ReturnType<typeof openRecordStore>>;
+
+const deletesRoute = ({ kind, body }: Edit) => kind === 'route' && body === null;
 
 /** One user's records. A change shows in `state` only once it is written. */
 export async function openRecordStore(storage: UserStorage, newId: () => string) {
@@ -100,21 +103,28 @@ export async function openRecordStore(storage: UserStorage, newId: () => string)
     }
   }
 
-  async function edit(edits: readonly Edit[]): Promise<void> {
+  /** A route is deleted after its run, so that an interruption never leaves a run without it. */
+  async function write(edits: readonly Edit[]): Promise<void> {
+    const apply: Resolve<Edit> = (next, held) => applyEdit(next, held, newId());
+    const first = edits.filter((each) => !deletesRoute(each));
     try {
-      await merge(edits, (next, held) => applyEdit(next, held, newId()));
+      await merge(first, apply);
+      await merge(edits.filter(deletesRoute), apply);
     } finally {
       // An edit that failed may still have written its first pages.
       state.setState(({ edits }) => ({ edits: edits + 1 }));
     }
   }
 
-  const replace = await openReplacer({ index: pages.index, changeIndex, find, edit });
+  const editor = { index: pages.index, changeIndex, find };
+  const { edit, deleteStrays } = watchRoutes({ ...editor, edit: write });
+  const replace = await openReplacer({ ...editor, edit });
 
   return {
     state,
     find,
     replace,
+    deleteStrayRoutes: deleteStrays,
 
     save: async (entries: readonly Entry[]) => edit(entries.map(checkedEdit)),
 

@@ -18,6 +18,8 @@ export interface StoreIndex {
   pullAgain: boolean;
   /** Records to delete as soon as the one that takes their place is saved. */
   replacing: { old: readonly RecordKey[]; by: RecordKey } | null;
+  /** Routes that are being saved or deleted along with their runs. */
+  routesInDoubt?: readonly RecordKey[];
   cursor: number | null;
   mark: string | null;
   /** Null until the first pull has finished. */

@@ -24,11 +24,6 @@ function entriesOf({ session, route }: WholeSession) {
   return entries;
 }
 
-/** The session goes first, so that a failure never leaves a run without its route. */
-async function remove(records: Records, whole: WholeSession): Promise<void> {
-  for (const entry of entriesOf(whole)) await records.remove([keyOf(entry)]);
-}
-
 function shifted(route: Route, ms: number): Route {
   const stretches = route.stretches.map((points) =>
     points.map((point) => ({ ...point, t: point.t + ms })),
@@ -65,7 +60,7 @@ export async function replaceSession(records: Records, opened: Session, edited: 
 /** Gives back what `restoreSession` needs. */
 export async function deleteSession(records: Records, session: Session): Promise<WholeSession> {
   const whole = { session, route: await routeOf(records, session) };
-  await remove(records, whole);
+  await records.remove(entriesOf(whole).map(keyOf));
   return whole;
 }
 

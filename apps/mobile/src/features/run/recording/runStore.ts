@@ -30,13 +30,22 @@ export function changeRunUnsaved(active: Active, id: string, revise: ReviseRun):
   return active.updateUnsaved(id, onlyRuns(revise));
 }
 
+/** Where storage refuses a new piece, the points stay in the run and are saved with it. */
+async function withPointsPutAside(active: Active, run: ActiveRun): Promise<ActiveRun> {
+  if (run.points.length < POINTS_IN_A_PIECE) return run;
+  try {
+    await active.writePiece(run.pieces, run.points);
+    return { ...run, points: [], pieces: run.pieces + 1 };
+  } catch {
+    return run;
+  }
+}
+
 /** Writes the run as it stands. A failure is kept on the run, for the screen to show. */
 export function saveRun(active: Active, id: string, now: number): Promise<void> {
-  return changeRun(active, id, async ({ saveError, ...run }) => {
-    if (run.points.length < POINTS_IN_A_PIECE) return { ...run, saveTriedAt: now };
-    await active.writePiece(run.pieces, run.points);
-    return { ...run, saveTriedAt: now, points: [], pieces: run.pieces + 1 };
-  }).catch(({ message }: Error) =>
+  return changeRun(active, id, ({ saveError, ...run }) =>
+    withPointsPutAside(active, { ...run, saveTriedAt: now }),
+  ).catch(({ message }: Error) =>
     changeRunUnsaved(active, id, (run) => ({ ...run, saveTriedAt: now, saveError: message })),
   );
 }
