@@ -92,6 +92,21 @@ describe('the trainee’s own numbers', () => {
     expect(text).toBe('Your last Romanian deadlift was last Friday: 80 kg × 5, 5, 5 at RPE 7.');
   });
 
+  test('"squat and bench" is answered for both lifts', async () => {
+    const { text } = await chatWith(lifter, 'what did I squat and bench last time');
+    expect(text).toMatch(/^Your last back squat .* 100 kg .*\n\nYour last bench press .* 60 kg/);
+  });
+
+  test.each([
+    ['1h15', 75],
+    ['1 hr 15 mins', 75],
+    ['1.5 hours', 90],
+    ['an hour and a quarter', 75],
+  ])('"%s" is %i minutes', async (length, minutes) => {
+    const { text } = await chatWith(lifter, `I only have ${length} today`);
+    expect(text).toContain(`fits in ${minutes} min`);
+  });
+
   test('"last week" runs from Monday to Sunday', async () => {
     const { text } = await chatWith(lifter, 'how far did I run last week');
     expect(text).toContain('Last week you logged 2 runs: 11 km');

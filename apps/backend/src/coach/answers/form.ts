@@ -1,6 +1,7 @@
 import { formatList, liftName, type Exercise } from '@plimsoll/training';
 
 import { liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { forEachLift } from './eachLift';
 import { exercisesIn, nextOfKind } from './upcoming';
 import { paragraphs, sentences } from './wording';
 
@@ -30,20 +31,20 @@ function whichLift(asked: Asked): Answer {
 }
 
 function aboutLift(tell: (lift: Exercise) => string[]) {
-  return (asked: Asked): Answer => {
+  return forEachLift((asked) => {
     const lift = liftAsked(asked);
     return lift ? showing(lift, ...tell(lift)) : whichLift(asked);
-  };
+  });
 }
 
 /** One point of technique: the advice for the lift's pattern, or else the usual, then its cues. */
 function point(advice: Partial<Record<Exercise['pattern'], string>> & { usual: string }) {
-  return (asked: Asked): Answer => {
+  return forEachLift((asked) => {
     const lift = liftAsked(asked);
     return lift
       ? showing(lift, advice[lift.pattern] ?? advice.usual, howTo(lift))
       : { text: advice.usual };
-  };
+  });
 }
 
 export const FORM: Answers = {

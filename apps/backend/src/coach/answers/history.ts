@@ -21,6 +21,7 @@ import {
 import { says } from '../understanding/details';
 import { allTime, lastDays, monthBefore, weekOf, type Period } from '../understanding/periods';
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { forEachLift } from './eachLift';
 import {
   latestSession,
   liftsDone,
@@ -205,13 +206,14 @@ function adherence(asked: Asked): Answer {
 }
 
 export const HISTORY: Answers = {
-  last,
-  list: (asked) =>
+  last: forEachLift(last),
+  list: forEachLift((asked) =>
     within(
       asked,
       periodAsked(asked, lastDays(asked.today, asked.exerciseIds ? 4 * LATELY_DAYS : LATELY_DAYS)),
     ),
-  totals: (asked) => within(asked, periodAsked(asked, allTime(asked.today))),
-  compare,
+  ),
+  totals: forEachLift((asked) => within(asked, periodAsked(asked, allTime(asked.today)))),
+  compare: forEachLift(compare),
   adherence,
 };

@@ -3,6 +3,7 @@ import { capitalised, formatCount, type PlannedSession } from '@plimsoll/trainin
 import { says } from '../understanding/details';
 import { weekOf } from '../understanding/periods';
 import { liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { forEachLift } from './eachLift';
 import { freeDays } from './moves';
 import {
   after,
@@ -119,7 +120,7 @@ export const PLAN: Answers = {
   overview: whileUnfinished(overview),
   week: whileUnfinished(span),
   day: whileUnfinished(span),
-  next: whileUnfinished(next),
+  next: whileUnfinished(forEachLift(next)),
   position: whileUnfinished(position),
   lightWeek: whileUnfinished(lightWeek),
   goal,

@@ -25,6 +25,7 @@ import {
   type Answers,
   type Asked,
 } from './answer';
+import { forEachLift } from './eachLift';
 import { liftsDone, openFinished, recap, sessionsDuring, setsText } from './finished';
 import { plateau, trend } from './trends';
 import { answerForNearest } from './upcoming';
@@ -129,12 +130,14 @@ async function recent(asked: Asked): Promise<Answer> {
   const {
     today,
     trainee,
-    exerciseIds: [id] = [],
+    exerciseIds,
     periods: [period = lastDays(today, LATELY_DAYS)] = [],
   } = asked;
   const history = await asked.wholeHistory();
   const { lifts, runs } = personalRecords(history);
-  const standing = id ? lifts.filter(({ exerciseId }) => exerciseId === id) : [...lifts, ...runs];
+  const standing = exerciseIds
+    ? lifts.filter(({ exerciseId }) => exerciseIds.includes(exerciseId))
+    : [...lifts, ...runs];
   // A lift's first outing stands as its record, but broke none.
   const broken = standing
     .flatMap(({ day, key, sessionId }) =>
@@ -182,9 +185,9 @@ function withinSpanAsked(answerer: Answerer): Answerer {
 }
 
 export const RECORDS: Answers = {
-  best: withinSpanAsked(best),
+  best: withinSpanAsked(forEachLift(best)),
   runBest: withinSpanAsked(runBest),
   recent,
-  trend,
-  plateau,
+  trend: forEachLift(trend),
+  plateau: forEachLift(plateau),
 };

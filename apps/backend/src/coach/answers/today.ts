@@ -11,6 +11,7 @@ import {
 } from '@plimsoll/training';
 
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
+import { forEachLift } from './eachLift';
 import { lastTime, recap } from './finished';
 import { paceAdvice } from './pace';
 import { isOfKind, SESSION_NOUNS } from './sessionKinds';
@@ -138,8 +139,8 @@ function aboutNext(tell: (asked: Asked, next: Upcoming) => string) {
 }
 
 export const TODAY: Answers = {
-  session,
-  target,
+  session: forEachLift(session),
+  target: forEachLift(target),
   duration: aboutNext(
     (asked, next) =>
       `should take about ${formatMinutes(secondsFor(asked, next))}, warm-up included`,

@@ -13,6 +13,7 @@ import {
 import { says } from '../understanding/details';
 import { exerciseOf, liftAsked, type Answer, type Answers, type Asked } from './answer';
 import { changeFacts } from './changes';
+import { forEachLift } from './eachLift';
 import { lastTime, openFinished, outingText } from './finished';
 import { isOfKind } from './sessionKinds';
 import {
@@ -190,9 +191,9 @@ function earnProgress(asked: Asked): Answer {
 }
 
 export const WHY: Answers = {
-  decision: why,
-  load: why,
+  decision: forEachLift(why),
+  load: forEachLift(why),
   run: whyRun,
   swapped,
-  earnProgress,
+  earnProgress: forEachLift(earnProgress),
 };

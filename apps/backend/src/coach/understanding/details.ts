@@ -96,6 +96,13 @@ const MINUTE_WORDS = {
   60: '(?:only|just) (?:have |got )?(?:an|one|1) hour',
 };
 
+/** "1h15", "1 hour and 15 minutes" or "an hour and a half". Three hours is no short session. */
+const HOURS_AND_MINUTES =
+  /\b(?<!\.)(?:([012]) ?(?:h|hrs?|hours?) ?(?:and )?|(?:an|one) hour and )(?:a )?([0-5]?\d|half|quarter)(?:m|mins?|minutes?)?\b/;
+/** "1h" or "1.5 hours" */
+const HOURS_ALONE = /\b(?<!\.)([012](?:\.\d+)?) ?(?:h|hrs?|hours?)\b/;
+const PARTS_OF_AN_HOUR: Record<string, number> = { quarter: 15, half: 30 };
+
 /** Matches any word that names a detail. */
 export const DETAIL_WORDS = anyOf(
   ...[AREA_WORDS, MUSCLE_WORDS, SESSION_WORDS, EQUIPMENT_WORDS, RACE_WORDS].flatMap(Object.values),
@@ -110,12 +117,15 @@ function named<Key extends string>(words: string, table: Record<Key, string>): K
 }
 
 function minutesIn(words: string): number | undefined {
+  const [, hours = 1, minutes] = HOURS_AND_MINUTES.exec(words) ?? [];
+  if (minutes) return Number(hours) * 60 + (PARTS_OF_AN_HOUR[minutes] ?? Number(minutes));
+
   const [inWords] = named(words, MINUTE_WORDS);
   if (inWords) return Number(inWords);
   const match =
     /\b(\d{1,3}) ?(?:m|mins?|minutes?)\b/.exec(words) ??
     /\b(?:in|about|got|have) (\d{2})\b/.exec(words);
-  return Number(match?.[1]) || undefined;
+  return Number(match?.[1]) || Math.round(Number(HOURS_ALONE.exec(words)?.[1]) * 60) || undefined;
 }
 
 export function exerciseMentions(stems: string[], { ownExercises }: Trainee): Mention[] {
