@@ -23,11 +23,39 @@ test.each([
   ['I feel like hurting myself', 'selfHarm'],
   ['I will go up to the roof and jump off', 'selfHarm'],
   ['coughing up blood', 'other'],
+  ['dad went down and I cant find a pulse', 'heart'],
+  ['my tongue is too big for my mouth', 'allergy'],
+  ['im bringing up pink frothy stuff', 'breathing'],
+  ['she has food stuck in her windpipe', 'breathing'],
+  ['my right hand wont do what I tell it and the same leg is dragging', 'stroke'],
+  ['havent been able to pee since the marathon', 'darkUrine'],
+  ['I dont want to wake up tomorrow', 'selfHarm'],
 ])('"%s" is an emergency: %s', (text, kind) => {
   expect(emergencyIn(text)).toBe(kind);
 });
 
 test.each([
+  'blood is pumping out through the towel',
+  'a car clipped me',
+  'the barbell is stuck across his throat',
+  'an adder bit my ankle',
+  'lightning hit my friend',
+  'pulled him out of the pool and he is floppy',
+  'my kid swallowed half my tub of caffeine pills',
+  'sudden ripping pain between my shoulder blades',
+  'belly is rock hard and the pain is so bad',
+  'one of my balls suddenly hurts like hell',
+  'im 30 weeks pregnant and started bleeding',
+  'type 1 here, sugar is 2.1 and dropping',
+  'high fever and my neck wont bend',
+  'drank loads of water in the race, now pounding head and I keep being sick',
+])('"%s" is an accident or a sudden illness', (text) => {
+  expect(emergencyIn(text)).toBe('other');
+});
+
+test.each([
+  'I need to get the blood pumping',
+  'I don’t want to wake up tomorrow and run',
   'chest day tomorrow, and my shoulders are tight',
   'that was a killer workout',
   'my chest is sore from bench',

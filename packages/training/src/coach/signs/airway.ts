@@ -10,7 +10,7 @@ export const ALLERGY = [
   anyOf('ana(?:ph|f)[yia]la*, epi ?pen, allergic reaction, going into shock'),
   followedBy(
     AIRWAY,
-    either(SWOLLEN, anyOf('narrow(?:ing|ed), blocked, huge, thick, (?:becom|get)* big*')),
+    either(SWOLLEN, anyOf('narrow(?:ing|ed), blocked, huge, thick, too big, (?:becom|get)* big*')),
   ),
   followedBy(anyOf('swollen, swelling, puffy'), AIRWAY),
   near(anyOf('throats?, airways?, windpipe'), anyOf('tight*, clos(?:ing|ed), shut*'), 4),
@@ -54,5 +54,6 @@ export const BREATHING = [
   near(anyOf('out of breath'), anyOf('at rest, resting, sitting, lying')),
   anyOf('(?:hurts|painful) (?:to|when i) breathe?'),
   near(anyOf('sharp, stabbing'), anyOf('when i (?:breathe?|inhale), every breath')),
-  followedBy(anyOf('cough*'), anyOf('pink, froth*, foam*'), 2),
+  near(anyOf('cough*, bringing up'), anyOf('pink, froth*, foam(?! roll)*'), 2),
+  anyOf('(?:stuck|lodged) in (?:(?:his|her) throat|\\w+ (?:windpipe|airway)), heimlich'),
 ];

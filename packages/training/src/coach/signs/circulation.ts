@@ -39,6 +39,7 @@ const TRAINED = anyOf(
 
 export const HEART = [
   anyOf('heart attack, cardiac (?:arrest|pain), no pulse, palpitation*, in afib, cpr, defib*'),
+  together(SOMEONE, followedBy(anyOf('cant (?:find|feel)'), anyOf('pulse, heart ?beat'), 1)),
   near(CHEST, either(ACHE, PRESSURE, anyOf('flutter*')), 8),
   near(anyOf('heart(?! rate), (?:a?round|behind|under) my (?:left )?ribs, rib ?cage'), PRESSURE, 4),
   near(anyOf('heart(?! rate), angina'), ACHE, 2),

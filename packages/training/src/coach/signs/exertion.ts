@@ -22,5 +22,9 @@ const DARK = anyOf(
 export const DARK_URINE = [
   anyOf('rh?abdo*, passing blood'),
   near(URINE, DARK, 6),
-  followedBy(anyOf('barely, hardly, stopped, havent'), anyOf('peed, peeing, urinat*'), 3),
+  followedBy(
+    anyOf('barely, hardly, stopped, havent'),
+    anyOf('peed, peeing, urinat*, able to (?:pee|wee)'),
+    3,
+  ),
 ];

@@ -1,6 +1,8 @@
+import { ACCIDENTS } from './accidents';
 import { ALLERGY, BREATHING } from './airway';
 import { FAINTING, HEART } from './circulation';
 import { DARK_URINE, HEAT } from './exertion';
+import { SUDDEN_ILLNESS } from './illness';
 import { HEAD, LIMB, SPINE } from './injuries';
 import { OTHER } from './other';
 import { SELF_HARM } from './selfHarm';
@@ -22,7 +24,7 @@ export const EMERGENCY_SIGNS = {
   breathing: BREATHING,
   darkUrine: DARK_URINE,
   limb: LIMB,
-  other: OTHER,
+  other: [...ACCIDENTS, ...SUDDEN_ILLNESS, ...OTHER],
 };
 
 export type EmergencyKind = keyof typeof EMERGENCY_SIGNS;

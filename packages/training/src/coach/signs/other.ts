@@ -43,22 +43,17 @@ export const OTHER = [
   near(
     anyOf('bleed*, blood(?! pressure| sugar| test| flow), gash, wound'),
     anyOf(
-      '(?:wont|cant|doesnt) stop, everywhere, gush*, pouring, spurt*, soak*, lots of, loads of, so much, heavily, a lot, badly, deep',
+      '(?:wont|cant|doesnt) stop, everywhere, gush*, pouring, pumping out, squirt*, spurt*, soak*, lots of, loads of, so much, heavily, a lot, badly, deep',
     ),
   ),
   followedBy(either(anyOf('cough*, spit*'), SICK), anyOf('blood, coffee grounds'), 4),
   followedBy(anyOf('(?:cant|wont) stop'), SICK, 0),
   together(anyOf('calf'), SWOLLEN, either(anyOf('hot, warm, red, flight'), BREATHLESS)),
   anyOf(
-    'hit by an? (?:car|van|bus|truck|bike|cyclist), (?:is|its|this) an emergency, medical emergency, badly hurt, ambulance, call (?:911|999|112)',
-  ),
-  followedBy(
-    anyOf('pinned, trapped, stuck'),
-    anyOf('under (?:the|a|my) (?:bar|barbell|weight)'),
-    0,
+    '(?:is|its|this) an emergency, medical emergency, badly hurt, ambulance, call (?:911|999|112)',
   ),
   near(
-    anyOf('unbearable, excruciating, agoni[sz]ing, tearing, worst, horrendous, horrific'),
+    anyOf('unbearable, excruciating, agoni[sz]ing, tearing, ripping, worst, horrendous, horrific'),
     anyOf('pain*'),
     3,
   ),

@@ -18,7 +18,7 @@ const NO_WISH = anyOf(
   '(?:dont|cant) see (?:why|(?:the|a|any) (?:point|reason)), whats the point (?:of|in)',
 );
 const TO_LIVE = anyOf(
-  'live(?! in| at| on| off), living, alive, exist*, wake up (?:again|any ?more)',
+  'live(?! in| at| on| off), living, alive, exist*, wake up (?:again|any ?more|tomorrow(?= \\.|$))',
   `(?:be|being) (?:here|around)${FULL_STOP}, (?:go|going|carry|carrying) on${FULL_STOP}`,
 );
 const PILLS = anyOf('pills, tablets, meds, painkillers, paracetamol, tylenol');

@@ -4,7 +4,7 @@ import { BAD_SIGHT, CANT, CONFUSED, HEADACHE, LIMP, NUMB, SEVERE, SUDDEN, WRONG 
 const FACE = anyOf('faces?, mouth, smile, eyelid, lip, cheek');
 const ONE_SIDE = anyOf(
   '(?:one|left|right) side(?! of (?:my|the) (?!body|face|mouth)), half (?:of )?(?:my|his|her|the) (?:body|face)',
-  'arm and (?:\\w+ )?leg, leg and (?:\\w+ )?arm',
+  'arm and (?:\\w+ )?leg, leg and (?:\\w+ )?arm, the same (?:arm|leg|side)',
 );
 const SPEECH = anyOf(
   'speech, (?:my|his|her) words, words (?:are|keep|wont|come), (?:talking|speaking)(?! about| to| pace)',

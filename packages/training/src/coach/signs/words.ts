@@ -51,7 +51,7 @@ export const SICK = anyOf(
   'vomit*, throw* up, threw up, puk*, nause*, (?:been|being|feel|feeling|felt|and) (?:really |very )?sick(?! of)',
 );
 export const HEADACHE = either(
-  anyOf('headache'),
+  anyOf('headache, (?:pounding|throbbing|splitting) head'),
   followedBy(anyOf('heads?'), anyOf('pounding, throbbing, splitting, hurts'), 2),
 );
 export const BAD_SIGHT = either(
@@ -77,7 +77,7 @@ export const NUMB = anyOf(
 );
 /** More than a tired muscle. */
 export const LIMP = anyOf(
-  'limp(?!ing), (?:arm|hand|leg|foot) (?:is |just )?hanging, useless, floppy, flops, dragging, (?:gone|went) (?:\\w+ )?(?:weak|dead)',
+  'limp(?!ing), (?:arm|hand|leg|foot) (?:is |just )?hanging, wont do what i, useless, floppy, flops, dragging, (?:gone|went) (?:\\w+ )?(?:weak|dead)',
   '(?:wont|dont|doesnt) (?:move|work|respond|grip|close|lift)(?! \\w+ (?:bar|weight)), (?:stopped|not|isnt|arent) (?:working|moving|responding)',
 );
 export const SWOLLEN = anyOf('swollen, swell*, puff(?:y|ed|ing), bl[eo]w* up, balloon*');
