@@ -107,6 +107,15 @@ describe('the trainee’s own numbers', () => {
     expect(text).toContain(`fits in ${minutes} min`);
   });
 
+  test.each(['how was my last workout', 'what did I do last week'])(
+    '"%s" gives no time for a workout that has none',
+    async (question) => {
+      const sessions = [aWorkout({ day: '2026-12-29', durationSec: 0 })];
+      const { text } = await chatWith(aTrainee({ sessions }), question);
+      expect(text).toMatch(/3 sets and [\d,]+ kg( lifted)?\.$/);
+    },
+  );
+
   test('"last week" runs from Monday to Sunday', async () => {
     const { text } = await chatWith(lifter, 'how far did I run last week');
     expect(text).toContain('Last week you logged 2 runs: 11 km');

@@ -95,7 +95,8 @@ export function recap(asked: Asked, session: Session): string {
     return `${formatDistance(distanceKm, distanceUnit)} in ${formatClock(durationSec)}, at ${paceText(asked, durationSec / distanceKm)}`;
   }
   const lifted = volumeKg > 0 ? ` and ${formatVolume(volumeKg, weightUnit)}` : '';
-  return `${formatCount(sets, 'set')}${lifted} in ${formatMinutes(durationSec)}`;
+  const time = durationSec > 0 ? ` in ${formatMinutes(durationSec)}` : '';
+  return `${formatCount(sets, 'set')}${lifted}${time}`;
 }
 
 export function setFacts(asked: Asked, session: Session): CoachFact[] {

@@ -129,9 +129,11 @@ async function within(asked: Asked, period: Period): Promise<Answer> {
     const latest = await last({ ...asked, periods: undefined });
     return { ...latest, text: sentences(summary(asked, period, sessions), latest.text) };
   }
+  const { durationSec } = totalsOf(sessions);
+  const tellsTime = durationSec > 0 && !asked.exerciseIds && !asked.muscle;
   return {
     text: sentences(
-      `${summary(asked, period, sessions)}${asked.exerciseIds || asked.muscle ? '' : `, in ${formatMinutes(totalsOf(sessions).durationSec)}`}`,
+      `${summary(asked, period, sessions)}${tellsTime ? `, in ${formatMinutes(durationSec)}` : ''}`,
       sessions.length > ROWS_SHOWN && `The latest ${ROWS_SHOWN}:`,
     ),
     facts: sessions.slice(-ROWS_SHOWN).map((session) => rowOf(asked, session)),
