@@ -184,6 +184,16 @@ describe('editing', () => {
     expect(await screen.findByRole('heading', { name: 'Heavy day' })).toBeVisible();
   });
 
+  test('typing on after a failed save takes away the offer to save the older form', async () => {
+    const { phone } = await editSquats();
+    await type('Title', 'Heavy');
+    phone.storage.faults.diskFull = true;
+    await tap('Save changes');
+    await button('Try again');
+    await type('Title', 'Heavy day');
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   test('800 kg for 80 is questioned before it becomes a record', async () => {
     const { saved } = await editSquats(80);
     await type('Back squat set 1 load', '800');

@@ -43,6 +43,8 @@ export function useSessionForm(session: Session, isNew: boolean) {
 
   // What the snackbar says of this form makes no sense on the next screen.
   useEffect(() => snackbar.hide, [snackbar]);
+  // Its "Try again" would save the form as it was, so more typing takes it away.
+  useEffect(() => form.watch(snackbar.hide).unsubscribe, [form, snackbar]);
 
   const isDoubtful = (edited: Session) =>
     doubtedSize(edited, session) !== null || doubtedSet(edited, session, trainee) !== null;
