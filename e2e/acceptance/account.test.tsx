@@ -6,7 +6,7 @@ import { deleteAccount, exportData, openProfile } from '../support/profile';
 import { settle, tap } from '../support/screens';
 
 describe('Acceptance check 11: Export and delete', () => {
-  test('a JSON file is shared, and signing in again finds an empty account', async () => {
+  test('the export reaches the share sheet, and the deleted account comes back empty', async () => {
     const { phone, app } = await openProfile({
       sessions: [aWorkout(), aRun()],
       checkIns: [aCheckIn()],
