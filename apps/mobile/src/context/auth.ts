@@ -23,8 +23,6 @@ export type AuthState =
   | { status: 'leftover'; signedIn: SignedIn }
   | { status: 'signedIn'; user: User; account: Account };
 
-export type Auth = ReturnType<typeof createAuth>;
-
 /** Opens and closes the account as the user signs in and out. */
 export function createAuth(
   services: Services & { storage: GuardedStorage },

@@ -16,8 +16,6 @@ export interface SyncState {
   problem: Error | null;
 }
 
-export type SyncSchedule = ReturnType<typeof startSyncSchedule>;
-
 /**
  * Syncs now, after each edit, on reconnecting and on coming to the foreground. react-query watches
  * for those last two, and retries a failure with backoff.
