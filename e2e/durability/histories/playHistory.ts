@@ -1,6 +1,5 @@
+import { identityOf } from '@plimsoll/training';
 import { isDeepStrictEqual } from 'node:util';
-
-import { identityOf } from '@plimsoll/mobile/src/store/pages';
 
 import { sessionIdsIn } from '../support/phone';
 import { accountExists, backUp, recordsOnServer, revokeTokens } from '../support/server';

@@ -1,14 +1,10 @@
-import { supersedes, type RecordKey, type SyncRecord } from '@plimsoll/training';
+import { identityOf, supersedes, type RecordKey, type SyncRecord } from '@plimsoll/training';
 
 import type { Rejection } from './checkRecord';
 import { bytesInPage } from './pageSize';
 
 const MAX_ACCOUNT_GB = 1;
 const MAX_ACCOUNT_BYTES = MAX_ACCOUNT_GB * 1024 ** 3;
-
-function nameOf({ kind, id }: RecordKey): string {
-  return `${kind}/${id}`;
-}
 
 /**
  * The records to number afresh after a push. A held record that beats a pushed one is among them,
@@ -19,14 +15,14 @@ export function merge(
   pushed: readonly SyncRecord[],
   accountBytes: number,
 ): { winners: SyncRecord[]; rejected: Rejection[]; addedBytes: number } {
-  const storedByName = new Map(stored.map((record) => [nameOf(record), record]));
+  const storedByName = new Map(stored.map((record) => [identityOf(record), record]));
   const winners = new Map<string, SyncRecord>();
   const rejected: Rejection[] = [];
   const reject = ({ kind, id }: RecordKey, reason: string) => rejected.push({ kind, id, reason });
   let addedBytes = 0;
 
   for (const record of pushed) {
-    const name = nameOf(record);
+    const name = identityOf(record);
     const held = winners.get(name) ?? storedByName.get(name);
     const wins = !held || supersedes(record, held);
     const growth = wins ? bytesInPage(record) - (held ? bytesInPage(held) : 0) : 0;

@@ -1,4 +1,4 @@
-import { groupBy, monthOf, type RecordKey, type SyncRecord } from '@plimsoll/training';
+import { groupBy, identityOf, monthOf, type RecordKey, type SyncRecord } from '@plimsoll/training';
 
 export interface StoredRecord extends SyncRecord {
   /** The server has not taken this edit yet. */
@@ -39,10 +39,6 @@ export function inSafeOrder(names: Iterable<string>): string[] {
 export function byPage<T extends RecordKey>(records: readonly T[]): [string, T[]][] {
   const groups = groupBy(records, pageNameOf);
   return inSafeOrder(groups.keys()).map((name) => [name, groups.get(name) ?? []]);
-}
-
-export function identityOf({ kind, id }: { kind: string; id: string }): string {
-  return `${kind}/${id}`;
 }
 
 /** Decides what a page holds for one incoming record. Returning `held` leaves it alone. */

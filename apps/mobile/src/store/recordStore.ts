@@ -1,5 +1,6 @@
 import {
   bodiesOf,
+  identityOf,
   personalRecords,
   type Entry,
   type History,
@@ -13,7 +14,6 @@ import { applyEdit, checkedEdit, deletionOf, type Edit } from './edits';
 import { openPageRepo } from './pageRepo';
 import {
   byPage,
-  identityOf,
   isPage,
   mergeInto,
   pageNameOf,

@@ -1,4 +1,5 @@
 import {
+  identityOf,
   SYNC_PAGE_BYTES,
   type PushReply,
   type PushRequest,
@@ -7,7 +8,7 @@ import {
 
 import type { Api } from '../api/client';
 import { byteLength } from '../store/jsonStorage';
-import { identityOf, inSafeOrder, type Page, type StoredRecord } from '../store/pages';
+import { inSafeOrder, type Page, type StoredRecord } from '../store/pages';
 import type { Replica } from '../store/recordStore';
 
 // Leaves room for the mark and the brackets around the records.

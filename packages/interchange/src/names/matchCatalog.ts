@@ -1,4 +1,4 @@
-import { CATALOG, type Exercise } from '@plimsoll/training';
+import { CATALOG_BY_ID, type Exercise } from '@plimsoll/training';
 
 import { plainWords } from '../words';
 import { SAME_LIFTS } from './sameLifts';
@@ -12,16 +12,14 @@ function wordSetOf(name: string): string {
     .join(' ');
 }
 
-const BY_ID = new Map(CATALOG.map((exercise) => [exercise.id, exercise]));
-
 const BY_WORD_SET = new Map(
   Object.entries(SAME_LIFTS).flatMap(([id, names]) =>
-    names.split(';').map((name) => [wordSetOf(name), BY_ID.get(id)] as const),
+    names.split(';').map((name) => [wordSetOf(name), CATALOG_BY_ID.get(id)] as const),
   ),
 );
 
 export function catalogExercise(id: string): Exercise | undefined {
-  return BY_ID.get(id.toLowerCase());
+  return CATALOG_BY_ID.get(id.toLowerCase());
 }
 
 export function sameLiftAs(name: string): Exercise | undefined {

@@ -29,7 +29,9 @@ export const CATALOG: readonly Exercise[] = [
   ...CORE,
 ];
 
-const BY_ID = new Map(CATALOG.map((exercise) => [exercise.id, exercise]));
+export const CATALOG_BY_ID: ReadonlyMap<string, Exercise> = new Map(
+  CATALOG.map((exercise) => [exercise.id, exercise]),
+);
 
 const UNKNOWN = {
   name: 'Unknown exercise',
@@ -52,7 +54,7 @@ const NO_GUIDANCE = {
 
 /** Never throws: a workout can arrive from another phone before the own exercise that it names. */
 export function exerciseById(id: string, ownExercises: readonly OwnExercise[] = []): Exercise {
-  const listed = BY_ID.get(id);
+  const listed = CATALOG_BY_ID.get(id);
   if (listed) return listed;
   const own = ownExercises.find((exercise) => exercise.id === id);
   return { ...(own ?? UNKNOWN), ...NO_GUIDANCE, id };

@@ -74,6 +74,10 @@ export function keyOf<K extends RecordKind>({ kind, body }: Entry<K>): RecordKey
   return { kind, id, day };
 }
 
+export function identityOf({ kind, id }: { kind: string; id: string }): string {
+  return `${kind}/${id}`;
+}
+
 /** The merge rule of sync: the greater (deleted, version, editId) wins. */
 export function supersedes(challenger: SyncRecord, held: SyncRecord): boolean {
   if ((challenger.body === null) !== (held.body === null)) return challenger.body === null;

@@ -7,6 +7,7 @@ import {
   formatMinutes,
   formatRunSize,
   formatRunTarget,
+  isWaiting,
   liftName,
   minutesNeeded,
   pauseOn,
@@ -32,7 +33,7 @@ export interface Upcoming extends CalendarEntry {
 }
 
 export function waiting({ calendar }: Asked): CalendarEntry[] {
-  return calendar.filter(({ status }) => status === 'next' || status === 'upcoming');
+  return calendar.filter(isWaiting);
 }
 
 /** Today offers the next session on a rest day too, but not once one is done, or in a pause. */

@@ -3,7 +3,7 @@ import { BODY_AREAS, STRESS_LABELS, type BodyArea } from '@plimsoll/training';
 import type { Tone } from '../../theme/tokens';
 import { ChipGroup, Icon, Row, Text } from '../../ui';
 
-const AREAS = BODY_AREAS.map((value) => ({ value, label: STRESS_LABELS[value] }));
+export const AREA_OPTIONS = BODY_AREAS.map((value) => ({ value, label: STRESS_LABELS[value] }));
 
 interface PainAreaChipsProps {
   value: BodyArea | undefined;
@@ -12,7 +12,7 @@ interface PainAreaChipsProps {
 }
 
 export function PainAreaChips(props: PainAreaChipsProps) {
-  return <ChipGroup label="Where it hurts" hideLabel options={AREAS} {...props} />;
+  return <ChipGroup label="Where it hurts" hideLabel options={AREA_OPTIONS} {...props} />;
 }
 
 export function PainAdvice() {

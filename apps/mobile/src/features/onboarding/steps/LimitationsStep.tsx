@@ -1,10 +1,9 @@
-import { BODY_AREAS, MAX_LIMITATION_NOTE, STRESS_LABELS } from '@plimsoll/training';
+import { MAX_LIMITATION_NOTE } from '@plimsoll/training';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ChipGroup, FormInput } from '../../../ui';
+import { AREA_OPTIONS } from '../../session/painParts';
 import type { StepProps } from '../useProfileForm';
-
-const AREAS = BODY_AREAS.map((value) => ({ value, label: STRESS_LABELS[value] }));
 
 export function LimitationsStep({ form: { control } }: StepProps) {
   const { field } = useController({ control, name: 'limitations' });
@@ -14,7 +13,7 @@ export function LimitationsStep({ form: { control } }: StepProps) {
       <ChipGroup
         multiple
         label="Areas to spare, if any"
-        options={AREAS}
+        options={AREA_OPTIONS}
         value={field.value}
         onChange={field.onChange}
       />

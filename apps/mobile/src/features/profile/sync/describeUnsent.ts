@@ -1,6 +1,6 @@
-import { bodiesOf, formatDay, groupBy, type RecordKind } from '@plimsoll/training';
+import { bodiesOf, formatDay, groupBy, identityOf, type RecordKind } from '@plimsoll/training';
 
-import { identityOf, type StoredRecord } from '../../../store/pages';
+import { type StoredRecord } from '../../../store/pages';
 
 const KIND_NAMES: Record<RecordKind, string> = {
   session: 'Workouts and runs',
